@@ -1,0 +1,20 @@
+export type MutationErrorCode =
+  | 'invalid_item'
+  | 'forbidden'
+  | 'not_found'
+  | 'duplicate_id'
+  | 'duplicate_code'
+  | 'product_in_use'
+  | 'currency_decimals_differ';
+
+/** A business rule refused a mutation. `code` is for clients; `message` is for developers. */
+export class MutationError extends Error {
+  override readonly name = 'MutationError';
+
+  constructor(
+    readonly code: MutationErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}

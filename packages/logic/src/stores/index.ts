@@ -1,0 +1,5 @@
+import { updateStore } from './update-store';
+
+export * from './subscription';
+
+export const storeHandlers = [updateStore];
