@@ -1,0 +1,57 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  customType,
+  foreignKey,
+  index,
+  primaryKey,
+  uuid,
+  type AnyPgColumn,
+  type ExtraConfigColumn,
+  type ForeignKeyBuilder,
+  type PgTableExtraConfigValue,
+} from 'drizzle-orm/pg-core';
+
+export const TIMESTAMP_SQL_TYPE = 'timestamp with time zone';
+
+/** A timestamp whose value in TypeScript is an ISO 8601 UTC string, as in the logic package. */
+export const isoTimestamp = customType<{ data: string; driverData: string }>({
+  dataType: () => TIMESTAMP_SQL_TYPE,
+  fromDriver: (value) => new Date(value).toISOString(),
+});
+
+/** The columns that every synced table starts with. */
+export const syncedColumns = {
+  storeId: uuid().notNull(),
+  id: uuid().notNull(),
+  /** The store's `latestSyncVersion` in the transaction that last wrote the row. */
+  syncVersion: bigint({ mode: 'number' }).notNull(),
+};
+
+/**
+ * Returns the primary key of a synced table and the index that pulls read.
+ *
+ * A new store has no planner statistics, so every index that starts with store_id looks equally
+ * selective, and a lookup by id may scan the whole store. Any further index must therefore start
+ * with another column, or be partial so that only its own queries can use it.
+ */
+export function defineSyncKeys(
+  tableName: string,
+  table: Record<keyof typeof syncedColumns, ExtraConfigColumn>,
+): PgTableExtraConfigValue[] {
+  return [
+    primaryKey({ name: `${tableName}_pk`, columns: [table.storeId, table.id] }),
+    index(`${tableName}_sync_index`)
+      .on(table.storeId, table.syncVersion, table.id)
+      .where(sql`sync_version > 0`),
+  ];
+}
+
+/** Returns a composite foreign key, so that a row can reference only a row of the same store. */
+export function defineStoreForeignKey(
+  name: string,
+  columns: [storeId: AnyPgColumn, parentId: AnyPgColumn],
+  parentTable: { storeId: AnyPgColumn; id: AnyPgColumn },
+): ForeignKeyBuilder {
+  return foreignKey({ name, columns, foreignColumns: [parentTable.storeId, parentTable.id] });
+}

@@ -1,0 +1,47 @@
+import type { ProductKind } from '@spineout/logic';
+import { boolean, index, integer, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { defineStoreForeignKey, defineSyncKeys, isoTimestamp, syncedColumns } from './columns';
+import { stores } from './stores';
+
+// Drizzle cannot express the deferred exclusion constraint that keeps active codes unique. It is in
+// the migration unique_active_product_code.
+export const products = pgTable(
+  'products',
+  {
+    ...syncedColumns,
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    kind: text().$type<ProductKind>().notNull(),
+    code: text().notNull(),
+    title: text().notNull(),
+    author: text(),
+    publisher: text(),
+    category: text(),
+    location: text(),
+    retailPrice: integer().notNull(),
+    costPrice: integer().notNull(),
+    taxRate: numeric().notNull(),
+    onHand: integer().notNull(),
+    reorderLevel: integer().notNull(),
+    notes: text(),
+    archived: boolean().notNull(),
+    lastCountedAt: isoTimestamp(),
+    createdAt: isoTimestamp().notNull(),
+    updatedAt: isoTimestamp().notNull(),
+  },
+  (table) => [
+    ...defineSyncKeys('products', table),
+    index('products_code_index').on(table.code, table.storeId),
+  ],
+);
+
+export const productAliases = pgTable(
+  'product_aliases',
+  { ...syncedColumns, productId: uuid().notNull() },
+  (table) => [
+    ...defineSyncKeys('product_aliases', table),
+    defineStoreForeignKey('product_aliases_product_fk', [table.storeId, table.productId], products),
+    index('product_aliases_product_index').on(table.productId, table.storeId),
+  ],
+);

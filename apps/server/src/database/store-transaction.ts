@@ -1,0 +1,52 @@
+import { MutationError, UnitOfWork, type Actor, type MutationContext } from '@spineout/logic';
+import { eq, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { QueryExecutor } from './connection';
+import { createRowReader } from './row-reader';
+import { writeChanges } from './row-writer';
+import { stores } from './schema';
+
+export interface StoreTransaction {
+  /** For server-only tables. Synced rows are written through `unitOfWork`. */
+  transaction: QueryExecutor;
+  unitOfWork: UnitOfWork;
+}
+
+/** The part of a request's context that a service needs to act on behalf of a member. */
+export interface ActorContext {
+  database: QueryExecutor;
+  actor: Actor;
+  now: string;
+}
+
+/** Runs `operation` with the store locked, then persists its buffered writes as one new version. */
+export async function runStoreTransaction<Result>(
+  database: QueryExecutor,
+  storeId: string,
+  operation: (storeTransaction: StoreTransaction) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction(async (transaction) => {
+    // Lock the store row first so that sync_version follows commit order.
+    const [target] = await transaction
+      .update(stores)
+      .set({ latestSyncVersion: sql`${stores.latestSyncVersion} + 1` })
+      .where(eq(stores.id, storeId))
+      .returning({ storeId: stores.id, syncVersion: stores.latestSyncVersion });
+    if (!target) throw new MutationError('not_found', `no store has id ${storeId}`);
+
+    const unitOfWork = new UnitOfWork(createRowReader(transaction, storeId));
+    const result = await operation({ transaction, unitOfWork });
+    await writeChanges(transaction, target, unitOfWork.getChanges());
+    return result;
+  });
+}
+
+/** Runs a store transaction with the context that the logic package's functions take. */
+export async function runMutation<Result>(
+  { database, actor, now }: ActorContext,
+  operation: (context: MutationContext & StoreTransaction) => Promise<Result>,
+): Promise<Result> {
+  return runStoreTransaction(database, actor.storeId, (storeTransaction) =>
+    operation({ ...storeTransaction, actor, now, createdAt: now, itemId: randomUUID() }),
+  );
+}

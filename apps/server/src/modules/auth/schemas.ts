@@ -1,0 +1,20 @@
+import { emailSchema, MAX_PASSWORD_LENGTH, memberSchema, newPasswordSchema } from '@spineout/logic';
+import { z } from 'zod';
+
+export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+
+export const singleUseCodeSchema = z
+  .string()
+  .min(1)
+  .max(100)
+  .describe('Letter case, spaces and hyphens are ignored.');
+
+export const newAccountSchema = z.object({
+  displayName: memberSchema.shape.displayName,
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+export type NewAccount = z.output<typeof newAccountSchema>;
+
+export const tokenResponseSchema = z.object({ token: z.string() }).meta({ id: 'TokenResponse' });
+export type TokenResponse = z.output<typeof tokenResponseSchema>;

@@ -1,0 +1,84 @@
+import { and, eq } from 'drizzle-orm';
+import { members, stores, type deletions } from '../../database/schema';
+import { ApiError } from '../../http/api-error';
+import type { SessionContext } from '../../http/route';
+import { decodeCursor, encodeCursor, requireUnexpiredCursor, type Cursor } from './cursor';
+import { readPage, type Page } from './read-page';
+import type { PullQuery, PullResponse } from './schemas';
+
+const LAST_SYNCED_AT_RESOLUTION_MS = 30_000;
+
+type DeletionRecord = Pick<typeof deletions.$inferSelect, 'id' | 'tableName' | 'rowId'>;
+
+export async function pullChanges(
+  context: SessionContext,
+  { since, limit }: PullQuery,
+): Promise<PullResponse> {
+  const { syncState } = context;
+  const cursor: Cursor = since ? decodeCursor(since) : { epoch: syncState.epoch, version: 0 };
+  requireUnexpiredCursor(cursor, syncState);
+
+  const isUpToDate = cursor.version === syncState.latestVersion && !cursor.history;
+  const page = isUpToDate
+    ? { tableRows: [], cursor, isCurrent: true }
+    : await readPageFromSnapshot(context, cursor, limit);
+
+  if (page.isCurrent) await recordLastSyncedAt(context);
+  return buildResponse(page, context.clock.getTimestamp());
+}
+
+function readPageFromSnapshot(
+  { database, actor: { storeId } }: SessionContext,
+  cursor: Cursor,
+  limit: number,
+): Promise<Page> {
+  return database.transaction(
+    async (transaction) => {
+      const [store] = await transaction
+        .select({ latestVersion: stores.latestSyncVersion })
+        .from(stores)
+        .where(eq(stores.id, storeId));
+      if (!store) throw new ApiError('store_deleted', `store ${storeId} was purged`);
+      return readPage({ transaction, storeId, latestVersion: store.latestVersion }, cursor, limit);
+    },
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+}
+
+async function recordLastSyncedAt({
+  database,
+  actor,
+  syncState,
+  now,
+}: SessionContext): Promise<void> {
+  const { lastSyncedAt } = syncState;
+  const elapsedMs = lastSyncedAt ? Date.parse(now) - Date.parse(lastSyncedAt) : Infinity;
+  if (elapsedMs < LAST_SYNCED_AT_RESOLUTION_MS) return;
+
+  await database
+    .update(members)
+    .set({ lastSyncedAt: now })
+    .where(and(eq(members.storeId, actor.storeId), eq(members.id, actor.id)));
+}
+
+function buildResponse(page: Page, serverTime: string): PullResponse {
+  const response: PullResponse = {
+    changes: {},
+    deletions: [],
+    cursor: encodeCursor(page.cursor),
+    hasMore: !page.isCurrent || page.cursor.history !== undefined,
+    isCurrent: page.isCurrent,
+    totalRowCount: page.totalRowCount,
+    serverTime,
+  };
+  for (const { table, rows } of page.tableRows) {
+    if (table === 'deletions') {
+      for (const { tableName, rowId } of rows as DeletionRecord[]) {
+        response.deletions.push({ table: tableName, id: rowId });
+      }
+    } else {
+      response.changes[table] = [...(response.changes[table] ?? []), ...rows];
+    }
+  }
+  return response;
+}

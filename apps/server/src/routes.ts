@@ -1,0 +1,15 @@
+import type { Route } from './http/route';
+import { authRoutes } from './modules/auth/routes';
+import { catalogRoutes } from './modules/catalog/routes';
+import { healthRoutes } from './modules/health/routes';
+import { storeRoutes } from './modules/stores/routes';
+import { syncRoutes } from './modules/sync/routes';
+
+/** The source of both the Express router and openapi.json. */
+export const routes: Route[] = [
+  ...syncRoutes,
+  ...authRoutes,
+  ...storeRoutes,
+  ...catalogRoutes,
+  ...healthRoutes,
+];

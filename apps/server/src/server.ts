@@ -1,0 +1,23 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { createApp } from './app';
+import type { Dependencies } from './dependencies';
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+/** Listens until SIGINT or SIGTERM, then finishes open requests and closes the database pool. */
+export async function startServer(dependencies: Dependencies): Promise<Server> {
+  const { config, database, logger } = dependencies;
+  const server = createServer(createApp(dependencies)).listen(config.port, config.host);
+  await once(server, 'listening');
+  logger.info({ address: server.address() }, 'server listening');
+
+  function stopServer(signal: NodeJS.Signals): void {
+    if (!server.listening) return;
+    logger.info({ signal }, 'server stopping');
+    server.close(() => void database.$client.end());
+    setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+  }
+  process.on('SIGINT', stopServer).on('SIGTERM', stopServer);
+  return server;
+}
