@@ -1,0 +1,27 @@
+// These packages are published as ES modules, Flow or TypeScript, which Jest cannot load directly.
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'color',
+  'lucide-react-native',
+  'react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
+  // The first render in a file also transforms the lazily loaded React Native modules.
+  testTimeout: 60_000,
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/setup/mock-ui-libraries.js',
+    '<rootDir>/test/setup/fail-on-console.js',
+  ],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
+};

@@ -1,0 +1,10 @@
+// Each library's own Jest mock replaces its native views.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+require('react-native-reanimated').setUpTests();
