@@ -1,0 +1,53 @@
+import { createStore, type StoreApi } from 'zustand';
+import { persist } from 'zustand/middleware';
+import type { CameraPermission } from '@/platform/camera';
+import type { SharedFile } from '@/platform/files';
+import type { ScanOutcome } from '@/platform/services';
+
+export type CameraSource = 'simulated' | 'webcam' | 'none';
+
+export type SharedItem = { type: 'text'; text: string } | ({ type: 'file' } & SharedFile);
+
+/** The simulated hardware. The controls and the stand-ins communicate through it. */
+export interface DeviceState {
+  isOnline: boolean;
+  cameraPermission: CameraPermission;
+  cameraSource: CameraSource;
+  activeCameraViewCount: number;
+  /** The code of the barcode in front of the simulated camera. */
+  visibleCode: string | null;
+  /** The number of frames that have reported `visibleCode`. */
+  frameCount: number;
+  settingsOpenCount: number;
+  isKeptAwake: boolean;
+  haptics: ScanOutcome[];
+  sharedItems: SharedItem[];
+}
+
+export type DeviceStore = StoreApi<DeviceState>;
+
+const INITIAL_STATE: DeviceState = {
+  isOnline: true,
+  cameraPermission: 'granted',
+  cameraSource: 'simulated',
+  activeCameraViewCount: 0,
+  visibleCode: null,
+  frameCount: 0,
+  settingsOpenCount: 0,
+  isKeptAwake: false,
+  haptics: [],
+  sharedItems: [],
+};
+
+export function createDeviceStore(storageNamespace: string): DeviceStore {
+  return createStore<DeviceState>()(
+    persist(() => INITIAL_STATE, {
+      name: `${storageNamespace}/controls`,
+      partialize: ({ isOnline, cameraPermission, cameraSource }) => ({
+        isOnline,
+        cameraPermission,
+        cameraSource,
+      }),
+    }),
+  );
+}

@@ -1,0 +1,27 @@
+import type { Root } from 'react-dom/client';
+import { App } from '@/App';
+import { createPreviewServices } from '../services/preview-services';
+import { createDeviceControls } from './device-controls';
+import { getStorageNamespace, parseDeviceOptions } from './device-options';
+import { createDeviceStore } from './device-store';
+import { SystemBars } from './SystemBars';
+import './device.css';
+
+/** The preview's counterpart of index.js. */
+export function renderDevice(root: Root): void {
+  const options = parseDeviceOptions(window.location.search);
+  const store = createDeviceStore(getStorageNamespace(options));
+  const services = createPreviewServices(options, store, (request) => fetch(request));
+
+  document.documentElement.dataset.platform = options.platform;
+  document.documentElement.lang = options.locale;
+  window.deviceControls = createDeviceControls(store);
+  window.frameElement?.dispatchEvent(new Event('deviceready'));
+
+  root.render(
+    <>
+      <App services={services} />
+      <SystemBars />
+    </>,
+  );
+}

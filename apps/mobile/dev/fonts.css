@@ -1,0 +1,35 @@
+@font-face {
+  font-family: 'SpaceGrotesk-SemiBold';
+  src: url('../assets/fonts/SpaceGrotesk-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'Geist-Regular';
+  src: url('../assets/fonts/Geist-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Geist-Medium';
+  src: url('../assets/fonts/Geist-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'Geist-SemiBold';
+  src: url('../assets/fonts/Geist-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'GeistMono-Regular';
+  src: url('../assets/fonts/GeistMono-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'GeistMono-Medium';
+  src: url('../assets/fonts/GeistMono-Medium.ttf');
+}
+
+html {
+  font-synthesis: style;
+  -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
+}

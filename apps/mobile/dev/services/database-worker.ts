@@ -1,0 +1,62 @@
+import initializeSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import { expose } from 'comlink';
+import type { SqlRow, SqlValue } from '@/platform/database-driver';
+
+// The database, its journal or WAL, and temporary files.
+const POOL_SLOTS_PER_DATABASE = 4;
+
+const databasesByFileName = new Map<string, Database>();
+let pool: SAHPoolUtil;
+
+/** Resolves once the lock is acquired. The browser releases it when this worker terminates. */
+function acquireLock(name: string): Promise<void> {
+  return new Promise((resolve) => {
+    void navigator.locks.request(name, () => {
+      resolve();
+      return new Promise(() => {});
+    });
+  });
+}
+
+function getDatabase(fileName: string): Database {
+  const database = databasesByFileName.get(fileName);
+  if (!database) throw new Error(`Database ${fileName} is not open`);
+  return database;
+}
+
+const workerApi = {
+  async initializePool(name: string): Promise<void> {
+    // One worker at a time can open a pool, and the previous page's worker outlives a reload briefly.
+    await acquireLock(name);
+    const sqlite = await initializeSqlite();
+    pool = await sqlite.installOpfsSAHPoolVfs({ name });
+  },
+
+  async openDatabase(fileName: string): Promise<void> {
+    await pool.reserveMinimumCapacity(pool.getFileCount() + POOL_SLOTS_PER_DATABASE);
+    // Hot reloading can open a file again without closing it.
+    databasesByFileName.get(fileName)?.close();
+    const database = new pool.OpfsSAHPoolDb(`/${fileName}`);
+    // This file system has no shared memory, so WAL requires exclusive locking.
+    database.exec('PRAGMA locking_mode = EXCLUSIVE');
+    databasesByFileName.set(fileName, database);
+  },
+
+  executeStatement(fileName: string, sql: string, parameters: SqlValue[]): SqlRow[] {
+    const bindings = parameters.length > 0 ? parameters : undefined;
+    return getDatabase(fileName).selectObjects(sql, bindings) as SqlRow[];
+  },
+
+  closeDatabase(fileName: string): void {
+    getDatabase(fileName).close();
+    databasesByFileName.delete(fileName);
+  },
+
+  deleteDatabase(fileName: string): void {
+    for (const suffix of ['', '-wal', '-journal']) pool.unlink(`/${fileName}${suffix}`);
+  },
+};
+
+export type DatabaseWorkerApi = typeof workerApi;
+
+expose(workerApi);
