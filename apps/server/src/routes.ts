@@ -2,6 +2,8 @@ import type { Route } from './http/route';
 import { authRoutes } from './modules/auth/routes';
 import { catalogRoutes } from './modules/catalog/routes';
 import { healthRoutes } from './modules/health/routes';
+import { inviteRoutes } from './modules/invites/routes';
+import { memberRoutes } from './modules/members/routes';
 import { storeRoutes } from './modules/stores/routes';
 import { syncRoutes } from './modules/sync/routes';
 
@@ -10,6 +12,8 @@ export const routes: Route[] = [
   ...syncRoutes,
   ...authRoutes,
   ...storeRoutes,
+  ...memberRoutes,
+  ...inviteRoutes,
   ...catalogRoutes,
   ...healthRoutes,
 ];

@@ -1,12 +1,12 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import { createServer } from 'node:http';
 import { createApp } from './app';
 import type { Dependencies } from './dependencies';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 /** Listens until SIGINT or SIGTERM, then finishes open requests and closes the database pool. */
-export async function startServer(dependencies: Dependencies): Promise<Server> {
+export async function startServer(dependencies: Dependencies): Promise<void> {
   const { config, database, logger } = dependencies;
   const server = createServer(createApp(dependencies)).listen(config.port, config.host);
   await once(server, 'listening');
@@ -19,5 +19,4 @@ export async function startServer(dependencies: Dependencies): Promise<Server> {
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
   }
   process.on('SIGINT', stopServer).on('SIGTERM', stopServer);
-  return server;
 }

@@ -7,9 +7,10 @@ import type { StoreTransaction } from '../../database/store-transaction';
 import { ApiError } from '../../http/api-error';
 import { hashPassword } from './passwords';
 import type { NewAccount } from './schemas';
-import type { MemberKey } from './sessions';
 
-export type User = typeof users.$inferSelect;
+export type MemberKey = Pick<Member, 'storeId' | 'id'>;
+
+type User = typeof users.$inferSelect;
 
 /** Creates a user and its member. */
 export async function createAccount(
@@ -26,6 +27,21 @@ export async function createAccount(
   const member = { id: randomUUID(), storeId, userId: user.id, role, displayName, active: true };
   unitOfWork.putRow('members', member);
   return member;
+}
+
+export async function findActiveAccount(
+  executor: QueryExecutor,
+  email: string,
+): Promise<{ member: MemberKey; passwordHash: string } | undefined> {
+  const [account] = await executor
+    .select({
+      member: { storeId: members.storeId, id: members.id },
+      passwordHash: users.passwordHash,
+    })
+    .from(users)
+    .innerJoin(members, eq(members.userId, users.id))
+    .where(and(eq(users.email, email), members.active));
+  return account;
 }
 
 export async function requireUser(executor: QueryExecutor, member: MemberKey): Promise<User> {

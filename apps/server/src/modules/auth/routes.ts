@@ -1,8 +1,10 @@
-import { emailSchema } from '@spineout/logic';
+import { emailSchema, newPasswordSchema } from '@spineout/logic';
 import { z } from 'zod';
 import { definePublicRoute, defineRoute } from '../../http/route';
-import { passwordSchema, tokenResponseSchema } from './schemas';
+import { replacePassword, requireCurrentPassword } from './password-change';
+import { passwordSchema, singleUseCodeSchema, tokenResponseSchema } from './schemas';
 import { deleteSession, signInWithPassword } from './sessions';
+import { acceptSignInCode } from './sign-in-codes';
 
 export const authRoutes = [
   definePublicRoute({
@@ -27,5 +29,41 @@ export const authRoutes = [
     access: 'member',
     isAllowedWhileInactive: true,
     handle: ({ database, tokenHash }) => deleteSession(database, tokenHash),
+  }),
+
+  defineRoute({
+    operationId: 'changePassword',
+    method: 'post',
+    path: '/auth/password',
+    summary: "Change the password and end the member's other sessions",
+    access: 'member',
+    isAllowedWhileInactive: true,
+    body: z
+      .object({ currentPassword: passwordSchema, newPassword: newPasswordSchema })
+      .meta({ id: 'ChangePasswordRequest' }),
+    errorCodes: ['invalid_password', 'rate_limited'],
+    async handle(context, { body: { currentPassword, newPassword } }) {
+      const { database, actor, tokenHash } = context;
+      await requireCurrentPassword(context, currentPassword);
+      await database.transaction((transaction) =>
+        replacePassword(transaction, { member: actor, newPassword, retainedTokenHash: tokenHash }),
+      );
+    },
+  }),
+
+  definePublicRoute({
+    operationId: 'acceptSignInCode',
+    method: 'post',
+    path: '/auth/sign-in-code/accept',
+    summary: "Set a new password with a sign-in code, and end the member's other sessions",
+    body: z
+      .object({ signInCode: singleUseCodeSchema, newPassword: newPasswordSchema })
+      .meta({ id: 'AcceptSignInCodeRequest' }),
+    response: tokenResponseSchema,
+    errorCodes: ['invalid_code', 'rate_limited'],
+    handle: (context, { body }) =>
+      context.rateLimiter.limitAddressFailures(context.clientAddress, () =>
+        acceptSignInCode(context, body),
+      ),
   }),
 ];

@@ -1,4 +1,10 @@
-import { emailSchema, MAX_PASSWORD_LENGTH, memberSchema, newPasswordSchema } from '@spineout/logic';
+import {
+  emailSchema,
+  MAX_PASSWORD_LENGTH,
+  memberSchema,
+  newPasswordSchema,
+  timestampSchema,
+} from '@spineout/logic';
 import { z } from 'zod';
 
 export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
@@ -15,6 +21,11 @@ export const newAccountSchema = z.object({
   password: newPasswordSchema,
 });
 export type NewAccount = z.output<typeof newAccountSchema>;
+
+export const signInCodeSchema = z
+  .object({ signInCode: z.string(), expiresAt: timestampSchema })
+  .meta({ id: 'SignInCode' });
+export type SignInCode = z.output<typeof signInCodeSchema>;
 
 export const tokenResponseSchema = z.object({ token: z.string() }).meta({ id: 'TokenResponse' });
 export type TokenResponse = z.output<typeof tokenResponseSchema>;

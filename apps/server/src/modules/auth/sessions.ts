@@ -1,16 +1,14 @@
-import type { Member } from '@spineout/logic';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { addDays } from '../../clock';
 import type { QueryExecutor } from '../../database/connection';
-import { members, sessions, users } from '../../database/schema';
+import { sessions } from '../../database/schema';
 import { ApiError } from '../../http/api-error';
 import { SESSION_DAYS } from '../../http/authentication';
 import type { RequestContext } from '../../http/route';
 import { generateToken, hashSecret } from '../../secrets';
+import { findActiveAccount, type MemberKey } from './accounts';
 import { verifyPassword } from './passwords';
 import type { TokenResponse } from './schemas';
-
-export type MemberKey = Pick<Member, 'storeId' | 'id'>;
 
 export async function createSession(
   executor: QueryExecutor,
@@ -32,17 +30,12 @@ export async function signInWithPassword(
   email: string,
   password: string,
 ): Promise<TokenResponse> {
-  const [member] = await database
-    .select({ storeId: members.storeId, id: members.id, passwordHash: users.passwordHash })
-    .from(users)
-    .innerJoin(members, eq(members.userId, users.id))
-    .where(and(eq(users.email, email), members.active));
-
-  const isPasswordValid = await verifyPassword(member?.passwordHash, password);
-  if (!member || !isPasswordValid) {
+  const account = await findActiveAccount(database, email);
+  const isPasswordValid = await verifyPassword(account?.passwordHash, password);
+  if (!account || !isPasswordValid) {
     throw new ApiError('invalid_credentials', 'email and password match no active member');
   }
-  return createSession(database, member, now);
+  return createSession(database, account.member, now);
 }
 
 export async function deleteSession(executor: QueryExecutor, tokenHash: string): Promise<void> {

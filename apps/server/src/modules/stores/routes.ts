@@ -1,6 +1,10 @@
+import { timestampSchema } from '@spineout/logic';
+import { z } from 'zod';
 import { definePublicRoute, defineRoute } from '../../http/route';
-import { tokenResponseSchema } from '../auth/schemas';
+import { requireCurrentPassword } from '../auth/password-change';
+import { passwordSchema, tokenResponseSchema } from '../auth/schemas';
 import { createSession } from '../auth/sessions';
+import { cancelDeletion, requestDeletion } from './deletion-request';
 import { getProfile } from './profile';
 import { registerStore } from './registration';
 import { profileSchema, registerRequestSchema } from './schemas';
@@ -29,5 +33,31 @@ export const storeRoutes = [
     access: 'member',
     response: profileSchema,
     handle: getProfile,
+  }),
+
+  defineRoute({
+    operationId: 'requestStoreDeletion',
+    method: 'post',
+    path: '/store/deletion-request',
+    summary: "Schedule the purge of all of the store's data in 30 days",
+    access: 'admin',
+    isAllowedWhileInactive: true,
+    body: z.object({ password: passwordSchema }).meta({ id: 'StoreDeletionRequest' }),
+    response: z.object({ purgeAt: timestampSchema }).meta({ id: 'StoreDeletionResponse' }),
+    errorCodes: ['invalid_password', 'rate_limited'],
+    async handle(context, { body }) {
+      await requireCurrentPassword(context, body.password);
+      return requestDeletion(context);
+    },
+  }),
+
+  defineRoute({
+    operationId: 'cancelStoreDeletion',
+    method: 'delete',
+    path: '/store/deletion-request',
+    summary: 'Cancel a pending deletion request',
+    access: 'admin',
+    isAllowedWhileInactive: true,
+    handle: cancelDeletion,
   }),
 ];

@@ -1,0 +1,23 @@
+import { idSchema, roleSchema, timestampSchema } from '@spineout/logic';
+import { z } from 'zod';
+import { newAccountSchema, singleUseCodeSchema } from '../auth/schemas';
+
+const inviteShape = {
+  id: idSchema,
+  role: roleSchema,
+  createdAt: timestampSchema,
+  expiresAt: timestampSchema,
+};
+
+export const inviteSchema = z.object(inviteShape).meta({ id: 'Invite' });
+export type Invite = z.output<typeof inviteSchema>;
+
+export const createdInviteSchema = z
+  .object({ ...inviteShape, inviteCode: z.string() })
+  .meta({ id: 'CreatedInvite', description: 'Only this response contains `inviteCode`.' });
+export type CreatedInvite = z.output<typeof createdInviteSchema>;
+
+export const acceptInviteRequestSchema = newAccountSchema
+  .extend({ inviteCode: singleUseCodeSchema })
+  .meta({ id: 'AcceptInviteRequest' });
+export type AcceptInviteRequest = z.output<typeof acceptInviteRequestSchema>;
