@@ -1,0 +1,20 @@
+import { inArray } from 'drizzle-orm';
+import { users } from '../../src/database/schema';
+import { DEMO_EMAILS, seedAccounts } from './accounts';
+import { seedCatalog } from './catalog';
+import { seedProducts } from './products';
+import type { SeedContext } from './seed-context';
+import { seedStock } from './stock';
+
+/** Creates the demo data in one transaction, unless a demo login exists. */
+export async function seedDemoData(context: SeedContext): Promise<void> {
+  await context.database.transaction(async (transaction) => {
+    const isDemoUser = inArray(users.email, Object.values(DEMO_EMAILS));
+    if ((await transaction.$count(users, isDemoUser)) > 0) return;
+
+    const store = await seedAccounts({ ...context, database: transaction });
+    await seedCatalog(store);
+    await seedProducts(store);
+    await seedStock(store);
+  });
+}
