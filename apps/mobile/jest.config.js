@@ -17,6 +17,7 @@ module.exports = {
   testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
   // The first render in a file also transforms the lazily loaded React Native modules.
   testTimeout: 60_000,
+  clearMocks: true,
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: [
     '<rootDir>/test/setup/mock-ui-libraries.js',

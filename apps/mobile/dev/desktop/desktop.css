@@ -128,6 +128,7 @@ button {
   display: flex;
   flex: 1;
   align-items: center;
+  flex-wrap: wrap;
   justify-content: safe center;
   gap: 40px;
   padding: 16px 24px;
@@ -138,7 +139,7 @@ button {
 .device {
   display: flex;
   align-items: center;
-  gap: 24px;
+  gap: 16px;
 }
 
 .phone {

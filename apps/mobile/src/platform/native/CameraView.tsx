@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera, useCameraDevice } from 'react-native-vision-camera';
+import type { CameraViewProps } from '../camera';
+import { useBarcodeOutput } from './useBarcodeOutput';
+
+export function CameraView({
+  isActive,
+  isTorchOn,
+  onBarcodesDetected,
+  onError,
+}: CameraViewProps): ReactElement | null {
+  const device = useCameraDevice('back');
+  const barcodeOutput = useBarcodeOutput({ onBarcodesDetected, onError });
+  const [isSessionRunning, setIsSessionRunning] = useState(false);
+  if (!device) return null;
+
+  // Setting any torch mode fails without a torch, and on Android also while the session is stopped.
+  const canSetTorchMode = device.hasTorch && isActive && isSessionRunning;
+  const torchMode = isTorchOn ? 'on' : 'off';
+
+  return (
+    <Camera
+      style={StyleSheet.absoluteFill}
+      device={device}
+      outputs={[barcodeOutput]}
+      isActive={isActive}
+      torchMode={canSetTorchMode ? torchMode : undefined}
+      orientationSource="interface"
+      enableNativeTapToFocusGesture
+      onStarted={() => setIsSessionRunning(true)}
+      onStopped={() => setIsSessionRunning(false)}
+      onError={onError}
+    />
+  );
+}

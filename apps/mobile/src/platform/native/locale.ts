@@ -1,0 +1,16 @@
+import {
+  getCurrencies,
+  getLocales,
+  getNumberFormatSettings,
+  getTimeZone,
+} from 'react-native-localize';
+import type { DeviceLocale } from '../services';
+
+export function getDeviceLocale(): DeviceLocale {
+  return {
+    languageTag: getLocales()[0]?.languageTag ?? 'en-US',
+    timeZone: getTimeZone(),
+    currency: getCurrencies()[0] ?? 'USD',
+    decimalSeparator: getNumberFormatSettings().decimalSeparator,
+  };
+}

@@ -1,0 +1,33 @@
+import { Platform } from 'react-native';
+import type { Services } from '../services';
+import { resolveApiUrl } from './api-url';
+import { camera } from './camera';
+import { databaseDriver } from './database-driver';
+import { filePicker } from './file-picker';
+import { keepAwake } from './keep-awake';
+import { getDeviceLocale } from './locale';
+import { createNetworkMonitor } from './network-monitor';
+import { createScanFeedback } from './scan-feedback';
+import { createSettingsStorage } from './settings-storage';
+import { shareSheet } from './share-sheet';
+import { splashScreen } from './splash-screen';
+import { tokenStorage } from './token-storage';
+
+export function createNativeServices(configuredApiUrl?: string): Services {
+  return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    apiUrl: resolveApiUrl(configuredApiUrl),
+    fetch: (request) => fetch(request),
+    databaseDriver,
+    tokenStorage,
+    settingsStorage: createSettingsStorage(),
+    networkMonitor: createNetworkMonitor(),
+    camera,
+    scanFeedback: createScanFeedback(),
+    keepAwake,
+    filePicker,
+    shareSheet,
+    splashScreen,
+    locale: getDeviceLocale(),
+  };
+}

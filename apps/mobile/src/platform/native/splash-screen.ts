@@ -1,0 +1,4 @@
+import BootSplash from 'react-native-bootsplash';
+import type { SplashScreen } from '../services';
+
+export const splashScreen: SplashScreen = { hide: () => BootSplash.hide({ fade: true }) };
