@@ -1,0 +1,73 @@
+import { describe, expect, it } from 'vitest';
+import openApiDocument from '../../openapi.json';
+import { getOutcome } from '../support';
+import { findLeakedIds, operationCases, readStoreData, startTwoStores } from './fixtures';
+
+const operations = Object.entries(openApiDocument.paths).flatMap(([path, pathItem]) =>
+  Object.entries(pathItem).map(([method, { operationId }]) => ({ operationId, method, path })),
+);
+
+function sendRequest(client, operationId, request) {
+  const { method, path } = operations.find((operation) => operation.operationId === operationId);
+  return client[method](request.path ?? path).send(request.body);
+}
+
+it.each(operations)('cases/ has a case for $operationId', ({ operationId }) => {
+  expect(operationCases.map((operationCase) => operationCase.operationId)).toContain(operationId);
+});
+
+describe.each(operationCases)('$operationId', (operationCase) => {
+  const { operationId, prepareRequest = () => ({}), expected } = operationCase;
+
+  it(`answers no token with ${expected.anonymous}`, async () => {
+    const stores = await startTwoStores();
+
+    const response = await sendRequest(
+      stores.server.client,
+      operationId,
+      await prepareRequest(stores),
+    );
+
+    expect(getOutcome(response)).toBe(expected.anonymous);
+  });
+
+  it.each([
+    ['admin', expected.admin],
+    ['staff', expected.staff],
+  ])('answers %s with %s', async (role, expectedOutcome) => {
+    const stores = await startTwoStores();
+
+    const response = await sendRequest(
+      stores[role].client,
+      operationId,
+      await prepareRequest(stores),
+    );
+
+    expect(getOutcome(response)).toBe(expectedOutcome);
+  });
+
+  it(`answers an inactive store with ${expected.inactive}`, async () => {
+    const stores = await startTwoStores();
+    const { server, admin } = stores;
+    const request = await prepareRequest(stores);
+    await server.runCommand(`subscription set --store ${admin.storeId} --status inactive`);
+
+    const response = await sendRequest(admin.client, operationId, request);
+
+    expect(getOutcome(response)).toBe(expected.inactive);
+  });
+
+  it("neither reveals nor changes the store's data for another store", async () => {
+    const stores = await startTwoStores();
+    const request = await prepareRequest(stores);
+    const storeData = await readStoreData(stores);
+
+    const response = await sendRequest(stores.otherStore.client, operationId, request);
+
+    expect(getOutcome(response)).toBe(expected.otherStore);
+    expect(findLeakedIds(storeData, request, response.text ?? '')).toEqual([]);
+    // A public operation is authorized by the secret in its body, not by the token.
+    const isPublic = expected.anonymous !== '401 unauthenticated';
+    if (!isPublic) expect(await readStoreData(stores)).toEqual(storeData);
+  });
+});

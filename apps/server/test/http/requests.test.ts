@@ -1,0 +1,54 @@
+import { sql } from 'drizzle-orm';
+import { expect, it } from 'vitest';
+import { getOutcome, PASSWORD, startTestServer, startTestStore } from '../support';
+
+it.each([
+  ['malformed JSON', '400 invalid_request', 'application/json', '{"email":'],
+  ['a JSON array', '400 invalid_request', 'application/json', '[]'],
+  ['plain text', '400 invalid_request', 'text/plain', 'email'],
+  ['an unknown charset', '400 invalid_request', 'application/json; charset=x', '{}'],
+  ['more than 100 kB', '413 payload_too_large', 'application/json', `["${'x'.repeat(103_000)}"]`],
+])('answers a body of %s with %s', async (_title, expected, contentType, body) => {
+  const server = await startTestServer();
+
+  const response = await server.client.post('/auth/login').type(contentType).send(body);
+
+  expect(getOutcome(response)).toBe(expected);
+});
+
+it.each([
+  ['/unknown', '404 not_found'],
+  ['/lookup/isbn/%E0%A4%A', '400 invalid_request'],
+])('answers %s with %s', async (path, expected) => {
+  const server = await startTestServer();
+
+  expect(getOutcome(await server.client.get(path))).toBe(expected);
+});
+
+it('logs the id that it returns in X-Request-Id', async () => {
+  const server = await startTestServer();
+
+  const response = await server.client.get('/health');
+
+  expect(JSON.parse(server.logLines[0])).toMatchObject({
+    req: { id: response.headers['x-request-id'], method: 'GET', path: '/health' },
+    res: { statusCode: 200 },
+  });
+});
+
+it('logs no token or password', async () => {
+  const { server, admin } = await startTestStore();
+
+  expect(server.logLines.join()).not.toMatch(new RegExp(`${admin.token}|${PASSWORD}`));
+});
+
+it('keeps serving after a connection is dropped during a transaction', async () => {
+  const server = await startTestServer();
+
+  const transactionResult = server.database.transaction((transaction) =>
+    transaction.execute(sql`select pg_terminate_backend(pg_backend_pid())`),
+  );
+
+  await expect(transactionResult).rejects.toThrow();
+  expect(getOutcome(await server.client.get('/health'))).toBe('200');
+});

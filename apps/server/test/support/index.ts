@@ -1,0 +1,3 @@
+export * from './accounts';
+export * from './sync';
+export * from './test-server';

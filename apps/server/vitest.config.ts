@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  // The linked logic package must use the server's copies of its dependencies.
+  resolve: { dedupe: ['uuid', 'zod'] },
+  test: {
+    globalSetup: 'test/support/global-setup.ts',
+    setupFiles: 'test/support/file-setup.ts',
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+  },
+});
