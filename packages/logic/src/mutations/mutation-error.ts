@@ -1,6 +1,7 @@
 export type MutationErrorCode =
   | 'invalid_item'
   | 'forbidden'
+  | 'subscription_inactive'
   | 'not_found'
   | 'duplicate_id'
   | 'duplicate_code'

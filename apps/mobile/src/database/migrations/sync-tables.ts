@@ -1,0 +1,24 @@
+export const SYNC_TABLES = [
+  'CREATE TABLE database_identity (id TEXT NOT NULL)',
+  'INSERT INTO database_identity (id) VALUES (hex(randomblob(16)))',
+
+  `CREATE TABLE outbox_items (
+    sequence INTEGER PRIMARY KEY,
+    id TEXT NOT NULL,
+    tableName TEXT NOT NULL,
+    op TEXT NOT NULL,
+    payload TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    state TEXT NOT NULL DEFAULT 'pending',
+    attempts INTEGER NOT NULL DEFAULT 0,
+    errorCode TEXT
+  )`,
+
+  // rowJson is the last server version of a locally changed row, or NULL if the server has none.
+  `CREATE TABLE base_rows (
+    tableName TEXT NOT NULL,
+    id TEXT NOT NULL,
+    rowJson TEXT,
+    PRIMARY KEY (tableName, id)
+  ) WITHOUT ROWID`,
+];

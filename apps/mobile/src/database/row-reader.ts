@@ -1,0 +1,35 @@
+import type { Row, RowReader, TableName } from '@spineout/logic';
+import type { SqlValue } from '@/platform/database-driver';
+import type { SqlExecutor } from './local-database';
+import { getRowCodec } from './row-codec';
+import { IN_JSON_ARRAY } from './sql';
+
+/** Returns whole rows of `table`. `clauses` is the SQL that follows `FROM <table>`. */
+export async function selectRows<Table extends TableName>(
+  executor: SqlExecutor,
+  table: Table,
+  clauses = '',
+  parameters: SqlValue[] = [],
+): Promise<Row<Table>[]> {
+  const { fieldColumns, decodeRow } = getRowCodec(table);
+  const sql = `SELECT ${fieldColumns.join()} FROM ${table} ${clauses}`;
+  return (await executor.execute(sql, parameters)).map(decodeRow);
+}
+
+export async function selectRowById<Table extends TableName>(
+  executor: SqlExecutor,
+  table: Table,
+  id: string,
+): Promise<Row<Table> | null> {
+  const [row] = await selectRows(executor, table, 'WHERE id = ?', [id]);
+  return row ?? null;
+}
+
+export function createRowReader(executor: SqlExecutor): RowReader {
+  return {
+    readRows: (table, column, values) =>
+      selectRows(executor, table, `WHERE ${column} ${IN_JSON_ARRAY}`, [JSON.stringify(values)]),
+    readMovementsAfter: (timestamp) =>
+      selectRows(executor, 'stock_movements', 'WHERE occurredAt > ?', [timestamp]),
+  };
+}

@@ -1,0 +1,46 @@
+import type { SqlValue } from '@/platform/database-driver';
+import type { SqlExecutor } from './local-database';
+
+// Far below SQLite's limit of 32,766, so that a large write reuses one small prepared statement.
+const PARAMETERS_PER_INSERT = 2_000;
+
+/** Follows a column name, and takes a JSON array as its one parameter. */
+export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
+
+/** Runs a query whose result columns the caller declares as `Result`. */
+export async function selectAll<Result>(
+  executor: SqlExecutor,
+  sql: string,
+  parameters?: SqlValue[],
+): Promise<Result[]> {
+  return (await executor.execute(sql, parameters)) as Result[];
+}
+
+/** Runs an aggregate query, which always has one result row. */
+export async function selectOne<Result>(
+  executor: SqlExecutor,
+  sql: string,
+  parameters?: SqlValue[],
+): Promise<Result> {
+  const [result] = await selectAll<Result>(executor, sql, parameters);
+  if (result === undefined) throw new Error(`query returned no row: ${sql}`);
+  return result;
+}
+
+/** Runs `insertClause` with multi-row VALUES lists. Each entry of `valueRows` is one row. */
+export async function insertValues(
+  executor: SqlExecutor,
+  insertClause: string,
+  valueRows: SqlValue[][],
+): Promise<void> {
+  const [firstRow] = valueRows;
+  if (!firstRow) return;
+
+  const rowPlaceholder = `(${firstRow.map(() => '?').join()})`;
+  const chunkSize = Math.floor(PARAMETERS_PER_INSERT / firstRow.length);
+  for (let start = 0; start < valueRows.length; start += chunkSize) {
+    const chunk = valueRows.slice(start, start + chunkSize);
+    const placeholders = chunk.map(() => rowPlaceholder).join();
+    await executor.execute(`${insertClause} VALUES ${placeholders}`, chunk.flat());
+  }
+}

@@ -1,0 +1,136 @@
+import {
+  applyOutboxItems,
+  getEffectiveSubscriptionStatus,
+  MutationError,
+  TABLE_NAMES,
+  UnitOfWork,
+  type Actor,
+  type ItemResult,
+  type Mutation,
+  type OutboxItem,
+  type Row,
+  type Subscription,
+  type TableName,
+} from '@spineout/logic';
+import { v7 as uuidV7 } from 'uuid';
+import type { LocalDatabase, Transaction } from '@/database/local-database';
+import { createRowReader } from '@/database/row-reader';
+import { deleteRows, upsertRows, writeChanges } from '@/database/row-writer';
+import { selectOne } from '@/database/sql';
+import { restoreBaseRows, saveBaseRows } from './base-rows';
+import {
+  appendOutboxItems,
+  deleteOutboxItems,
+  finalizeAcknowledgedItems,
+  readOutboxEntries,
+} from './outbox';
+import type { SyncClock } from './sync-clock';
+
+export interface ServerChanges {
+  changes: { [Table in TableName]?: Row<Table>[] };
+  deletions: { table: string; id: string }[];
+}
+
+/** The phone's copy of the store: the server's rows with the outbox items applied on top. */
+export class LocalReplica {
+  constructor(
+    private readonly database: LocalDatabase,
+    private readonly memberId: string,
+    private readonly clock: SyncClock,
+  ) {}
+
+  /**
+   * Applies and queues `mutations` in one transaction, or throws the first `MutationError` and
+   * changes nothing. A remedy passes the rejected items that it replaces as `replacedItemIds`.
+   */
+  async executeMutations(
+    mutations: readonly Mutation[],
+    replacedItemIds: readonly string[] = [],
+  ): Promise<OutboxItem[]> {
+    const items = mutations.map((mutation) => ({
+      ...mutation,
+      id: uuidV7(),
+      createdAt: this.clock.createTimestamp(),
+    }));
+
+    await this.database.write(async (transaction) => {
+      const account = await this.readAccount(transaction);
+      if (getEffectiveSubscriptionStatus(account, this.clock.getNow()) === 'inactive') {
+        throw new MutationError('subscription_inactive', 'subscriptionStatus is inactive');
+      }
+      for (const result of await this.applyItems(transaction, account, items)) {
+        if (result.status === 'rejected') throw result.error;
+      }
+      await appendOutboxItems(transaction, items);
+      await deleteOutboxItems(transaction, replacedItemIds);
+    });
+    return items;
+  }
+
+  /** Writes the pages of one pull. With `isFullSync`, they replace all synced rows. */
+  applyPull(pages: readonly ServerChanges[], isFullSync: boolean): Promise<void> {
+    return this.rebaseOutbox(async (transaction) => {
+      if (isFullSync) await clearSyncedTables(transaction);
+      for (const page of pages) await writeServerChanges(transaction, page);
+      await finalizeAcknowledgedItems(transaction);
+    });
+  }
+
+  /** Removes items from the outbox and undoes their local effects. */
+  discardItems(itemIds: readonly string[]): Promise<void> {
+    return this.rebaseOutbox((transaction) => deleteOutboxItems(transaction, itemIds));
+  }
+
+  /** Undoes the local mutations, runs `updateBase`, and replays the items that remain. */
+  private rebaseOutbox(updateBase: (transaction: Transaction) => Promise<void>): Promise<void> {
+    return this.database.write(async (transaction) => {
+      await restoreBaseRows(transaction);
+      await updateBase(transaction);
+
+      const entries = await readOutboxEntries(transaction, ['pending', 'acknowledged']);
+      const items = entries.map((entry) => entry.item);
+      // An item whose replay is rejected stays queued, because the server decides.
+      await this.applyItems(transaction, await this.readAccount(transaction), items);
+    });
+  }
+
+  private async applyItems(
+    transaction: Transaction,
+    actor: Actor,
+    items: readonly OutboxItem[],
+  ): Promise<ItemResult[]> {
+    const unitOfWork = new UnitOfWork(createRowReader(transaction));
+    const results = await applyOutboxItems({ unitOfWork, actor, now: this.clock.getNow() }, items);
+    const changes = unitOfWork.getChanges();
+    await saveBaseRows(transaction, changes);
+    await writeChanges(transaction, changes);
+    return results;
+  }
+
+  private readAccount(transaction: Transaction): Promise<Actor & Subscription> {
+    return selectOne(
+      transaction,
+      `SELECT members.id, storeId, role, subscriptionStatus, subscriptionEndsAt, graceEndsAt
+       FROM members JOIN stores ON stores.id = storeId WHERE members.id = ?`,
+      [this.memberId],
+    );
+  }
+}
+
+async function clearSyncedTables(transaction: Transaction): Promise<void> {
+  for (const table of TABLE_NAMES) {
+    await transaction.execute(`DELETE FROM ${table}`);
+    transaction.markChanged(table);
+  }
+}
+
+async function writeServerChanges(
+  transaction: Transaction,
+  { changes, deletions }: ServerChanges,
+): Promise<void> {
+  for (const table of TABLE_NAMES) {
+    const deletedIds = deletions.filter((row) => row.table === table).map((row) => row.id);
+    await deleteRows(transaction, table, deletedIds);
+    await upsertRows<TableName>(transaction, table, changes[table] ?? []);
+  }
+}

@@ -1,0 +1,60 @@
+import { MAX_PUSH_BYTE_COUNT, MAX_PUSH_ITEM_COUNT, type OutboxItem } from '@spineout/logic';
+import { getResponseData, type ApiClient } from '@/api/api-client';
+import { hasApiErrorCode } from '@/api/api-error';
+import type { LocalDatabase } from '@/database/local-database';
+import { AdaptiveSize } from './adaptive-size';
+import { acknowledgeOutboxItems, readOutboxEntries, recordFailedAttempt } from './outbox';
+
+// One UTF-16 code unit takes at most 3 bytes in UTF-8.
+const MAX_BATCH_JSON_LENGTH = Math.floor(MAX_PUSH_BYTE_COUNT / 3);
+
+export class OutboxPusher {
+  private readonly batchSize = new AdaptiveSize(1, MAX_PUSH_ITEM_COUNT);
+
+  constructor(
+    private readonly database: LocalDatabase,
+    private readonly api: ApiClient,
+  ) {}
+
+  /** Sends batches, oldest first, until at least `itemCount` pending items are acknowledged. */
+  async pushItems(itemCount: number): Promise<void> {
+    let sentCount = 0;
+    while (sentCount < itemCount) {
+      const items = await this.readBatch();
+      if (items.length === 0) return;
+      await this.sendBatch(items);
+      sentCount += items.length;
+    }
+  }
+
+  private async readBatch(): Promise<OutboxItem[]> {
+    const entries = await this.database.read((executor) =>
+      readOutboxEntries(executor, ['pending'], this.batchSize.value),
+    );
+    const items: OutboxItem[] = [];
+    let jsonLength = 0;
+    for (const { item } of entries) {
+      jsonLength += JSON.stringify(item).length;
+      if (items.length > 0 && jsonLength > MAX_BATCH_JSON_LENGTH) break;
+      items.push(item);
+    }
+    return items;
+  }
+
+  private async sendBatch(items: OutboxItem[]): Promise<void> {
+    try {
+      const { results } = await getResponseData(this.api.POST('/sync/push', { body: { items } }));
+      await this.database.write((transaction) => acknowledgeOutboxItems(transaction, results));
+      this.batchSize.increase();
+    } catch (error) {
+      if (hasApiErrorCode(error, 'timeout', 'payload_too_large')) {
+        this.batchSize.decrease(items.length);
+      }
+      if (hasApiErrorCode(error, 'server_error')) {
+        const itemIds = items.map((item) => item.id);
+        await this.database.write((transaction) => recordFailedAttempt(transaction, itemIds));
+      }
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,140 @@
+import type { OutboxItem } from '@spineout/logic';
+import type { SqlExecutor, Transaction } from '@/database/local-database';
+import { IN_JSON_ARRAY, insertValues, selectAll, selectOne } from '@/database/sql';
+
+/** A pending item with this many failed attempts is flagged. */
+export const MAX_PUSH_ATTEMPTS = 5;
+
+/**
+ * - `pending`: the server has not answered.
+ * - `acknowledged`: the server has answered, and the next pull brings the outcome.
+ * - `rejected`: the local effect is undone, and the item stays until the user resolves it.
+ */
+export type OutboxState = 'pending' | 'acknowledged' | 'rejected';
+
+export interface OutboxEntry {
+  item: OutboxItem;
+  sequence: number;
+  state: OutboxState;
+  attempts: number;
+  errorCode: string | null;
+}
+
+export interface OutboxSummary {
+  /** Includes the flagged items. */
+  pendingCount: number;
+  flaggedCount: number;
+  acknowledgedCount: number;
+  rejectedCount: number;
+}
+
+interface OutboxRow extends Omit<OutboxEntry, 'item'> {
+  id: string;
+  tableName: string;
+  op: string;
+  payload: string;
+  createdAt: string;
+}
+
+const NO_LIMIT = -1;
+
+export async function appendOutboxItems(
+  transaction: Transaction,
+  items: readonly OutboxItem[],
+): Promise<void> {
+  await insertValues(
+    transaction,
+    'INSERT INTO outbox_items (id, tableName, op, payload, createdAt)',
+    items.map((item) => [
+      item.id,
+      item.table,
+      item.op,
+      JSON.stringify(item.payload),
+      item.createdAt,
+    ]),
+  );
+  transaction.markChanged('outbox_items');
+}
+
+/** Returns the entries that are in one of `states`, oldest first. */
+export async function readOutboxEntries(
+  executor: SqlExecutor,
+  states: readonly OutboxState[],
+  limit = NO_LIMIT,
+): Promise<OutboxEntry[]> {
+  const rows = await selectAll<OutboxRow>(
+    executor,
+    `SELECT * FROM outbox_items WHERE state ${IN_JSON_ARRAY} ORDER BY sequence LIMIT ?`,
+    [JSON.stringify(states), limit],
+  );
+  return rows.map(
+    ({ id, tableName, op, payload, createdAt, sequence, state, attempts, errorCode }) => {
+      const item = { id, table: tableName, op, payload: JSON.parse(payload) as unknown, createdAt };
+      return { item: item as OutboxItem, sequence, state, attempts, errorCode };
+    },
+  );
+}
+
+export function readOutboxSummary(executor: SqlExecutor): Promise<OutboxSummary> {
+  return selectOne<OutboxSummary>(
+    executor,
+    `SELECT count(*) FILTER (WHERE state = 'pending') AS pendingCount,
+            count(*) FILTER (WHERE state = 'pending' AND attempts >= ?) AS flaggedCount,
+            count(*) FILTER (WHERE state = 'acknowledged') AS acknowledgedCount,
+            count(*) FILTER (WHERE state = 'rejected') AS rejectedCount
+     FROM outbox_items`,
+    [MAX_PUSH_ATTEMPTS],
+  );
+}
+
+export async function recordFailedAttempt(
+  transaction: Transaction,
+  itemIds: readonly string[],
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE outbox_items SET attempts = attempts + 1 WHERE id ${IN_JSON_ARRAY}`,
+    [JSON.stringify(itemIds)],
+  );
+  transaction.markChanged('outbox_items');
+}
+
+/** Records the server's answers. Only a rejected item has an `errorCode`. */
+export async function acknowledgeOutboxItems(
+  transaction: Transaction,
+  results: readonly { id: string; errorCode?: string }[],
+): Promise<void> {
+  await transaction.execute(
+    `UPDATE outbox_items SET state = 'acknowledged' WHERE id ${IN_JSON_ARRAY}`,
+    [JSON.stringify(results.map((result) => result.id))],
+  );
+  for (const { id, errorCode } of results) {
+    if (errorCode === undefined) continue;
+    await transaction.execute('UPDATE outbox_items SET errorCode = ? WHERE id = ?', [
+      errorCode,
+      id,
+    ]);
+  }
+  transaction.markChanged('outbox_items');
+}
+
+/** Deletes the acknowledged items that the server accepted, and marks the others as rejected. */
+export async function finalizeAcknowledgedItems(transaction: Transaction): Promise<void> {
+  await transaction.execute(
+    "DELETE FROM outbox_items WHERE state = 'acknowledged' AND errorCode IS NULL",
+  );
+  await transaction.execute(
+    "UPDATE outbox_items SET state = 'rejected' WHERE state = 'acknowledged'",
+  );
+  transaction.markChanged('outbox_items');
+}
+
+export async function deleteOutboxItems(
+  transaction: Transaction,
+  itemIds: readonly string[],
+): Promise<void> {
+  if (itemIds.length === 0) return;
+  await transaction.execute(`DELETE FROM outbox_items WHERE id ${IN_JSON_ARRAY}`, [
+    JSON.stringify(itemIds),
+  ]);
+  transaction.markChanged('outbox_items');
+}

@@ -1,0 +1,81 @@
+import { hasApiErrorCode } from '@/api/api-error';
+import type { NetworkMonitor } from '@/platform/services';
+import { calculateRetryDelayMs } from './retry-delay';
+import type { CycleResult, SyncEngine } from './sync-engine';
+
+export const DEFAULT_SYNC_INTERVAL_MS = 30_000;
+const WRITE_DEBOUNCE_MS = 400;
+
+/** Starts sync cycles after writes, on reconnection, on a timer and after failures. */
+export class SyncScheduler {
+  private intervalMs = DEFAULT_SYNC_INTERVAL_MS;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private unsubscribeNetwork: (() => void) | null = null;
+  private hasUnsentWrite = false;
+  private serverErrorCount = 0;
+  private otherErrorCount = 0;
+
+  constructor(
+    private readonly engine: Pick<SyncEngine, 'runCycle' | 'status'>,
+    private readonly networkMonitor: NetworkMonitor,
+  ) {}
+
+  start(): void {
+    this.unsubscribeNetwork = this.networkMonitor.subscribe((isOnline) => {
+      this.engine.status.setState({ isOnline });
+      if (isOnline) this.scheduleCycle(0);
+    });
+  }
+
+  stop(): void {
+    this.unsubscribeNetwork?.();
+    this.unsubscribeNetwork = null;
+    clearTimeout(this.timer);
+  }
+
+  /** Runs a cycle regardless of any backoff, for the foreground event and the user's Retry. */
+  async syncNow(): Promise<CycleResult> {
+    clearTimeout(this.timer);
+    this.hasUnsentWrite = false;
+    const result = await this.engine.runCycle();
+    const isStopped = this.unsubscribeNetwork === null;
+    if (!isStopped) this.scheduleCycle(this.recordResult(result));
+    return result;
+  }
+
+  /** Schedules a push. Further writes do not postpone it, so continuous scanning still syncs. */
+  notifyWrite(): void {
+    if (this.hasUnsentWrite) return;
+    this.hasUnsentWrite = true;
+    if (!this.isBackingOff()) this.scheduleCycle(WRITE_DEBOUNCE_MS);
+  }
+
+  setIntervalMs(intervalMs: number): void {
+    const isShorter = intervalMs < this.intervalMs;
+    this.intervalMs = intervalMs;
+    if (isShorter && !this.isBackingOff()) this.scheduleCycle(0);
+  }
+
+  /** Updates the failure counts and returns the delay until the next cycle. */
+  private recordResult({ error, hasMore }: CycleResult): number {
+    if (hasApiErrorCode(error, 'server_error')) {
+      return calculateRetryDelayMs(error, ++this.serverErrorCount);
+    }
+    if (error && !hasMore) return calculateRetryDelayMs(error, ++this.otherErrorCount);
+
+    this.serverErrorCount = 0;
+    this.otherErrorCount = 0;
+    if (hasMore) return 0;
+    return this.hasUnsentWrite ? WRITE_DEBOUNCE_MS : this.intervalMs;
+  }
+
+  private isBackingOff(): boolean {
+    return this.serverErrorCount + this.otherErrorCount > 0;
+  }
+
+  private scheduleCycle(delayMs: number): void {
+    clearTimeout(this.timer);
+    if (!this.engine.status.getState().isOnline) return;
+    this.timer = setTimeout(() => void this.syncNow(), delayMs);
+  }
+}
