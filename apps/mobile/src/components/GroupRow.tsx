@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing, type ColorName } from '@/theme';
+import { Icon } from './Icon';
+import { VStack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface GroupRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string | null;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  leading?: ReactNode;
+  /** Replaces the chevron that a pressable row has by default. Pass null for none. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function GroupRow({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  leading,
+  onPress,
+  trailing = onPress && <Icon source={ChevronRight} size={16} color="textSecondary" />,
+}: GroupRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <VStack isFlexible>
+        <Text variant="rowTitle" color={titleColor}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="secondary" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </VStack>
+      {value !== undefined && (
+        <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={groupRowStyle}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={groupRowStyle}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  value: { maxWidth: '50%' },
+});
+
+/** The layout of a row in a `RowGroup`, for rows with custom content. */
+export const groupRowStyle = styles.row;

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing, type ColorName } from '@/theme';
+import { Icon, type IconSource } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MAX_BADGE_COUNT = 99;
+
+interface IconButtonProps {
+  icon: IconSource;
+  /** The accessible name. */
+  label: string;
+  onPress: () => void;
+  /** `plain` has no surface, for use inside a field or a row. */
+  variant?: 'raised' | 'plain' | 'selected';
+  color?: ColorName;
+  badgeCount?: number;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'raised',
+  color = variant === 'selected' ? 'onAccent' : 'text',
+  badgeCount = 0,
+  isDisabled,
+}: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View>
+      <Touchable
+        aria-label={label}
+        isDisabled={isDisabled}
+        onPress={onPress}
+        style={[styles.button, styles[variant]]}
+      >
+        <Icon source={icon} color={isDisabled ? 'border' : color} />
+      </Touchable>
+      {badgeCount > 0 && (
+        <View aria-hidden style={styles.badge}>
+          <Text variant="pill" color="onStatusFill" allowFontScaling={false}>
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+  raised: { backgroundColor: colors.raised, borderWidth: sizes.border, borderColor: colors.border },
+  plain: {},
+  selected: { backgroundColor: colors.accent },
+  badge: {
+    position: 'absolute',
+    top: -spacing.xs,
+    right: -spacing.xs,
+    minWidth: 18,
+    height: 18,
+    paddingHorizontal: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.warningFill,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,81 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useAppStores } from '@/state/AppStoresContext';
+import { createThemedStyles, durationsMs, radii, sizes, spacing } from '@/theme';
+import { Icon } from './Icon';
+import { TONE_ICONS } from './Notice';
+import { HStack } from './Stack';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+const SHORT_DURATION_MS = 3_000;
+const LONG_DURATION_MS = 7_000;
+// Clears a page footer or the tab bar.
+const BOTTOM_OFFSET = 78;
+
+export function ToastOverlay(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { toast, dismissToast } = useStore(useAppStores().toastStore);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const isLong = toast.action !== undefined || toast.tone === 'error';
+    const timer = setTimeout(dismissToast, isLong ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, dismissToast]);
+
+  if (!toast) return null;
+  const { message, action, tone = 'success' } = toast;
+  const bottom = Math.max(insets.bottom, spacing.md) + BOTTOM_OFFSET;
+
+  return (
+    <KeyboardStickyView style={[styles.overlay, { bottom }]}>
+      <Animated.View entering={FadeInDown.duration(durationsMs.toast)} style={styles.toast}>
+        <HStack gap="md" isFlexible style={styles.content}>
+          <Icon source={TONE_ICONS[tone]} size={18} color={tone} />
+          <Text role="status" variant="label" numberOfLines={4} style={styles.message}>
+            {message}
+          </Text>
+        </HStack>
+        {action && (
+          <TextButton
+            label={action.label}
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.group,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.raised,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+  },
+  content: { paddingVertical: spacing.md },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,52 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { BottomSheet } from './BottomSheet';
+import type { SheetProps } from './SheetPanel';
+
+interface ConfirmSheetProps extends SheetProps, PropsWithChildren {
+  title: string;
+  /** States the consequence of confirming. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** The caller closes the sheet when its action has succeeded. */
+  onConfirm: () => void;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  errorMessage?: string | null;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  isDestructive,
+  isBusy,
+  errorMessage,
+  children,
+  ...sheetProps
+}: ConfirmSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet {...sheetProps}>
+      <Text color="textSecondary">{message}</Text>
+      {children}
+      {!!errorMessage && <Notice tone="error" message={errorMessage} />}
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+      <Button
+        label={cancelLabel ?? t('common.cancel')}
+        variant="secondary"
+        onPress={sheetProps.onClose}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,3 @@
+export const counts = {};
+
+export const countErrors = {};

@@ -1,0 +1,31 @@
+import { auth, authErrors } from './auth';
+import { common, commonErrors, validation } from './common';
+import { countErrors, counts } from './counts';
+import { orderErrors, orders } from './orders';
+import { productErrors, products } from './products';
+import { scanning } from './scanning';
+import { settings, settingsErrors } from './settings';
+import { stock } from './stock';
+import { sync } from './sync';
+
+export const en = {
+  auth,
+  common,
+  counts,
+  orders,
+  products,
+  scanning,
+  settings,
+  stock,
+  sync,
+  validation,
+  /** Keyed by the error codes of the server and of the mutation handlers. */
+  errors: {
+    ...commonErrors,
+    ...authErrors,
+    ...countErrors,
+    ...orderErrors,
+    ...productErrors,
+    ...settingsErrors,
+  },
+};

@@ -1,0 +1,5 @@
+export type { ColorName, StatusTone } from './colors';
+export * from './cover-palettes';
+export * from './metrics';
+export * from './theme';
+export * from './typography';
