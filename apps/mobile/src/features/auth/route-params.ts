@@ -1,0 +1,4 @@
+export type AuthRouteParams = {
+  SignIn: undefined;
+  CreateStore: undefined;
+};

@@ -1,0 +1,3 @@
+export const countItemDescribers = {};
+
+export const countRowDescribers = {};

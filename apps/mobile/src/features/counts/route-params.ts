@@ -1,0 +1,1 @@
+export type CountRouteParams = Record<never, never>;

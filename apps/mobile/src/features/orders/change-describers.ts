@@ -1,0 +1,3 @@
+export const orderItemDescribers = {};
+
+export const orderRowDescribers = {};

@@ -1,0 +1,1 @@
+export type OrderRouteParams = Record<never, never>;

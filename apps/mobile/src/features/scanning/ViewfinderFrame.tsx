@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import type { ScanOutcome } from '@/platform/services';
+import { useColors } from '@/theme';
+
+const STROKE_WIDTH = 4;
+const CORNER_RADIUS = 18;
+const CORNER_LENGTH = 40;
+
+interface ViewfinderFrameProps {
+  width: number;
+  height: number;
+  outcome: ScanOutcome | null;
+}
+
+/** Four corner marks, which turn green or red for a moment after a scan. */
+export function ViewfinderFrame({ width, height, outcome }: ViewfinderFrameProps): ReactNode {
+  const colors = useColors();
+  const inset = STROKE_WIDTH / 2;
+  const corners = [
+    buildCornerPath(inset, inset, 1, 1),
+    buildCornerPath(width - inset, inset, -1, 1),
+    buildCornerPath(inset, height - inset, 1, -1),
+    buildCornerPath(width - inset, height - inset, -1, -1),
+  ];
+  return (
+    <View aria-hidden>
+      <Svg width={width} height={height}>
+        <Path
+          d={corners.join('')}
+          fill="none"
+          stroke={colors[outcome ?? 'text']}
+          strokeWidth={STROKE_WIDTH}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+function buildCornerPath(x: number, y: number, xDirection: number, yDirection: number): string {
+  return (
+    `M${x} ${y + yDirection * CORNER_LENGTH}V${y + yDirection * CORNER_RADIUS}` +
+    `Q${x} ${y} ${x + xDirection * CORNER_RADIUS} ${y}H${x + xDirection * CORNER_LENGTH}`
+  );
+}

@@ -1,0 +1,29 @@
+import Store from 'lucide-react-native/icons/store';
+import { selectRowById } from '@/database/row-reader';
+import type { ItemDescribers, RowDescribers } from '@/features/sync-status/change-description';
+
+export const settingsItemDescribers = {
+  'stores.update': {
+    async describeItems({ executor, t }, [{ payload }]) {
+      const store = await selectRowById(executor, 'stores', payload.id);
+      return { icon: Store, title: t('sync.changes.storeEdited'), subject: store?.name ?? '' };
+    },
+  },
+} satisfies Partial<ItemDescribers>;
+
+export const settingsRowDescribers: RowDescribers = {
+  stores: {
+    describeRow: ({ t, formatters }, store) => ({
+      subject: store.name,
+      fields: {
+        name: { label: t('sync.storeFields.name') },
+        currency: { label: t('sync.storeFields.currency') },
+        timeZone: { label: t('sync.storeFields.timeZone') },
+        defaultTaxRate: {
+          label: t('sync.storeFields.defaultTaxRate'),
+          formatValue: (rate) => formatters.formatRate(String(rate)),
+        },
+      },
+    }),
+  },
+};

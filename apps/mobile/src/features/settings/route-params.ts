@@ -1,0 +1,1 @@
+export type SettingsRouteParams = Record<never, never>;

@@ -1,0 +1,49 @@
+import type { Product } from '@spineout/logic';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow, Text, useSheet } from '@/components';
+import { useAction } from '@/features/errors/useAction';
+import { buildArchivedUpdate } from '@/features/products/product-mutations';
+import { useAccount } from '@/features/session/AccountContext';
+import { useSession } from '@/features/session/SessionContext';
+import { AdjustStockSheet } from './AdjustStockSheet';
+import { useRecordMovements } from './useRecordMovements';
+
+/** The footer of Product detail. */
+export function ProductActions({ product }: { product: Product }): ReactNode {
+  const { t } = useTranslation();
+  const { isAdmin } = useAccount();
+  const { executeMutations } = useSession();
+  const adjustSheet = useSheet();
+  const recordMovements = useRecordMovements();
+  const restore = useAction(() => executeMutations([buildArchivedUpdate(product.id, false)]));
+  const sellOne = useAction(() =>
+    recordMovements(
+      [{ productId: product.id, delta: -1, reason: 'sale_adjust' }],
+      t('stock.soldOne'),
+    ),
+  );
+
+  if (product.archived && isAdmin) {
+    return <Button icon={ArchiveRestore} label={t('products.restore')} onPress={restore.run} />;
+  }
+  if (product.archived) {
+    return (
+      <Text color="textSecondary" align="center">
+        {t('products.archivedStaffHint')}
+      </Text>
+    );
+  }
+  return (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t(isAdmin ? 'stock.adjust.action' : 'stock.adjust.refund.label')}
+        onPress={adjustSheet.open}
+      />
+      <Button label={t('stock.sellOne')} onPress={sellOne.run} />
+      <AdjustStockSheet {...adjustSheet.props} product={product} />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Product } from '@spineout/logic';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Text, VStack } from '@/components';
+import { useFormatters } from '@/features/format/FormattersProvider';
+import { getOnHandColor } from '@/features/products/product-display';
+import { createThemedStyles, sizes, spacing, textStyles } from '@/theme';
+
+const MAX_MAIN_FIGURE_LENGTH = 4;
+
+export function StockCard({ product }: { product: Product }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatCount, formatDate } = useFormatters();
+  const { location, lastCountedAt, reorderLevel } = product;
+  const onHandText = formatCount(product.onHand);
+
+  return (
+    <Card style={styles.card}>
+      <VStack accessible isFlexible>
+        <Text variant="caption" color="textSecondary">
+          {t('products.fields.onHand')}
+        </Text>
+        <View style={styles.value}>
+          <Text
+            testID="on-hand"
+            variant={onHandText.length > MAX_MAIN_FIGURE_LENGTH ? 'figure' : 'mainFigure'}
+            color={getOnHandColor(product)}
+          >
+            {onHandText}
+          </Text>
+        </View>
+        <Text variant="secondary" color="textSecondary">
+          {lastCountedAt === null
+            ? t('stock.neverCounted')
+            : t('stock.countedOn', { date: formatDate(lastCountedAt) })}
+        </Text>
+      </VStack>
+      <View style={styles.divider} />
+      <VStack accessible isFlexible>
+        <Text variant="caption" color="textSecondary">
+          {t('products.fields.location')}
+        </Text>
+        <View style={styles.value}>
+          <Text variant="figure" color={location === null ? 'textSecondary' : 'text'}>
+            {location ?? t('stock.noLocation')}
+          </Text>
+        </View>
+        <Text variant="secondary" color="textSecondary">
+          {reorderLevel > 0
+            ? t('stock.reorderAt', { qty: formatCount(reorderLevel) })
+            : t('stock.noReorderLevel')}
+        </Text>
+      </VStack>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { flexDirection: 'row', gap: spacing.lg },
+  value: { flexGrow: 1, minHeight: textStyles.mainFigure.lineHeight, justifyContent: 'center' },
+  divider: { width: sizes.border, backgroundColor: colors.border },
+}));

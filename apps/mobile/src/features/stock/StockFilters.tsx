@@ -1,0 +1,102 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  FilterChip,
+  FilterChipRow,
+  IconButton,
+  PickerSheet,
+  SearchInput,
+  useSheet,
+  VStack,
+} from '@/components';
+import { useFormatters } from '@/features/format/FormattersProvider';
+import { useLocations, useProductCounts } from '@/features/products/product-hooks';
+import {
+  PRODUCT_SORTS,
+  type ProductFilter,
+  type ProductSearch,
+} from '@/features/products/product-search';
+import { spacing } from '@/theme';
+
+interface StockFiltersProps {
+  search: ProductSearch;
+  onChange: (search: ProductSearch) => void;
+}
+
+export function StockFilters({ search, onChange }: StockFiltersProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const counts = useProductCounts(search.locationKey);
+  const locations = useLocations();
+  const sortSheet = useSheet();
+  const locationSheet = useSheet();
+
+  const filters: ProductFilter[] = ['all', 'lowStock', 'books', 'merchandise'];
+  if (counts?.archived || search.filter === 'archived') filters.push('archived');
+  const selectedLocation = locations.find(({ locationKey }) => locationKey === search.locationKey);
+
+  return (
+    <VStack gap="sm" style={styles.container}>
+      <SearchInput
+        placeholder={t('stock.searchPlaceholder')}
+        value={search.text}
+        onChangeText={(text) => onChange({ ...search, text })}
+        trailing={
+          <IconButton
+            variant="plain"
+            icon={ArrowUpDown}
+            color={search.sort === 'title' ? 'textSecondary' : 'accentText'}
+            label={t('stock.sortBy')}
+            onPress={sortSheet.open}
+          />
+        }
+      />
+      <FilterChipRow>
+        {filters.map((filter) => (
+          <FilterChip
+            key={filter}
+            label={t(`stock.filters.${filter}`)}
+            count={counts && formatCount(counts[filter])}
+            isSelected={search.filter === filter}
+            onPress={() => onChange({ ...search, filter })}
+          />
+        ))}
+        <FilterChip
+          icon={MapPin}
+          label={selectedLocation?.location ?? t('products.fields.location')}
+          isSelected={search.locationKey !== null}
+          onPress={locationSheet.open}
+        />
+      </FilterChipRow>
+
+      <PickerSheet
+        {...sortSheet.props}
+        title={t('stock.sortBy')}
+        options={PRODUCT_SORTS.map((sort) => ({ value: sort, label: t(`stock.sorts.${sort}`) }))}
+        value={search.sort}
+        onChange={(sort) => onChange({ ...search, sort })}
+      />
+      <PickerSheet
+        {...locationSheet.props}
+        title={t('products.fields.location')}
+        options={[
+          { value: null, label: t('stock.allLocations') },
+          ...locations.map(({ locationKey, location, productCount }) => ({
+            value: locationKey,
+            label: location,
+            description: t('common.titleCount', { count: productCount }),
+          })),
+        ]}
+        value={search.locationKey}
+        onChange={(locationKey) => onChange({ ...search, locationKey })}
+      />
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+});

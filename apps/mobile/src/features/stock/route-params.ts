@@ -1,0 +1,7 @@
+export type StockRouteParams = {
+  Scanner: undefined;
+  ProductDetail: { productId: string };
+  ProductHistory: { productId: string };
+  ProductCreate: { code?: string } | undefined;
+  ProductEdit: { productId: string };
+};

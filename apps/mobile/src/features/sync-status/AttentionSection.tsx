@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionHeader, Text, VStack } from '@/components';
+import { getErrorCodeMessage } from '@/features/errors/error-message';
+import { useAction } from '@/features/errors/useAction';
+import { joinDetails } from '@/features/format/join-details';
+import { useSession } from '@/features/session/SessionContext';
+import { useShowToast } from '@/state/AppStoresContext';
+import { MAX_PUSH_ATTEMPTS } from '@/sync/outbox';
+import { AttentionCard } from './AttentionCard';
+import type { Remedy } from './change-description';
+import type { OutboxGroup, OutboxGroupList } from './outbox-groups';
+
+interface AttentionSectionProps {
+  flaggedCount: number;
+  rejected: OutboxGroupList;
+  onDiscard: (group: OutboxGroup) => void;
+}
+
+export function AttentionSection({
+  flaggedCount,
+  rejected,
+  onDiscard,
+}: AttentionSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { executeMutations, syncScheduler } = useSession();
+  const showToast = useShowToast();
+  const applyRemedy = useAction(async (group: OutboxGroup, remedy: Remedy) => {
+    if ('navigationAction' in remedy) {
+      navigation.dispatch(remedy.navigationAction);
+      return;
+    }
+    await executeMutations(remedy.mutations, group.itemIds);
+    showToast({ message: t('sync.remedyDone') });
+  });
+  if (flaggedCount === 0 && rejected.groups.length === 0) return null;
+
+  return (
+    <VStack>
+      <SectionHeader title={t('sync.sections.needsAttention')} />
+      <VStack gap="md">
+        {flaggedCount > 0 && (
+          <AttentionCard
+            title={t('sync.flaggedTitle', { count: flaggedCount })}
+            message={t('sync.flaggedMessage', { attempts: MAX_PUSH_ATTEMPTS })}
+            actions={[{ label: t('common.retry'), onPress: () => void syncScheduler.syncNow() }]}
+          />
+        )}
+        {rejected.groups.map((group) => (
+          <AttentionCard
+            key={group.key}
+            title={
+              group.rejectedTitle ??
+              t('sync.rejectedTitle', { change: joinDetails(group.title, group.subject) })
+            }
+            message={getErrorCodeMessage(t, group.errorCode ?? 'unexpected')}
+            actions={[
+              ...(group.remedies ?? []).map((remedy) => ({
+                label: remedy.label,
+                onPress: () => applyRemedy.run(group, remedy),
+              })),
+              { label: t('sync.discard'), onPress: () => onDiscard(group) },
+            ]}
+          />
+        ))}
+        {rejected.omittedItemCount > 0 && (
+          <Text variant="secondary" color="textSecondary">
+            {t('sync.moreChanges', { count: rejected.omittedItemCount })}
+          </Text>
+        )}
+      </VStack>
+    </VStack>
+  );
+}

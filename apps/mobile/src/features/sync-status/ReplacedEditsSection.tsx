@@ -1,0 +1,83 @@
+import type { Mutation } from '@spineout/logic';
+import History from 'lucide-react-native/icons/history';
+import Merge from 'lucide-react-native/icons/merge';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BottomSheet,
+  Button,
+  GroupRow,
+  IconTile,
+  Notice,
+  RowGroup,
+  SectionHeader,
+  Text,
+  VStack,
+} from '@/components';
+import { useAction } from '@/features/errors/useAction';
+import { joinDetails } from '@/features/format/join-details';
+import { useAccount } from '@/features/session/AccountContext';
+import { useSession } from '@/features/session/SessionContext';
+import { useShowToast } from '@/state/AppStoresContext';
+import type { ReplacedEdit } from './replaced-edits';
+
+export function ReplacedEditsSection({ edits }: { edits: ReplacedEdit[] }): ReactNode {
+  const { t } = useTranslation();
+  const { isReadOnly } = useAccount();
+  const { executeMutations } = useSession();
+  const showToast = useShowToast();
+  const [selectedEdit, setSelectedEdit] = useState<ReplacedEdit | null>(null);
+  const restore = useAction(async (mutation: Mutation) => {
+    await executeMutations([mutation]);
+    setSelectedEdit(null);
+    showToast({ message: t('sync.conflicts.restored') });
+  });
+  if (edits.length === 0) return null;
+
+  const restoration = selectedEdit?.restoration;
+  return (
+    <VStack>
+      <SectionHeader title={t('sync.sections.replacedEdits')} />
+      <RowGroup>
+        {edits.map((edit) =>
+          edit.kind === 'duplicate_product' ? (
+            <GroupRow
+              key={edit.id}
+              title={edit.subject}
+              subtitle={t('sync.conflicts.duplicate')}
+              leading={<IconTile icon={Merge} />}
+              onPress={edit.restoration ? () => setSelectedEdit(edit) : undefined}
+            />
+          ) : (
+            <GroupRow
+              key={edit.id}
+              title={joinDetails(edit.subject, edit.fieldLabel)}
+              subtitle={t('sync.conflicts.replaced', {
+                losing: edit.losingText,
+                winning: edit.winningText,
+              })}
+              leading={<IconTile icon={History} />}
+              onPress={() => setSelectedEdit(edit)}
+            />
+          ),
+        )}
+      </RowGroup>
+
+      <BottomSheet
+        isOpen={selectedEdit !== null}
+        onClose={() => setSelectedEdit(null)}
+        title={joinDetails(selectedEdit?.subject, selectedEdit?.fieldLabel)}
+      >
+        <Text color="textSecondary">{t('sync.conflicts.sheetMessage')}</Text>
+        <RowGroup>
+          <GroupRow title={t('sync.conflicts.kept')} subtitle={selectedEdit?.winningText} />
+          <GroupRow title={t('sync.conflicts.lost')} subtitle={selectedEdit?.losingText} />
+        </RowGroup>
+        {restoration === null && <Notice tone="success" message={t('sync.conflicts.isRestored')} />}
+        {restoration && !isReadOnly && (
+          <Button label={t('sync.conflicts.restore')} onPress={() => restore.run(restoration)} />
+        )}
+      </BottomSheet>
+    </VStack>
+  );
+}

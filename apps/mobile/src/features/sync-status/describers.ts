@@ -1,0 +1,22 @@
+import { countItemDescribers, countRowDescribers } from '@/features/counts/change-describers';
+import { orderItemDescribers, orderRowDescribers } from '@/features/orders/change-describers';
+import {
+  settingsItemDescribers,
+  settingsRowDescribers,
+} from '@/features/settings/change-describers';
+import { stockItemDescribers, stockRowDescribers } from '@/features/stock/change-describers';
+import type { ItemDescriber, ItemDescribers, RowDescriber } from './change-description';
+
+export const ITEM_DESCRIBERS: Record<string, ItemDescriber> = {
+  ...stockItemDescribers,
+  ...countItemDescribers,
+  ...orderItemDescribers,
+  ...settingsItemDescribers,
+} satisfies ItemDescribers;
+
+export const ROW_DESCRIBERS: Record<string, RowDescriber> = {
+  ...stockRowDescribers,
+  ...countRowDescribers,
+  ...orderRowDescribers,
+  ...settingsRowDescribers,
+};

@@ -1,0 +1,22 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useContext, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { SheetHost } from '@/components';
+import { ColorSchemeContext } from '@/theme';
+import { createNavigationTheme } from '@/theme/library-themes';
+import { RootStack } from './root-stack';
+
+/** A themed navigation container whose `children` are `RootStack.Screen` elements. */
+export function StackNavigator({ children }: PropsWithChildren): ReactNode {
+  const scheme = useContext(ColorSchemeContext);
+  const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+  return (
+    <NavigationContainer theme={theme}>
+      <RootStack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={(screen) => <SheetHost>{screen.children}</SheetHost>}
+      >
+        {children}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,95 @@
+import { emailSchema, MAX_PASSWORD_LENGTH } from '@spineout/logic';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { z } from 'zod';
+import { useStore } from 'zustand';
+import {
+  Button,
+  FormInput,
+  HStack,
+  Notice,
+  Page,
+  PageScrollView,
+  ShelfIllustration,
+  Text,
+  TextButton,
+  VStack,
+  Wordmark,
+} from '@/components';
+import { EMAIL_INPUT_PROPS } from '@/features/auth/input-props';
+import { useStartSession } from '@/features/auth/useStartSession';
+import { useAction } from '@/features/errors/useAction';
+import { useSchemaForm } from '@/features/forms/useSchemaForm';
+import type { ScreenProps } from '@/navigation/root-stack';
+import { useAppStores } from '@/state/AppStoresContext';
+import { SHORT_WINDOW_HEIGHT, spacing } from '@/theme';
+
+const signInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+});
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const { t } = useTranslation();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const sessionState = useStore(useAppStores().sessionManager.store);
+  const { reason, email } =
+    sessionState.status === 'signedOut' ? sessionState : { reason: null, email: '' };
+  const startSession = useStartSession();
+  const form = useSchemaForm(signInSchema, { email, password: '' });
+  const signIn = useAction(
+    form.handleSubmit((body) => startSession((api) => api.POST('/auth/login', { body }))),
+    'inline',
+  );
+
+  return (
+    <Page>
+      <PageScrollView>
+        <VStack gap="xl" style={styles.introduction}>
+          <Wordmark />
+          {!isShortWindow && <ShelfIllustration />}
+          <Text role="heading" variant="screenTitle">
+            {t('auth.tagline')}
+          </Text>
+        </VStack>
+        {reason !== null && reason !== 'requested' && (
+          <Notice tone="warning" message={t(`auth.signOutReasons.${reason}`)} />
+        )}
+        <FormInput
+          form={form}
+          name="email"
+          nextName="password"
+          label={t('auth.email')}
+          placeholder={t('auth.emailPlaceholder')}
+          {...EMAIL_INPUT_PROPS}
+        />
+        <FormInput
+          form={form}
+          name="password"
+          label={t('auth.password')}
+          isPassword
+          autoComplete="current-password"
+          enterKeyHint="go"
+          onSubmitEditing={() => signIn.run()}
+        />
+        <VStack gap="md" style={styles.actions}>
+          {signIn.errorMessage !== null && <Notice tone="error" message={signIn.errorMessage} />}
+          <Button label={t('auth.signIn')} isBusy={signIn.isBusy} onPress={signIn.run} />
+          <HStack style={styles.links}>
+            <TextButton
+              label={t('auth.createStore')}
+              onPress={() => navigation.navigate('CreateStore')}
+            />
+          </HStack>
+        </VStack>
+      </PageScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  actions: { paddingTop: spacing.sm },
+  links: { justifyContent: 'space-between', flexWrap: 'wrap' },
+});

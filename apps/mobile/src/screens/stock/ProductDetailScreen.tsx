@@ -1,0 +1,81 @@
+import type { Product } from '@spineout/logic';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  FigureRow,
+  IconButton,
+  Page,
+  PageScrollView,
+  SectionHeader,
+  Text,
+  TopBar,
+  VStack,
+} from '@/components';
+import { QueryContent } from '@/features/errors/QueryContent';
+import { useFormatters } from '@/features/format/FormattersProvider';
+import { useProduct } from '@/features/products/product-hooks';
+import { useAccount } from '@/features/session/AccountContext';
+import { MissingProductState } from '@/features/stock/MissingProductState';
+import { ProductActions } from '@/features/stock/ProductActions';
+import { ProductHero } from '@/features/stock/ProductHero';
+import { RecentHistory } from '@/features/stock/RecentHistory';
+import { StockCard } from '@/features/stock/StockCard';
+import type { ScreenProps } from '@/navigation/root-stack';
+
+export function ProductDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ProductDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { isReadOnly } = useAccount();
+  const query = useProduct(route.params.productId);
+  return (
+    <Page>
+      <TopBar>
+        {query.data && !isReadOnly && (
+          <IconButton
+            icon={Pencil}
+            label={t('products.edit')}
+            onPress={() => navigation.navigate('ProductEdit', route.params)}
+          />
+        )}
+      </TopBar>
+      <QueryContent query={query}>
+        {(product) => (product ? <ProductDetail product={product} /> : <MissingProductState />)}
+      </QueryContent>
+    </Page>
+  );
+}
+
+function ProductDetail({ product }: { product: Product }): ReactNode {
+  const { t } = useTranslation();
+  const { isReadOnly } = useAccount();
+  const { formatMoney, formatRate } = useFormatters();
+  const formatPrice = (price: number): string =>
+    price === 0 ? t('products.noPrice') : formatMoney(price);
+
+  return (
+    <PageScrollView footer={!isReadOnly && <ProductActions product={product} />}>
+      <ProductHero product={product} />
+      <StockCard product={product} />
+      <FigureRow
+        figures={[
+          { label: t('products.retail'), value: formatPrice(product.retailPrice) },
+          { label: t('products.cost'), value: formatPrice(product.costPrice) },
+          { label: t('products.tax'), value: formatRate(product.taxRate) },
+        ]}
+      />
+      {product.notes !== null && (
+        <VStack>
+          <SectionHeader title={t('products.fields.notes')} />
+          <Card>
+            <Text selectable>{product.notes}</Text>
+          </Card>
+        </VStack>
+      )}
+      <RecentHistory productId={product.id} />
+    </PageScrollView>
+  );
+}
