@@ -26,7 +26,7 @@ function buildBundle(platform, bundlePath) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${REPOSITORY_ROOT}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ];
   execFileSync('react-native', cliArguments, {
     cwd: MOBILE_DIRECTORY,
@@ -37,7 +37,8 @@ function buildBundle(platform, bundlePath) {
 
 function assertProductionModules(bundlePath) {
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  const forbiddenModules = findForbiddenModules(sources);
+  const modulePaths = sources.map((source) => path.relative(REPOSITORY_ROOT, source));
+  const forbiddenModules = findForbiddenModules(modulePaths);
   if (forbiddenModules.length > 0) {
     throw new Error(`${bundlePath} contains forbidden modules:\n${forbiddenModules.join('\n')}`);
   }

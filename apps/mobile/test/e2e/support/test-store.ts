@@ -8,7 +8,7 @@ export async function createTestStore(overrides: object = {}) {
   const admin = await createMember('/auth/register', {
     storeName: 'Test Books',
     currency: 'USD',
-    defaultTaxRate: 0.1,
+    defaultTaxRate: '0.1',
     displayName: 'Test Admin',
     ...overrides,
   });
