@@ -17,7 +17,7 @@
 
 .barcode-label {
   position: absolute;
-  top: 42%;
+  top: 38%;
   left: 50%;
   width: 150px;
   height: 60px;
