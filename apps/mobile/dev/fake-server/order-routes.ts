@@ -1,0 +1,3 @@
+import type { FakeRoute } from './fake-route';
+
+export const orderRoutes: FakeRoute[] = [];
