@@ -1,0 +1,29 @@
+import { pressButton } from '../e2e/support/actions';
+import { captureScreen, DEMO_ADMIN, test } from './support/fixtures';
+
+test('scanner with a camera', async ({ openDevice }) => {
+  const { page, signIn, setVisibleCode } = await openDevice();
+  await signIn(DEMO_ADMIN);
+  await pressButton(page, 'Scan');
+  await captureScreen(page, 'scanner', 'Scan a barcode');
+  await setVisibleCode('9780169238674');
+  await captureScreen(page, 'scanner-unknown', 'The Name of the Rose');
+  await pressButton(page, 'Type a code');
+  await page.getByLabel('ISBN or barcode number').fill('9780000000001');
+  await pressButton(page, 'Look up');
+  await captureScreen(page, 'scanner-invalid', 'Invalid check digit.');
+  await pressButton(page, 'Search by title or author');
+  await captureScreen(page, 'scanner-search', 'Find a product');
+});
+
+test('scanner without a camera', async ({ openDevice }) => {
+  const { page, signIn, setCameraPermission, setCameraSource } = await openDevice();
+  await signIn(DEMO_ADMIN);
+  await setCameraPermission('undetermined');
+  await pressButton(page, 'Scan');
+  await captureScreen(page, 'scanner-permission', 'Scan with the camera');
+  await setCameraPermission('denied');
+  await captureScreen(page, 'scanner-denied', 'Camera access is off');
+  await setCameraSource('none');
+  await captureScreen(page, 'scanner-no-camera', 'No camera found');
+});

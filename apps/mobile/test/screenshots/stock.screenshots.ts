@@ -1,0 +1,85 @@
+import { buildProductInsert, buildStockLevelInsert } from '@spineout/logic/dev/sample-rows';
+import { pressButton } from '../e2e/support/actions';
+import { captureScreen, DEMO_ADMIN, DEMO_STAFF, test } from './support/fixtures';
+
+test('stock list', async ({ openDevice }) => {
+  const { page, signIn } = await openDevice();
+  await signIn(DEMO_ADMIN);
+  await captureScreen(page, 'stock-list', /^978\d{10}$/);
+  await pressButton(page, 'Sort by');
+  await captureScreen(page, 'stock-sort', 'Recently added');
+  await pressButton(page, 'Close');
+  await page.getByRole('checkbox', { name: 'Location' }).click();
+  await captureScreen(page, 'stock-locations', 'All locations');
+  await pressButton(page, 'Close');
+  await page.getByRole('checkbox', { name: 'Low stock' }).click();
+  await captureScreen(page, 'stock-low', /^Low$/);
+  await page.getByRole('searchbox').fill('zzz');
+  await captureScreen(page, 'stock-no-results', 'Nothing found');
+});
+
+test('empty store and product creation', async ({ openDevice, store }) => {
+  const { page, signIn } = await openDevice();
+  await signIn(store.admin);
+  await captureScreen(page, 'stock-empty', 'No products yet');
+  await pressButton(page, 'Add product');
+  await page.getByLabel('Code', { exact: true }).fill('9780000000001');
+  await pressButton(page, 'Save product');
+  await captureScreen(page, 'product-create-errors', 'Invalid check digit.');
+  await page.getByLabel('Code', { exact: true }).fill('9780306406157');
+  await captureScreen(page, 'product-create-prefilled', 'book catalog');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'product-create-discard', 'Keep editing');
+});
+
+test('product as administrator', async ({ openDevice }) => {
+  const { page, signIn, setOnline } = await openDevice();
+  await signIn(DEMO_ADMIN);
+  await page.getByRole('searchbox').fill('midnight library');
+  await pressButton(page, /^The Midnight Library/);
+  await captureScreen(page, 'product-detail', 'See all');
+  await pressButton(page, 'See all');
+  await captureScreen(page, 'product-history', 'Received');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Adjust');
+  await captureScreen(page, 'product-adjust', 'Adjust stock');
+  await pressButton(page, 'Close');
+  await setOnline(false);
+  await pressButton(page, 'Sell one');
+  await captureScreen(page, 'product-sold', 'Undo');
+  await pressButton(page, 'Edit product');
+  await page.getByText('Archive product').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'product-edit', 'Archive product');
+  await pressButton(page, /^Archive product/);
+  await captureScreen(page, 'product-archived', 'Restore');
+});
+
+test('product as staff', async ({ openDevice }) => {
+  const { page, signIn } = await openDevice();
+  await signIn(DEMO_STAFF);
+  await page.getByRole('searchbox').fill('tote');
+  await pressButton(page, /^Canvas tote bag/);
+  await captureScreen(page, 'product-detail-staff', 'Refund');
+  await pressButton(page, 'Edit product');
+  await captureScreen(page, 'product-edit-staff', 'An administrator can');
+});
+
+test('long values', async ({ openDevice, store }) => {
+  const insert = buildProductInsert({
+    title:
+      'The Life and Strange Surprizing Adventures of Robinson Crusoe, of York, Mariner: Who Lived Eight and Twenty Years Alone',
+    author: 'ダニエル・デフォー',
+    publisher: '岩波書店',
+    location: 'Second floor, antiquarian cabinet',
+    retailPrice: 99_999_999,
+    costPrice: 12_345_678,
+    taxRate: '0.08875',
+    notes: 'First edition. Keep in the locked cabinet.',
+  });
+  await store.pushItems([insert, buildStockLevelInsert(insert.payload.id, 12_345)]);
+  const { page, signIn } = await openDevice();
+  await signIn(store.admin);
+  await captureScreen(page, 'stock-long-values', '12,345');
+  await pressButton(page, /^The Life and/);
+  await captureScreen(page, 'product-long-values', 'Retail');
+});
