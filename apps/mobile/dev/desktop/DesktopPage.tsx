@@ -38,11 +38,23 @@ export function DesktopPage({ initialOptions }: { initialOptions: DeviceOptions 
           onChange={setSize}
         />
         <SegmentedControl
-          label="Device language"
+          label="Language and region"
           value={options.locale}
           labelsByValue={{ 'en-US': 'US', 'en-GB': 'UK', 'ja-JP': 'Japan' }}
           onChange={(locale) => updateOptions({ locale })}
         />
+        <SegmentedControl
+          label="Server"
+          value={options.server}
+          labelsByValue={{ real: 'Real', fake: 'Fake' }}
+          onChange={(server) => updateOptions({ server })}
+        />
+        {options.server === 'fake' && (
+          <p className="hint">
+            Sign in as admin@example.com or staff@example.com with any password. Each device has its
+            own store, which resets when the app restarts.
+          </p>
+        )}
         <button type="button" onClick={() => setHasSecondDevice(!hasSecondDevice)}>
           {hasSecondDevice ? 'Close the second device' : 'Open a second device'}
         </button>

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { DeviceControls } from '../device/device-controls';
 import { buildDeviceUrl, type DeviceOptions } from '../device/device-options';
 import { ControlPanel } from './ControlPanel';
+import { FakeServerControls } from './FakeServerControls';
 
 const PHONE_DIMENSIONS = {
   small: { width: 320, height: 568 },
@@ -42,6 +43,7 @@ export function SimulatedPhone({ title, options, size }: SimulatedPhoneProps): R
       <div className="control-panel">
         <h2>{title}</h2>
         {controls && <ControlPanel controls={controls} />}
+        {controls && options.server === 'fake' && <FakeServerControls store={controls.store} />}
         <button type="button" onClick={() => iframeRef.current?.contentWindow?.location.reload()}>
           Restart the app
         </button>

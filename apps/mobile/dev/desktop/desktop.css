@@ -55,6 +55,7 @@ form {
 }
 
 input,
+select,
 pre {
   box-sizing: border-box;
   width: 100%;

@@ -1,8 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 import { persist } from 'zustand/middleware';
+import type { SubscriptionStatus } from '@spineout/logic';
 import type { CameraPermission } from '@/platform/camera';
 import type { SharedFile } from '@/platform/files';
 import type { ScanOutcome } from '@/platform/services';
+import type { ForcedFailure } from '../fake-server';
 
 export type CameraSource = 'simulated' | 'webcam' | 'none';
 
@@ -22,6 +24,10 @@ export interface DeviceState {
   isKeptAwake: boolean;
   haptics: ScanOutcome[];
   sharedItems: SharedItem[];
+  /** Applies to the fake server only. */
+  subscriptionStatus: SubscriptionStatus;
+  /** Applies to the fake server only. */
+  forcedFailure: ForcedFailure | null;
 }
 
 export type DeviceStore = StoreApi<DeviceState>;
@@ -37,6 +43,8 @@ const INITIAL_STATE: DeviceState = {
   isKeptAwake: false,
   haptics: [],
   sharedItems: [],
+  subscriptionStatus: 'active',
+  forcedFailure: null,
 };
 
 export function createDeviceStore(storageNamespace: string): DeviceStore {

@@ -1,6 +1,7 @@
 import type { Root } from 'react-dom/client';
 import { App } from '@/App';
 import { createPreviewServices } from '../services/preview-services';
+import { connectFakeServer } from './connect-fake-server';
 import { createDeviceControls } from './device-controls';
 import { getStorageNamespace, parseDeviceOptions } from './device-options';
 import { createDeviceStore } from './device-store';
@@ -11,7 +12,8 @@ import './device.css';
 export function renderDevice(root: Root): void {
   const options = parseDeviceOptions(window.location.search);
   const store = createDeviceStore(getStorageNamespace(options));
-  const services = createPreviewServices(options, store, (request) => fetch(request));
+  const serverFetch = options.server === 'fake' ? connectFakeServer(store) : fetch;
+  const services = createPreviewServices(options, store, serverFetch);
 
   document.documentElement.dataset.platform = options.platform;
   document.documentElement.lang = options.locale;

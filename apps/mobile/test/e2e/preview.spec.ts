@@ -26,3 +26,11 @@ test('opens a second device on the desktop page', async ({ openDevice }) => {
   const secondDevice = page.getByTitle('Second device').contentFrame();
   await expect(secondDevice.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
 });
+
+test('signs in to the fake server with any password', async ({ openDevice }) => {
+  const { page, submitSignIn } = await openDevice({ server: 'fake' });
+
+  await submitSignIn({ email: 'admin@example.com', password: 'any password' });
+
+  await expect(page.getByRole('heading', { name: 'Stock', exact: true })).toBeVisible();
+});
