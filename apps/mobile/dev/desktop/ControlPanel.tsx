@@ -9,7 +9,7 @@ export function ControlPanel({ controls }: { controls: DeviceControls }): ReactE
   const lastSharedItem = state.sharedItems.at(-1);
   return (
     <>
-      <ScanForm controls={controls} />
+      {state.cameraSource === 'simulated' && <ScanForm controls={controls} />}
       <SegmentedControl
         label="Network"
         value={state.isOnline ? 'online' : 'offline'}

@@ -4,7 +4,7 @@ import type { FilePicker } from '../files';
 
 const BINARY_MIME_TYPE = 'application/octet-stream';
 
-// Android document providers report a CSV file as any of these types. The server checks the content.
+// The MIME type of a CSV file varies by Android document provider. The server checks the content.
 const TEXT_FILE_TYPES =
   Platform.OS === 'ios'
     ? ['public.text']

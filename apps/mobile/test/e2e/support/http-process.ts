@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
+import { SetupError } from './setup-error';
 
 const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 100;
@@ -19,6 +20,10 @@ export async function startHttpProcess({
   environment,
   readinessUrl,
 }: HttpProcessOptions): Promise<() => Promise<void>> {
+  if (await isResponding(readinessUrl)) {
+    throw new SetupError(`${readinessUrl} is already in use. Unset PORT and PREVIEW_PORT.`);
+  }
+
   // `detached` creates a process group, so that one signal also reaches npm's child processes.
   const child = spawn('npm', ['run', '--silent', script], {
     cwd: directory,
