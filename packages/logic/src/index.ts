@@ -1,6 +1,7 @@
 export * from './codes/check-digit';
 export * from './codes/in-store-code';
 export * from './codes/parse-product-code';
+export * from './counts';
 export * from './entities/edit-conflict';
 export * from './entities/fields';
 export * from './entities/member';
@@ -21,6 +22,7 @@ export * from './mutations/guards';
 export * from './mutations/handlers';
 export * from './mutations/mutation-context';
 export * from './mutations/mutation-error';
+export * from './orders';
 export * from './products';
 export * from './stock';
 export * from './stores';

@@ -2,18 +2,20 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Icon, Text, Touchable } from '@/components';
 import { useFloatingBarOffset } from '@/features/home/useTabBarInset';
-import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing, useColors } from '@/theme';
 import { HOME_TABS, type TabBarProps } from './tab-bar';
 
 /** The iOS tab bar: a capsule with a round Scan button beside it. */
 export function FloatingTabBar({ activeTabName, onTabPress, onScanPress }: TabBarProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const bottom = useFloatingBarOffset();
+  const paddingBottom = useFloatingBarOffset();
   return (
-    <View style={[styles.bar, { bottom }]}>
+    <View style={[styles.bar, { paddingBottom }]}>
+      <BottomFade />
       <View role="tablist" style={styles.capsule}>
         {HOME_TABS.map(({ name, icon }) => {
           const isActive = name === activeTabName;
@@ -45,8 +47,43 @@ export function FloatingTabBar({ activeTabName, onTabPress, onScanPress }: TabBa
   );
 }
 
+/** Fades out the content that scrolls behind the bar. */
+function BottomFade(): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="tab-bar-fade" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
+            <Stop offset={0.45} stopColor={colors.background} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#tab-bar-fade)" />
+      </Svg>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
-  bar: { position: 'absolute', left: spacing.lg, right: spacing.lg, flexDirection: 'row', gap: 10 },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+  },
+  fade: {
+    position: 'absolute',
+    top: -spacing.xl,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'none',
+  },
   capsule: {
     flex: 1,
     flexDirection: 'row',

@@ -23,7 +23,7 @@ export class SyncScheduler {
   start(): void {
     this.unsubscribeNetwork = this.networkMonitor.subscribe((isOnline) => {
       this.engine.status.setState({ isOnline });
-      if (isOnline) this.scheduleCycle(0);
+      this.scheduleCycle(0);
     });
   }
 
@@ -38,8 +38,7 @@ export class SyncScheduler {
     clearTimeout(this.timer);
     this.hasUnsentWrite = false;
     const result = await this.engine.runCycle();
-    const isStopped = this.unsubscribeNetwork === null;
-    if (!isStopped) this.scheduleCycle(this.recordResult(result));
+    this.scheduleCycle(this.recordResult(result));
     return result;
   }
 
@@ -73,9 +72,11 @@ export class SyncScheduler {
     return this.serverErrorCount + this.otherErrorCount > 0;
   }
 
+  /** Replaces the scheduled cycle. While stopped or offline, it only cancels. */
   private scheduleCycle(delayMs: number): void {
     clearTimeout(this.timer);
-    if (!this.engine.status.getState().isOnline) return;
+    const isStopped = this.unsubscribeNetwork === null;
+    if (isStopped || !this.engine.status.getState().isOnline) return;
     this.timer = setTimeout(() => void this.syncNow(), delayMs);
   }
 }

@@ -1,4 +1,6 @@
 import type { z } from 'zod';
+import { countTableSchemas } from '../counts/tables';
+import { orderTableSchemas } from '../orders/tables';
 import { editConflictSchema } from './edit-conflict';
 import { memberSchema } from './member';
 import { productAliasSchema, productSchema } from './product';
@@ -13,6 +15,8 @@ export const tableSchemas = {
   product_aliases: productAliasSchema,
   edit_conflicts: editConflictSchema,
   stock_movements: stockMovementSchema,
+  ...countTableSchemas,
+  ...orderTableSchemas,
 };
 
 export type TableName = keyof typeof tableSchemas;

@@ -1,10 +1,18 @@
 import type { z } from 'zod';
+import { countHandlers } from '../counts';
+import { orderHandlers } from '../orders';
 import { productHandlers } from '../products';
 import { stockHandlers } from '../stock';
 import { storeHandlers } from '../stores';
 import type { MutationHandler } from './define-handler';
 
-export const mutationHandlers = [...storeHandlers, ...productHandlers, ...stockHandlers];
+export const mutationHandlers = [
+  ...storeHandlers,
+  ...productHandlers,
+  ...stockHandlers,
+  ...countHandlers,
+  ...orderHandlers,
+];
 
 type HandlerInput<Handler> = Handler extends MutationHandler
   ? { table: Handler['table']; op: Handler['op']; payload: z.input<Handler['payloadSchema']> }

@@ -1,3 +1,6 @@
+import type { CountErrorCode } from '../counts/error-codes';
+import type { OrderErrorCode } from '../orders/error-codes';
+
 export type MutationErrorCode =
   | 'invalid_item'
   | 'forbidden'
@@ -6,7 +9,9 @@ export type MutationErrorCode =
   | 'duplicate_id'
   | 'duplicate_code'
   | 'product_in_use'
-  | 'currency_decimals_differ';
+  | 'currency_decimals_differ'
+  | CountErrorCode
+  | OrderErrorCode;
 
 /** A business rule refused a mutation. `code` is for clients; `message` is for developers. */
 export class MutationError extends Error {

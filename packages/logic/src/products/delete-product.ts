@@ -1,10 +1,16 @@
+import { COUNT_PRODUCT_REFERENCE_TABLES } from '../counts/tables';
 import { defineHandler } from '../mutations/define-handler';
 import { deletePayloadSchema } from '../mutations/field-update';
 import { requireAdmin } from '../mutations/guards';
 import { MutationError } from '../mutations/mutation-error';
+import { ORDER_PRODUCT_REFERENCE_TABLES } from '../orders/tables';
 
 /** A product that a row of one of these tables references can be archived but not deleted. */
-export const PRODUCT_REFERENCE_TABLES = ['stock_movements'] as const;
+export const PRODUCT_REFERENCE_TABLES = [
+  'stock_movements',
+  ...COUNT_PRODUCT_REFERENCE_TABLES,
+  ...ORDER_PRODUCT_REFERENCE_TABLES,
+] as const;
 
 export const deleteProduct = defineHandler({
   table: 'products',

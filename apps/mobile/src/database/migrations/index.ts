@@ -1,3 +1,5 @@
+import { COUNT_TABLES } from './count-tables';
+import { ORDER_TABLES } from './order-tables';
 import { STOCK_TABLES } from './stock-tables';
 import { SYNC_TABLES } from './sync-tables';
 
@@ -6,4 +8,6 @@ import { SYNC_TABLES } from './sync-tables';
  * Columns have the names of the row fields. Synced tables have no constraint except the primary
  * key, because a rebase passes through states that would violate one.
  */
-export const MIGRATIONS: string[][] = [[...SYNC_TABLES, ...STOCK_TABLES]];
+export const MIGRATIONS: string[][] = [
+  [...SYNC_TABLES, ...STOCK_TABLES, ...COUNT_TABLES, ...ORDER_TABLES],
+];

@@ -49,7 +49,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         <VStack gap="xl" style={styles.introduction}>
           <Wordmark />
           {!isShortWindow && <ShelfIllustration />}
-          <Text role="heading" variant="screenTitle">
+          <Text role="heading" variant="screenTitle" style={styles.tagline}>
             {t('auth.tagline')}
           </Text>
         </VStack>
@@ -90,6 +90,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
 
 const styles = StyleSheet.create({
   introduction: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  tagline: { maxWidth: 280 },
   actions: { paddingTop: spacing.sm },
   links: { justifyContent: 'space-between', flexWrap: 'wrap' },
 });

@@ -28,6 +28,8 @@ export const test = endToEndTest.extend({
 /** Waits for `visibleText`, then saves the screen at both sizes in both color schemes. */
 export async function captureScreen(page: Page, name: string, visibleText: string | RegExp) {
   await expect(page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible();
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['light', 'dark'] as const) {

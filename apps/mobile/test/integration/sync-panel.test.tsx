@@ -1,0 +1,116 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  buildStockedProduct,
+  fillField,
+  pressButton,
+  renderApp,
+} from '../support/render-app';
+
+/** Goes offline, runs `changeProduct` on Product detail, and opens the sync panel. */
+async function openPanelAfter(changeProduct) {
+  const product = buildStockedProduct({ title: 'Emma' });
+  const { server, services } = await renderApp({ mutations: product.mutations });
+  act(() => services.networkMonitor.setOnline(false));
+  await pressButton(/^Emma/);
+  await changeProduct();
+  await pressButton('Back');
+  await pressButton('Sync: Offline');
+
+  async function reconnect() {
+    act(() => services.networkMonitor.setOnline(true));
+    await advanceTime();
+  }
+  return { server, product, reconnect };
+}
+
+function sellOne() {
+  return pressButton('Sell one');
+}
+
+async function moveToWindow() {
+  await pressButton('Edit product');
+  await fillField('Location', 'Window');
+  await pressButton('Save changes');
+}
+
+async function openPanelWithRejectedSale() {
+  const { server, product, reconnect } = await openPanelAfter(sellOne);
+  await server.store.applyMutations([
+    { table: 'products', op: 'delete', payload: { id: product.id } },
+  ]);
+  await reconnect();
+}
+
+async function openPanelWithReplacedEdit() {
+  const { server, product, reconnect } = await openPanelAfter(moveToWindow);
+  await server.store.applyMutations([
+    {
+      table: 'products',
+      op: 'update',
+      payload: { id: product.id, changes: { location: 'Classics' } },
+    },
+  ]);
+  await reconnect();
+  return { server, product };
+}
+
+describe('Sync panel', () => {
+  it('describes a waiting change', async () => {
+    await openPanelAfter(sellOne);
+
+    expect(screen.getByText('Sold 1')).toBeOnTheScreen();
+  });
+
+  it('flags a change after 5 server errors', async () => {
+    const { server, reconnect } = await openPanelAfter(sellOne);
+    server.setFailure('serverError');
+
+    await reconnect();
+    await advanceTime(31_000);
+
+    expect(screen.getByText('1 change couldn’t be sent')).toBeOnTheScreen();
+  });
+
+  it('sends a flagged change on Retry', async () => {
+    const { server, reconnect } = await openPanelAfter(sellOne);
+    server.setFailure('serverError');
+    await reconnect();
+    await advanceTime(31_000);
+    server.setFailure(null);
+
+    await pressButton('Retry');
+
+    expect(screen.getByRole('heading', { name: 'Up to date' })).toBeOnTheScreen();
+  });
+
+  it('gives the reason for a rejected change', async () => {
+    await openPanelWithRejectedSale();
+
+    expect(screen.getByText(/deleted on another phone/)).toBeOnTheScreen();
+  });
+
+  it('removes a rejected change after Discard is confirmed', async () => {
+    await openPanelWithRejectedSale();
+
+    await pressButton('Discard');
+    await pressButton('Discard');
+
+    expect(screen.getByRole('heading', { name: 'Up to date' })).toBeOnTheScreen();
+  });
+
+  it('shows the losing value of a conflict', async () => {
+    await openPanelWithReplacedEdit();
+
+    expect(screen.getByText('“Window” replaced by “Classics”')).toBeOnTheScreen();
+  });
+
+  it('restores the losing value of a conflict', async () => {
+    const { server, product } = await openPanelWithReplacedEdit();
+
+    await pressButton('Emma · Location');
+    await pressButton('Restore the replaced value');
+
+    expect(server.store.database.getRow('products', product.id).location).toBe('Window');
+  });
+});

@@ -1,0 +1,27 @@
+import { TABLE_NAMES } from '@spineout/logic';
+import { openMemberDatabase } from '@/database/open-database';
+import { getRowCodec } from '@/database/row-codec';
+import { createLibsqlDriver } from '../../fakes/libsql-driver';
+
+describe('openMemberDatabase', () => {
+  it.each(TABLE_NAMES)('creates %s with one column per field and derived value', async (table) => {
+    const database = await openMemberDatabase(createLibsqlDriver(), 'member');
+
+    const columns = await database.read((executor) =>
+      executor.execute(`PRAGMA table_info(${table})`),
+    );
+
+    expect(columns.map((column) => column.name).sort()).toEqual(
+      [...getRowCodec(table).allColumns].sort(),
+    );
+  });
+
+  it('refuses a database from a later app version', async () => {
+    const driver = createLibsqlDriver();
+    const database = await openMemberDatabase(driver, 'member');
+    await database.write((transaction) => transaction.execute('PRAGMA user_version = 99'));
+    await database.close();
+
+    await expect(openMemberDatabase(driver, 'member')).rejects.toThrow('received 99');
+  });
+});

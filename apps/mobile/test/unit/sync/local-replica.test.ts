@@ -1,0 +1,98 @@
+import { buildProductInsert, buildSaleInsert } from '@spineout/logic/dev/sample-rows';
+import { defineFakeRoute } from '../../../dev/fake-server';
+import { openSyncedEngine } from '../../support/test-engine';
+
+function rejectPushedItems(server) {
+  server.overrideRoute(
+    defineFakeRoute('post', '/sync/push', ({ body }) => ({
+      results: body.items.map(({ id }) => ({ id, status: 'rejected', errorCode: 'forbidden' })),
+    })),
+  );
+}
+
+describe('executeMutations', () => {
+  it('applies a mutation before any sync', async () => {
+    const { execute, productId, readProduct } = await openSyncedEngine();
+
+    await execute(buildSaleInsert(productId));
+
+    expect((await readProduct(productId)).onHand).toBe(9);
+  });
+
+  it('queues none of the mutations when one is rejected', async () => {
+    const { execute, productId, readOutbox } = await openSyncedEngine();
+
+    await expect(
+      execute(buildSaleInsert(productId), buildProductInsert({ title: '' })),
+    ).rejects.toThrow('payload.title');
+
+    expect(await readOutbox()).toEqual([]);
+  });
+
+  it('rejects a mutation while the subscription is inactive', async () => {
+    const { engine, server, execute, productId } = await openSyncedEngine();
+    server.setSubscriptionStatus('inactive');
+    await engine.runCycle();
+
+    await expect(execute(buildSaleInsert(productId))).rejects.toMatchObject({
+      code: 'subscription_inactive',
+    });
+  });
+});
+
+describe('rebase', () => {
+  it('replays an item that was queued during the pull', async () => {
+    const { engine, server, execute, productId, readProduct } = await openSyncedEngine();
+    await server.store.applyMutations([buildSaleInsert(productId, 3)]);
+    server.overrideRoute(
+      defineFakeRoute('get', '/sync', async ({ store, query }) => {
+        await execute(buildSaleInsert(productId, 1));
+        return store.readPage(query.get('since'), 100);
+      }),
+    );
+
+    await engine.runCycle();
+
+    expect((await readProduct(productId)).onHand).toBe(6);
+  });
+
+  it('shows the same onHand after every commit of a cycle', async () => {
+    const { engine, database, execute, productId, readProduct } = await openSyncedEngine();
+    await execute(buildSaleInsert(productId));
+    const reads = [];
+    database.subscribe(() => reads.push(readProduct(productId)));
+
+    await engine.runCycle();
+
+    expect(await Promise.all(reads)).toMatchObject([{ onHand: 9 }, { onHand: 9 }]);
+  });
+
+  it("undoes a rejected item's effect", async () => {
+    const { engine, server, execute, productId, readProduct } = await openSyncedEngine();
+    await execute(buildSaleInsert(productId));
+    rejectPushedItems(server);
+
+    await engine.runCycle();
+
+    expect((await readProduct(productId)).onHand).toBe(10);
+  });
+
+  it('keeps a rejected item with its errorCode', async () => {
+    const { engine, server, execute, productId, readOutbox } = await openSyncedEngine();
+    await execute(buildSaleInsert(productId));
+    rejectPushedItems(server);
+
+    await engine.runCycle();
+
+    expect(await readOutbox()).toMatchObject([{ state: 'rejected', errorCode: 'forbidden' }]);
+  });
+
+  it('undoes only the discarded item', async () => {
+    const { engine, execute, productId, readProduct } = await openSyncedEngine();
+    const [firstItem] = await execute(buildSaleInsert(productId, 1), buildSaleInsert(productId, 2));
+
+    await engine.replica.discardItems([firstItem.id]);
+
+    expect((await readProduct(productId)).onHand).toBe(8);
+  });
+});

@@ -1,0 +1,1 @@
+export type CountErrorCode = 'count_changed';

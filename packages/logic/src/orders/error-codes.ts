@@ -1,0 +1,1 @@
+export type OrderErrorCode = 'order_changed';
