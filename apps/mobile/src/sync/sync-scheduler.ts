@@ -11,6 +11,7 @@ export class SyncScheduler {
   private intervalMs = DEFAULT_SYNC_INTERVAL_MS;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private unsubscribeNetwork: (() => void) | null = null;
+  private isStarted = false;
   private hasUnsentWrite = false;
   private serverErrorCount = 0;
   private otherErrorCount = 0;
@@ -21,6 +22,7 @@ export class SyncScheduler {
   ) {}
 
   start(): void {
+    this.isStarted = true;
     this.unsubscribeNetwork = this.networkMonitor.subscribe((isOnline) => {
       this.engine.status.setState({ isOnline });
       this.scheduleCycle(0);
@@ -28,8 +30,8 @@ export class SyncScheduler {
   }
 
   stop(): void {
+    this.isStarted = false;
     this.unsubscribeNetwork?.();
-    this.unsubscribeNetwork = null;
     clearTimeout(this.timer);
   }
 
@@ -75,8 +77,7 @@ export class SyncScheduler {
   /** Replaces the scheduled cycle. While stopped or offline, it only cancels. */
   private scheduleCycle(delayMs: number): void {
     clearTimeout(this.timer);
-    const isStopped = this.unsubscribeNetwork === null;
-    if (isStopped || !this.engine.status.getState().isOnline) return;
+    if (!this.isStarted || !this.engine.status.getState().isOnline) return;
     this.timer = setTimeout(() => void this.syncNow(), delayMs);
   }
 }
