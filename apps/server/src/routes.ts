@@ -1,9 +1,11 @@
 import type { Route } from './http/route';
 import { authRoutes } from './modules/auth/routes';
 import { catalogRoutes } from './modules/catalog/routes';
+import { countRoutes } from './modules/counts/routes';
 import { healthRoutes } from './modules/health/routes';
 import { inviteRoutes } from './modules/invites/routes';
 import { memberRoutes } from './modules/members/routes';
+import { orderRoutes } from './modules/orders/routes';
 import { storeRoutes } from './modules/stores/routes';
 import { syncRoutes } from './modules/sync/routes';
 
@@ -14,6 +16,8 @@ export const routes: Route[] = [
   ...storeRoutes,
   ...memberRoutes,
   ...inviteRoutes,
+  ...countRoutes,
+  ...orderRoutes,
   ...catalogRoutes,
   ...healthRoutes,
 ];

@@ -2,6 +2,8 @@ import { inArray } from 'drizzle-orm';
 import { users } from '../../src/database/schema';
 import { DEMO_EMAILS, seedAccounts } from './accounts';
 import { seedCatalog } from './catalog';
+import { seedCounts } from './counts';
+import { seedOrders } from './orders';
 import { seedProducts } from './products';
 import type { SeedContext } from './seed-context';
 import { seedStock } from './stock';
@@ -16,5 +18,7 @@ export async function seedDemoData(context: SeedContext): Promise<void> {
     await seedCatalog(store);
     await seedProducts(store);
     await seedStock(store);
+    await seedOrders(store);
+    await seedCounts(store);
   });
 }
