@@ -33,11 +33,10 @@ export async function continueScan(
   scan: Scan,
   limit: number,
 ): Promise<ScanResult> {
-  const firstTableIndex = scan.position ? SCANNED_TABLES.indexOf(scan.position.table) : 0;
   const tableRows: TableRows[] = [];
   let remainingRowCount = limit;
 
-  for (const table of SCANNED_TABLES.slice(firstTableIndex)) {
+  for (const table of await listRemainingTables(snapshot, scan)) {
     // The extra row tells a full page from a finished scan.
     const candidateRows = await selectRows(snapshot, scan, table, remainingRowCount + 1);
     const rows = candidateRows.slice(0, remainingRowCount);
@@ -57,6 +56,23 @@ export async function countScanRows(snapshot: QueryExecutor, scan: Scan): Promis
     if (condition) rowCount += await snapshot.$count(sql`${sql.identifier(table)}`, condition);
   }
   return rowCount;
+}
+
+/** Finds the tables with rows in one query, because most pulls return rows of few tables. */
+async function listRemainingTables(snapshot: QueryExecutor, scan: Scan): Promise<ScannedTable[]> {
+  const firstTableIndex = scan.position ? SCANNED_TABLES.indexOf(scan.position.table) : 0;
+  const tables = SCANNED_TABLES.slice(firstTableIndex);
+
+  const subqueries = tables.flatMap((table) => {
+    const name = sql.identifier(table);
+    const condition = buildScanCondition(scan, table);
+    // Unlike exists, min is answered from the sync index instead of by a sequential scan.
+    return condition
+      ? sql`(select min(sync_version) from ${name} where ${condition}) as ${name}`
+      : [];
+  });
+  const { rows } = await snapshot.execute(sql`select ${sql.join(subqueries, sql`, `)}`);
+  return tables.filter((table) => rows[0]?.[table]);
 }
 
 async function selectRows(
