@@ -6,6 +6,7 @@ export default defineConfig({
   test: {
     globalSetup: 'test/support/global-setup.ts',
     setupFiles: 'test/support/file-setup.ts',
+    restoreMocks: true,
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

@@ -1,6 +1,7 @@
+import { findHandler } from '@spineout/logic';
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import {
   applyItems,
   buildItem,
@@ -131,6 +132,24 @@ it('rejects only the item that PostgreSQL refuses', async () => {
   ]);
 
   expect(results.map((result) => result.status)).toEqual(['applied', 'rejected', 'applied']);
+});
+
+it('rejects an item whose handler has a defect', async () => {
+  const { admin, product } = await startStoreWithProduct();
+  vi.spyOn(findHandler('stock_movements', 'insert'), 'apply').mockRejectedValue(new TypeError());
+
+  const results = await pushItems(admin, [buildSale(product.id), buildProductInsert()]);
+
+  expect(results.map((result) => result.status)).toEqual(['rejected', 'applied']);
+});
+
+it('applies an item that is sent again after a transient failure', async () => {
+  const { admin, product } = await startStoreWithProduct();
+  const items = [buildSale(product.id)];
+  vi.spyOn(findHandler('stock_movements', 'insert'), 'apply').mockRejectedValueOnce(new Error());
+  await admin.client.post('/sync/push').send({ items }).expect(500);
+
+  expect(await pushItems(admin, items)).toMatchObject([{ status: 'applied' }]);
 });
 
 it('swaps the codes of two products within a batch', async () => {

@@ -23,11 +23,10 @@ export async function pushItems(
   try {
     return await processItemsOnce(context, items, applyItems);
   } catch (error) {
-    // Any other failure, such as a lost connection, may be transient: the client sends again.
-    if (!isDataError(error)) throw error;
+    if (!isItemFailure(error)) throw error;
 
     if (items.length === 1) {
-      context.logger.error({ error, itemId: items[0]?.id }, 'outbox item cannot be stored');
+      context.logger.error({ error, itemId: items[0]?.id }, 'outbox item failed');
       return processItemsOnce(context, items, rejectItems);
     }
 
@@ -36,6 +35,14 @@ export async function pushItems(
     const firstResults = await pushItems(context, items.slice(0, middleIndex));
     return [...firstResults, ...(await pushItems(context, items.slice(middleIndex)))];
   }
+}
+
+/**
+ * True for a failure that every retry would repeat, blocking the client's outbox. Any other
+ * failure, such as a lost connection, may be transient.
+ */
+function isItemFailure(error: unknown): boolean {
+  return isDataError(error) || error instanceof TypeError || error instanceof RangeError;
 }
 
 /** Processes the items that have no stored result, and stores the results with their effects. */
@@ -77,6 +84,6 @@ async function applyItems(context: BatchContext, items: PushedItem[]): Promise<P
 
 function rejectItems(_context: BatchContext, items: PushedItem[]): PushResult[] {
   return items.map(({ id }) =>
-    buildRejection(id, 'invalid_item', 'payload violates a database constraint or value range'),
+    buildRejection(id, 'invalid_item', 'payload cannot be applied or stored'),
   );
 }
