@@ -92,7 +92,14 @@ export default defineConfig(
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(?!\\.|zod$|uuid$)', message: 'Import only zod and uuid.' }] },
+        {
+          patterns: [
+            {
+              regex: '^(?!\\.|zod$|uuid$|papaparse$)',
+              message: 'Import only zod, uuid and papaparse.',
+            },
+          ],
+        },
       ],
       'no-restricted-syntax': ['error', ...unsupportedHermesSyntax],
     },

@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   // The linked logic package must use the server's copies of its dependencies.
-  resolve: { dedupe: ['uuid', 'zod'] },
+  resolve: { dedupe: ['papaparse', 'uuid', 'zod'] },
   test: {
     globalSetup: 'test/support/global-setup.ts',
     setupFiles: 'test/support/file-setup.ts',

@@ -26,6 +26,7 @@ export * from './orders';
 export * from './products';
 export * from './stock';
 export * from './stores';
+export * from './text/csv';
 export * from './text/location';
 export * from './text/search-text';
 export * from './unit-of-work/row-reader';

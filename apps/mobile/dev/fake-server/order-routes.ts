@@ -1,3 +1,33 @@
-import type { FakeRoute } from './fake-route';
+import { approvePurchaseOrder, MutationError } from '@spineout/logic';
+import { createErrorResponse, defineFakeRoute } from './fake-route';
 
-export const orderRoutes: FakeRoute[] = [];
+/** A PDF with one blank page. */
+const CANNED_PDF = `%PDF-1.4
+1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj
+2 0 obj<</Type/Pages/Kids[3 0 R]/Count 1>>endobj
+3 0 obj<</Type/Page/Parent 2 0 R/MediaBox[0 0 595 842]>>endobj
+trailer<</Root 1 0 R>>
+%%EOF`;
+
+export const orderRoutes = [
+  defineFakeRoute(
+    'post',
+    '/purchase-orders/{id}/approve',
+    async ({ store, memberId, pathParameter, body }) => {
+      try {
+        return await store.runOperation(memberId, (context) =>
+          approvePurchaseOrder(context, pathParameter, body.expectedTotal),
+        );
+      } catch (error) {
+        if (error instanceof MutationError) return createErrorResponse(409, error.code);
+        throw error;
+      }
+    },
+  ),
+
+  defineFakeRoute(
+    'get',
+    '/purchase-orders/{id}/pdf',
+    () => new Response(CANNED_PDF, { headers: { 'Content-Type': 'application/pdf' } }),
+  ),
+];

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { DatabaseConnection } from '@/platform/database-driver';
 
 /** A synced table, or a table that exists only on the phone. */
-export type LocalTableName = TableName | 'outbox_items';
+export type LocalTableName = TableName | 'outbox_items' | 'receipt_scans';
 
 export type SqlExecutor = Pick<DatabaseConnection, 'execute'>;
 

@@ -6,7 +6,14 @@ import { BEST_SELLER_TITLES, BOOK_SECTIONS, MERCHANDISE, type BookSection } from
 
 export type DemoProduct = Omit<
   Product,
-  'storeId' | 'onHand' | 'archived' | 'lastCountedAt' | 'createdAt' | 'updatedAt'
+  | 'storeId'
+  | 'onHand'
+  | 'reserved'
+  | 'supplierId'
+  | 'archived'
+  | 'lastCountedAt'
+  | 'createdAt'
+  | 'updatedAt'
 >;
 
 const BOOK_COST_RATE = '0.56';

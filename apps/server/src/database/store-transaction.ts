@@ -2,6 +2,7 @@ import { MutationError, UnitOfWork, type Actor, type MutationContext } from '@sp
 import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { QueryExecutor } from './connection';
+import { assignOrderNumbers } from './order-numbers';
 import { createRowReader } from './row-reader';
 import { writeChanges } from './row-writer';
 import { stores } from './schema';
@@ -36,7 +37,9 @@ export async function runStoreTransaction<Result>(
 
     const unitOfWork = new UnitOfWork(createRowReader(transaction, storeId));
     const result = await operation({ transaction, unitOfWork });
-    await writeChanges(transaction, target, unitOfWork.getChanges());
+    const changes = unitOfWork.getChanges();
+    await writeChanges(transaction, target, changes);
+    await assignOrderNumbers(transaction, storeId, changes);
     return result;
   });
 }

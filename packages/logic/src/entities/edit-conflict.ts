@@ -7,7 +7,7 @@ export type FieldValue = z.infer<typeof fieldValueSchema>;
 /** The log entry for one field value that a concurrent change replaced. */
 export const editConflictSchema = z.object({
   id: idSchema,
-  kind: z.enum(['concurrent_edit', 'duplicate_product']),
+  kind: z.enum(['concurrent_edit', 'duplicate_product', 'lost_reservation']),
   tableName: z.string(),
   rowId: idSchema,
   field: z.string(),

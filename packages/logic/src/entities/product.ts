@@ -26,7 +26,11 @@ export const productSchema = z.object({
   taxRate: rateSchema,
   /** The sum of the product's stock movements. */
   onHand: z.int(),
+  /** The sum of `reserved` over the product's customer order lines. */
+  reserved: z.int().min(0),
   reorderLevel: stockQtySchema,
+  /** The usual supplier. The first purchase line sets it if it is null. */
+  supplierId: idSchema.nullable(),
   notes: noteSchema,
   archived: z.boolean(),
   /** The `observedAt` of the latest recorded stock level. */

@@ -48,6 +48,8 @@ export const insertProduct = defineHandler({
       ...payload,
       storeId: context.actor.storeId,
       onHand: 0,
+      reserved: 0,
+      supplierId: null,
       archived: false,
       lastCountedAt: null,
       createdAt: context.createdAt,

@@ -3,6 +3,7 @@ import type { Role } from '../entities/member';
 import { productSchema, type Product } from '../entities/product';
 import { defineHandler } from '../mutations/define-handler';
 import { mergeFieldUpdate, updatePayloadSchema } from '../mutations/field-update';
+import { requireRow } from '../mutations/guards';
 import type { MutationContext } from '../mutations/mutation-context';
 import { MutationError } from '../mutations/mutation-error';
 import { findActiveProductByCode, requireProduct } from './product-lookup';
@@ -14,6 +15,7 @@ const changesSchema = productSchema
     id: true,
     storeId: true,
     onHand: true,
+    reserved: true,
     lastCountedAt: true,
     createdAt: true,
     updatedAt: true,
@@ -47,6 +49,8 @@ export const updateProduct = defineHandler({
     }
 
     const product = await requireProduct(context, payload.id);
+    const { supplierId } = payload.changes;
+    if (supplierId) await requireRow(context, 'suppliers', supplierId);
     const update = { ...payload, id: product.id };
     const { row, outcome } = mergeFieldUpdate(context, 'products', product, update);
     const isClaimingCode = !row.archived && (product.archived || row.code !== product.code);

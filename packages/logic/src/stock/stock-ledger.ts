@@ -2,6 +2,7 @@ import type { Product } from '../entities/product';
 import type { StockMovement } from '../entities/stock-movement';
 import { deriveId } from '../mutations/derive-id';
 import type { MutationContext } from '../mutations/mutation-context';
+import { releaseNewestReservations } from '../orders/customer-orders/reservations';
 import { requireProduct } from '../products/product-lookup';
 import type { UnitOfWork } from '../unit-of-work/unit-of-work';
 
@@ -36,7 +37,7 @@ export async function postStockMovement(
   insertMovement(context, { ...movement, productId: product.id, isCorrection: false });
 
   if (product.lastCountedAt === null || movement.occurredAt >= product.lastCountedAt) {
-    context.unitOfWork.putRow('products', { ...product, onHand: product.onHand + movement.delta });
+    await saveOnHand(context, { ...product, onHand: product.onHand + movement.delta });
     return;
   }
 
@@ -74,7 +75,7 @@ export async function recordStockLevel(
       occurredAt: observedAt,
     });
   }
-  context.unitOfWork.putRow('products', {
+  await saveOnHand(context, {
     ...product,
     onHand: effect.resultingOnHand,
     lastCountedAt: observedAt,
@@ -105,6 +106,13 @@ export async function findPhysicalMovementsAfter(
 ): Promise<StockMovement[]> {
   const movements = await unitOfWork.findMovementsAfter(productId, timestamp);
   return movements.filter((movement) => !movement.isCorrection);
+}
+
+/** Writes `product`, and releases the reservations that its `onHand` no longer covers. */
+async function saveOnHand(context: MutationContext, product: Product): Promise<void> {
+  context.unitOfWork.putRow('products', product);
+  const excessQty = product.reserved - Math.max(0, product.onHand);
+  if (excessQty > 0) await releaseNewestReservations(context, product.id, excessQty);
 }
 
 function insertMovement(

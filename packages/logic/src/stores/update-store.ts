@@ -5,6 +5,7 @@ import { mergeFieldUpdate, updatePayloadSchema } from '../mutations/field-update
 import { requireAdmin, requireRow } from '../mutations/guards';
 import type { MutationContext } from '../mutations/mutation-context';
 import { MutationError } from '../mutations/mutation-error';
+import { hasOrderAmounts } from '../orders/stored-amounts';
 
 const changesSchema = storeSchema
   .pick({ name: true, currency: true, defaultTaxRate: true, timeZone: true })
@@ -35,7 +36,10 @@ export const updateStore = defineHandler({
   },
 });
 
-async function hasStoredAmounts({ unitOfWork, actor }: MutationContext): Promise<boolean> {
+async function hasStoredAmounts(context: MutationContext): Promise<boolean> {
+  const { unitOfWork, actor } = context;
   const products = await unitOfWork.findRows('products', 'storeId', actor.storeId);
-  return products.some((product) => product.retailPrice > 0 || product.costPrice > 0);
+  if (products.some((product) => product.retailPrice > 0 || product.costPrice > 0)) return true;
+  const productIds = products.map((product) => product.id);
+  return hasOrderAmounts(context, productIds);
 }

@@ -13,7 +13,7 @@ export const STOCK_TABLES = [
     id TEXT PRIMARY KEY, storeId TEXT, kind TEXT, code TEXT, title TEXT, author TEXT,
     publisher TEXT, category TEXT, location TEXT, retailPrice INTEGER, costPrice INTEGER,
     taxRate TEXT, onHand INTEGER, reorderLevel INTEGER, notes TEXT, archived INTEGER,
-    lastCountedAt TEXT, createdAt TEXT, updatedAt TEXT,
+    reserved INTEGER, supplierId TEXT, lastCountedAt TEXT, createdAt TEXT, updatedAt TEXT,
     searchText TEXT, locationKey TEXT, isLowStock INTEGER
   )`,
   'CREATE INDEX products_code ON products (code)',

@@ -1,1 +1,11 @@
-export type OrderRouteParams = Record<never, never>;
+export type OrderRouteParams = {
+  Suppliers: undefined;
+  SupplierEdit: { supplierId: string } | undefined;
+  PurchaseOrder: { orderId: string };
+  /** A null `orderId` receives a delivery that has no purchase order. */
+  Receiving: { orderId: string | null };
+  ReceiptResult: { receivedQty: number; readyOrderIds: string[] };
+  CustomerOrder: { orderId: string };
+  CustomerOrderCreate: { productId: string } | undefined;
+  CustomerOrderEdit: { orderId: string };
+};

@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { IconSource } from '@/components';
 import { findProductById } from '@/features/products/product-queries';
+import { describeSupplierField } from '@/features/suppliers/change-describers';
 import type {
   ChangeDescription,
   DescriptionContext,
@@ -90,7 +91,8 @@ export const stockItemDescribers = {
 
 export const stockRowDescribers: RowDescribers = {
   products: {
-    describeRow({ t, formatters }, product) {
+    async describeRow(context, product) {
+      const { t, formatters } = context;
       const formatPrice = (price: FieldValue): string => formatters.formatMoney(Number(price));
       return {
         subject: product.title,
@@ -113,6 +115,7 @@ export const stockRowDescribers: RowDescribers = {
             formatValue: (rate) => formatters.formatRate(String(rate)),
           },
           reorderLevel: { label: t('products.fields.reorderLevel') },
+          supplierId: await describeSupplierField(context),
           notes: { label: t('products.fields.notes') },
         },
       };

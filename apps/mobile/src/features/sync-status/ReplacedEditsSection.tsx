@@ -1,4 +1,5 @@
 import type { Mutation } from '@spineout/logic';
+import BookmarkX from 'lucide-react-native/icons/bookmark-x';
 import History from 'lucide-react-native/icons/history';
 import Merge from 'lucide-react-native/icons/merge';
 import { useState, type ReactNode } from 'react';
@@ -39,28 +40,9 @@ export function ReplacedEditsSection({ edits }: { edits: ReplacedEdit[] }): Reac
     <VStack>
       <SectionHeader title={t('sync.sections.replacedEdits')} />
       <RowGroup>
-        {edits.map((edit) =>
-          edit.kind === 'duplicate_product' ? (
-            <GroupRow
-              key={edit.id}
-              title={edit.subject}
-              subtitle={t('sync.conflicts.duplicate')}
-              leading={<IconTile icon={Merge} />}
-              onPress={edit.restoration ? () => setSelectedEdit(edit) : undefined}
-            />
-          ) : (
-            <GroupRow
-              key={edit.id}
-              title={joinDetails(edit.subject, edit.fieldLabel)}
-              subtitle={t('sync.conflicts.replaced', {
-                losing: edit.losingText,
-                winning: edit.winningText,
-              })}
-              leading={<IconTile icon={History} />}
-              onPress={() => setSelectedEdit(edit)}
-            />
-          ),
-        )}
+        {edits.map((edit) => (
+          <ReplacedEditRow key={edit.id} edit={edit} onPress={() => setSelectedEdit(edit)} />
+        ))}
       </RowGroup>
 
       <BottomSheet
@@ -80,4 +62,45 @@ export function ReplacedEditsSection({ edits }: { edits: ReplacedEdit[] }): Reac
       </BottomSheet>
     </VStack>
   );
+}
+
+function ReplacedEditRow({
+  edit,
+  onPress,
+}: {
+  edit: ReplacedEdit;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  switch (edit.kind) {
+    case 'duplicate_product':
+      return (
+        <GroupRow
+          title={edit.subject}
+          subtitle={t('sync.conflicts.duplicate')}
+          leading={<IconTile icon={Merge} />}
+          onPress={edit.restoration ? onPress : undefined}
+        />
+      );
+    case 'lost_reservation':
+      return (
+        <GroupRow
+          title={edit.subject}
+          subtitle={t('orders.changes.lostReservation')}
+          leading={<IconTile icon={BookmarkX} />}
+        />
+      );
+    case 'concurrent_edit':
+      return (
+        <GroupRow
+          title={joinDetails(edit.subject, edit.fieldLabel)}
+          subtitle={t('sync.conflicts.replaced', {
+            losing: edit.losingText,
+            winning: edit.winningText,
+          })}
+          leading={<IconTile icon={History} />}
+          onPress={onPress}
+        />
+      );
+  }
 }

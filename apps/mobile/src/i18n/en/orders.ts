@@ -1,3 +1,93 @@
-export const orders = {};
+import { customerOrders } from './customer-orders';
+import { purchaseOrders } from './purchase-orders';
+import { receiving } from './receiving';
+import { suppliers } from './suppliers';
 
-export const orderErrors = {};
+export const orders = {
+  purchase: purchaseOrders,
+  customer: customerOrders,
+  receiving,
+  suppliers,
+  toApproveCount: '{{count, number}} to approve',
+  openCount: '{{count, number}} open',
+  create: 'New order or delivery',
+  filters: { open: 'Open', closed: 'Closed', showOpen: 'Show open', showClosed: 'Show closed' },
+  noMatchesHint: 'Try a name, a title or a code.',
+  noClosedOrders: 'No closed orders',
+  noClosedOrdersHint: 'Finished and cancelled orders will appear here.',
+  overdue: 'Overdue',
+  missing: 'Order not found',
+  missingHint: 'It may not have been saved. Check the sync status.',
+  subtotal: 'Subtotal',
+  tax: 'Tax',
+  total: 'Total',
+  cancel: 'Cancel order',
+  cancelTitle: 'Cancel this order?',
+  keep: 'Keep order',
+  progress: 'Step {{step}} of {{stepCount}}: {{status}}',
+  lines: {
+    empty: 'Nothing on this order yet',
+    emptyHint: 'Scan a barcode, type an ISBN or search your stock.',
+    stopScanning: 'Done scanning',
+    scanned: '{{title}} · {{qty, number}} on this order',
+    edit: 'Edit line',
+    save: 'Save line',
+    remove: 'Remove',
+    removed: 'Removed {{title}}',
+    qty: 'Quantity',
+    unitCost: 'Unit cost',
+    unitPrice: 'Unit price',
+    qtyAtPrice: '{{qty, number}} × {{price}}',
+  },
+  product: {
+    section: 'Orders',
+    order: 'Order',
+    reserved: 'Reserved',
+    available: 'Available',
+    onOrder: 'On order',
+    usualSupplier: 'Usual supplier',
+    forStore: 'For the store',
+    forStoreHint: 'Add it to a purchase order',
+    forCustomer: 'For a customer',
+    forCustomerHint: 'Reserve a copy, or order one in',
+    sellReservedTitle: 'Sell a reserved copy?',
+    sellReservedMessage:
+      'Every copy is held for a customer. If you sell one, the newest reservation is released and that customer will be a copy short.',
+    sellReserved: 'Sell anyway',
+  },
+  changes: {
+    supplierAdded: 'Supplier added',
+    supplierEdited: 'Supplier edited',
+    supplierDeleted: 'Supplier deleted',
+    orderCreated: 'Order created',
+    orderEdited: 'Order edited',
+    statusChanged: 'Status: {{status}}',
+    linesAdded_one: '{{count, number}} line added',
+    linesAdded_other: '{{count, number}} lines added',
+    lineEdited: 'Order line edited',
+    lineRemoved: 'Order line removed',
+    reserved: 'Reserved from stock',
+    received_one: 'Received {{count, number}} copy',
+    received_other: 'Received {{count, number}} copies',
+    collected: 'Collected',
+    openOrder: 'Open order',
+    confirmReceipt: 'Confirm as extra copies',
+    receiveWithoutOrder: 'Receive without an order',
+    recordAsSale: 'Record as a sale',
+    lostReservation: 'Another phone reserved or sold this stock first.',
+  },
+};
+
+export const orderErrors = {
+  invalid_transition:
+    'The order’s status changed on another phone, so this step no longer applies.',
+  order_changed: 'The order was changed on another phone. Check it and try again.',
+  order_locked: 'The order was already approved or cancelled, so it can’t be changed.',
+  order_closed: 'The order was closed or cancelled on another phone.',
+  over_receipt: 'That is more than was ordered.',
+  receipt_conflict:
+    'Another phone received copies of this order first, so yours were not added. Discard this if it was the same delivery.',
+  already_collected:
+    'Another phone already marked this order collected. Stock was reduced only once.',
+  supplier_in_use: 'This supplier has orders. Archive it instead.',
+};

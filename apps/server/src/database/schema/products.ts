@@ -23,7 +23,10 @@ export const products = pgTable(
     costPrice: integer().notNull(),
     taxRate: numeric().notNull(),
     onHand: integer().notNull(),
+    reserved: integer().notNull().default(0),
     reorderLevel: integer().notNull(),
+    // No foreign key: products are written before suppliers. The handlers keep it valid.
+    supplierId: uuid(),
     notes: text(),
     archived: boolean().notNull(),
     lastCountedAt: isoTimestamp(),

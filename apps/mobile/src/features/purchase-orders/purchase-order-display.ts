@@ -1,0 +1,35 @@
+import {
+  isAwaitingDelivery,
+  type PurchaseOrder,
+  type PurchaseOrderStatus,
+  type Supplier,
+} from '@spineout/logic';
+import { addDays } from 'date-fns/addDays';
+import type { TFunction } from 'i18next';
+import type { PillTone } from '@/components';
+
+export const PURCHASE_STATUS_TONES: Record<PurchaseOrderStatus, PillTone> = {
+  draft: 'neutral',
+  submitted: 'warning',
+  approved: 'success',
+  sent: 'info',
+  partly_received: 'info',
+  received: 'success',
+  closed: 'neutral',
+  cancelled: 'neutral',
+};
+
+export function formatOrderName(t: TFunction, number: number | null): string {
+  return number === null
+    ? t('orders.purchase.unnumbered')
+    : t('orders.purchase.numbered', { number });
+}
+
+/** Returns the timestamp of the expected delivery, or null if none is outstanding. */
+export function getExpectedDeliveryTime(
+  { status, sentAt }: PurchaseOrder,
+  { leadDays }: Supplier,
+): string | null {
+  if (!isAwaitingDelivery(status) || sentAt === null) return null;
+  return addDays(sentAt, leadDays).toISOString();
+}

@@ -1,0 +1,75 @@
+import {
+  applyTextStyle,
+  drawRule,
+  getContentWidth,
+  PAGE_MARGIN,
+  type PdfDocument,
+  type TextStyle,
+} from './document';
+
+export interface TableColumn {
+  header: string;
+  /** The column's fraction of the content width. */
+  widthRatio: number;
+  align?: 'left' | 'right';
+}
+
+const CELL_PADDING = 5;
+const SUMMARY_ROW_HEIGHT = 18;
+const SUMMARY_WIDTH = 220;
+
+/** Draws `rows` with wrapped cells. No row is split, and each page repeats the header. */
+export function drawTable(document: PdfDocument, columns: TableColumn[], rows: string[][]): void {
+  const headers = columns.map((column) => column.header);
+  const cellOptions = columns.map(({ widthRatio, align }) => ({
+    width: widthRatio * (getContentWidth(document) + CELL_PADDING) - CELL_PADDING,
+    align,
+  }));
+
+  function measureRow(cells: string[], style: TextStyle): number {
+    applyTextStyle(document, style);
+    const heights = cells.map((cell, index) => document.heightOfString(cell, cellOptions[index]));
+    return Math.max(...heights) + 2 * CELL_PADDING;
+  }
+
+  function drawRow(cells: string[], style: TextStyle, height = measureRow(cells, style)): void {
+    const top = document.y;
+    let left = PAGE_MARGIN;
+    applyTextStyle(document, style);
+    for (const [index, options] of cellOptions.entries()) {
+      document.text(cells[index] ?? '', left, top + CELL_PADDING, { ...options, height });
+      left += options.width + CELL_PADDING;
+    }
+    document.y = top + height;
+    drawRule(document, document.y);
+  }
+
+  drawRow(headers, 'caption');
+  for (const cells of rows) {
+    const height = measureRow(cells, 'body');
+    if (!hasSpace(document, height)) {
+      document.addPage();
+      drawRow(headers, 'caption');
+    }
+    drawRow(cells, 'body', height);
+  }
+}
+
+/** Draws right-aligned totals on one page. The last row is emphasized. */
+export function drawSummary(document: PdfDocument, rows: [label: string, value: string][]): void {
+  document.y += 2 * CELL_PADDING;
+  if (!hasSpace(document, rows.length * SUMMARY_ROW_HEIGHT)) document.addPage();
+
+  const left = document.page.width - PAGE_MARGIN - SUMMARY_WIDTH;
+  for (const [index, [label, value]] of rows.entries()) {
+    const top = document.y;
+    applyTextStyle(document, index === rows.length - 1 ? 'strong' : 'body')
+      .text(label, left, top)
+      .text(value, left, top, { width: SUMMARY_WIDTH, align: 'right' });
+    document.y = top + SUMMARY_ROW_HEIGHT;
+  }
+}
+
+function hasSpace(document: PdfDocument, height: number): boolean {
+  return document.y + height <= document.page.maxY();
+}
