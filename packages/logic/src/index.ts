@@ -29,5 +29,6 @@ export * from './stores';
 export * from './text/csv';
 export * from './text/location';
 export * from './text/search-text';
+export * from './text/title';
 export * from './unit-of-work/row-reader';
 export * from './unit-of-work/unit-of-work';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildProductSearchText, isSameLocation, splitSearchTerms } from '../src';
+import { buildProductSearchText, getFilingTitle, isSameLocation, splitSearchTerms } from '../src';
 
 function isMatch(query, fields) {
   const searchText = buildProductSearchText({
@@ -21,6 +21,8 @@ describe('product search text', () => {
     ['ＤＵＮＥ', { title: 'Dune' }],
     ["handmaid's", { title: 'The Handmaid’s Tale' }],
     ['penguin emma', { title: 'Emma', publisher: 'Penguin' }],
+    ['the hobbit', { title: 'The Hobbit' }],
+    ["'salem's", { title: "'Salem's Lot" }],
     ['978-0-306', {}],
     ['0-306-40615-2', {}],
   ])('matches "%s" in %o', (query, fields) => {
@@ -33,6 +35,18 @@ describe('product search text', () => {
 
   it('distinguishes voiced from unvoiced kana', () => {
     expect(isMatch('かき', { title: 'かぎ' })).toBe(false);
+  });
+});
+
+describe('getFilingTitle', () => {
+  it.each([
+    ['The Hobbit', 'Hobbit'],
+    ["'Salem's Lot", "Salem's Lot"],
+    ['「戦後」をよむ', '戦後」をよむ'],
+    ['Theft', 'Theft'],
+    ['A', 'A'],
+  ])('files %s under %s', (title, expectedTitle) => {
+    expect(getFilingTitle(title)).toBe(expectedTitle);
   });
 });
 

@@ -1,5 +1,6 @@
 import { parseProductCode } from '../codes/parse-product-code';
 import type { Product } from '../entities/product';
+import { getFilingTitle } from './title';
 
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
@@ -31,12 +32,14 @@ export function normalizeSearchText(text: string): string {
     );
 }
 
-/** Returns the text of which every search term must be a substring. */
+/** Returns the text of which every search term must be a substring. It sorts by filing title. */
 export function buildProductSearchText(
   product: Pick<Product, 'title' | 'author' | 'publisher' | 'code'>,
 ): string {
   const { title, author, publisher, code } = product;
-  return normalizeSearchText([title, author, publisher, code].join('\n'));
+  const filingTitle = getFilingTitle(title);
+  const titlePrefix = title.slice(0, title.length - filingTitle.length);
+  return normalizeSearchText([filingTitle, titlePrefix, author, publisher, code].join('\n'));
 }
 
 /** Splits `query` into normalized terms. A hyphenated ISBN or an ISBN-10 matches the stored code. */
@@ -44,7 +47,7 @@ export function splitSearchTerms(query: string): string[] {
   return normalizeSearchText(query)
     .split(/\s+/)
     .filter((term) => term !== '')
-    .map(normalizeCodeTerm);
+    .map((term) => normalizeCodeTerm(getFilingTitle(term)));
 }
 
 function normalizeCodeTerm(term: string): string {

@@ -1,4 +1,4 @@
-import type { Product } from '@spineout/logic';
+import { getFilingTitle, type Product } from '@spineout/logic';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
@@ -33,7 +33,7 @@ export function ProductCover({ product, size = 'row' }: ProductCoverProps): Reac
   }
 
   const { palette, motifPath } = getCoverDesign(product.code);
-  const [initial] = product.title.toUpperCase();
+  const [initial] = getFilingTitle(product.title).toUpperCase();
   return (
     <View
       aria-hidden
