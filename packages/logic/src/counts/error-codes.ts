@@ -1,1 +1,7 @@
-export type CountErrorCode = 'count_changed';
+export type CountErrorCode =
+  | 'count_scope_in_use'
+  | 'count_finished'
+  | 'count_line_reset'
+  | 'counted_out_of_range'
+  | 'count_changed'
+  | 'snapshot_baseline_required';

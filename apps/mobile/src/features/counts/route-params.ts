@@ -1,1 +1,6 @@
-export type CountRouteParams = Record<never, never>;
+import type { SessionSegment } from './session/session-queries';
+
+export type CountRouteParams = {
+  CountSession: { countId: string; initialSegment?: SessionSegment };
+  CountReview: { countId: string };
+};

@@ -1,4 +1,4 @@
-import { countItemDescribers, countRowDescribers } from '@/features/counts/change-describers';
+import { countItemDescribers } from '@/features/counts/change-describers';
 import { orderItemDescribers, orderRowDescribers } from '@/features/orders/change-describers';
 import {
   settingsItemDescribers,
@@ -16,7 +16,6 @@ export const ITEM_DESCRIBERS: Record<string, ItemDescriber> = {
 
 export const ROW_DESCRIBERS: Record<string, RowDescriber> = {
   ...stockRowDescribers,
-  ...countRowDescribers,
   ...orderRowDescribers,
   ...settingsRowDescribers,
 };

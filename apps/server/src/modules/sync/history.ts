@@ -10,4 +10,8 @@ type HistoryCondition = (firstSync: { storeId: string; maxVersion: number }) => 
  */
 export const historyConditions: Partial<Record<TableName, HistoryCondition>> = {
   stock_movements: () => sql`true`,
+  count_lines: ({ storeId, maxVersion }) => sql`count_id in (
+    select id from counts
+    where store_id = ${storeId} and status in ('applied', 'discarded')
+      and sync_version <= ${maxVersion})`,
 };
