@@ -1,0 +1,109 @@
+import type { Count, Mutation } from '@spineout/logic';
+import Ban from 'lucide-react-native/icons/ban';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet, GroupRow, IconTile, RowGroup } from '@/components';
+import { useAction } from '@/features/errors/useAction';
+import { useSession } from '@/features/session/SessionContext';
+import { buildIncrement, buildMoveToScope, buildRecounts } from '../count-mutations';
+import { CountQuantityForm } from '../CountQuantityForm';
+import type { ResultEntry } from './result-entries';
+import { ResultRow } from './ResultRow';
+
+interface LineActionsSheetProps {
+  count: Count;
+  /** The sheet is open while this is not null. */
+  entry: ResultEntry | null;
+  onClose: () => void;
+}
+
+export function LineActionsSheet({ count, entry, onClose }: LineActionsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet isOpen={entry !== null} onClose={onClose} title={t('counts.line.title')}>
+      {entry && (
+        <>
+          <RowGroup>
+            <ResultRow entry={entry} />
+          </RowGroup>
+          <LineActions count={count} entry={entry} onClose={onClose} />
+        </>
+      )}
+    </BottomSheet>
+  );
+}
+
+function LineActions({
+  count,
+  entry: { line, product, result },
+  onClose,
+}: LineActionsSheetProps & { entry: ResultEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { executeMutations } = useSession();
+  const [isAddingCopies, setIsAddingCopies] = useState(false);
+  const lineKey = { countId: count.id, productId: product.id };
+
+  async function saveMutations(mutations: Mutation[]): Promise<void> {
+    await executeMutations(mutations);
+    onClose();
+  }
+  const save = useAction(saveMutations);
+
+  if (isAddingCopies) {
+    // The added copies complete the quantity that was observed on the shelf, so they take its time.
+    const occurredAt = line.lastScannedAt ?? undefined;
+    return (
+      <CountQuantityForm
+        label={t('counts.line.addQtyLabel')}
+        submitLabel={t('common.add')}
+        initialQty={1}
+        minQty={1}
+        onSubmit={(increment) =>
+          saveMutations([buildIncrement({ ...lineKey, increment, occurredAt })])
+        }
+      />
+    );
+  }
+
+  const exclusionPayload = { ...lineKey, isExcluded: !line.isExcluded };
+  return (
+    <RowGroup>
+      {result.outcome === 'misplaced' && (
+        <GroupRow
+          title={t('counts.moveHere', { location: count.scopeLocation })}
+          subtitle={t('counts.moveHereHint')}
+          leading={<IconTile icon={MapPin} />}
+          trailing={null}
+          onPress={() => save.run([buildMoveToScope(count, product.id, product.location)])}
+        />
+      )}
+      <GroupRow
+        title={t('counts.line.addCopies')}
+        subtitle={t('counts.line.addCopiesHint')}
+        leading={<IconTile icon={Plus} />}
+        onPress={() => setIsAddingCopies(true)}
+      />
+      {line.firstScannedAt !== null && (
+        <GroupRow
+          title={t('counts.line.recount')}
+          subtitle={t('counts.line.recountHint')}
+          leading={<IconTile icon={RotateCcw} />}
+          trailing={null}
+          onPress={() => save.run(buildRecounts(count, [product.id]))}
+        />
+      )}
+      <GroupRow
+        title={t(line.isExcluded ? 'counts.line.include' : 'counts.line.exclude')}
+        subtitle={line.isExcluded ? null : t('counts.line.excludeHint')}
+        leading={<IconTile icon={Ban} />}
+        trailing={null}
+        onPress={() =>
+          save.run([{ table: 'count_exclusions', op: 'update', payload: exclusionPayload }])
+        }
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ProductCover, Text, Touchable, VStack } from '@/components';
+import { useFormatters } from '@/features/format/FormattersProvider';
+import { spacing } from '@/theme';
+import { getVarianceColor } from '../count-display';
+import type { ResultEntry } from './result-entries';
+import { listResultNotes } from './result-notes';
+
+interface ResultRowProps {
+  entry: ResultEntry;
+  onPress?: (entry: ResultEntry) => void;
+}
+
+export function ResultRow({ entry, onPress }: ResultRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatCountDelta, formatMoneyDelta } = useFormatters();
+  const { variance, unitCost } = entry.result;
+  const content = (
+    <>
+      <ProductCover product={entry.product} />
+      <VStack isFlexible>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {entry.product.title}
+        </Text>
+        {listResultNotes(t, entry).map(({ text, color }) => (
+          <Text key={text} variant="secondary" color={color}>
+            {text}
+          </Text>
+        ))}
+      </VStack>
+      {variance !== 0 && (
+        <VStack>
+          <Text variant="figure" color={getVarianceColor(variance)} align="right">
+            {formatCountDelta(variance)}
+          </Text>
+          <Text variant="code" color="textSecondary" align="right">
+            {formatMoneyDelta(variance * unitCost)}
+          </Text>
+        </VStack>
+      )}
+    </>
+  );
+
+  if (!onPress)
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable onPress={() => onPress(entry)} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+});

@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Count } from '@spineout/logic';
+import { memo, useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PageRowSeparator, Text } from '@/components';
+import { QueryContent } from '@/features/errors/QueryContent';
+import { usePagedLocalQuery } from '@/features/session/usePagedLocalQuery';
+import { spacing } from '@/theme';
+import { searchSessionLines, type SessionLine, type SessionSegment } from './session-queries';
+import { SessionLineRow } from './SessionLineRow';
+
+interface SessionLineListProps {
+  count: Count;
+  segment: SessionSegment;
+  searchText: string;
+  onLinePress: (line: SessionLine) => void;
+}
+
+export const SessionLineList = memo(function SessionLineList({
+  count,
+  segment,
+  searchText,
+  onLinePress,
+}: SessionLineListProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const search = { countId: count.id, segment, text: searchText };
+  const { query, loadMore } = usePagedLocalQuery({
+    queryKey: ['sessionLines', search],
+    tables: ['count_lines', 'products'],
+    read: (executor, limit) => searchSessionLines(executor, search, limit),
+  });
+  const renderItem = useCallback(
+    ({ item }: { item: SessionLine }) => (
+      <SessionLineRow {...item} count={count} onPress={onLinePress} />
+    ),
+    [count, onLinePress],
+  );
+
+  return (
+    <QueryContent query={query}>
+      {(lines) => (
+        <FlashList
+          data={lines}
+          keyExtractor={(line) => line.productId}
+          renderItem={renderItem}
+          ItemSeparatorComponent={PageRowSeparator}
+          contentContainerStyle={{ paddingBottom: insets.bottom }}
+          onEndReached={loadMore}
+          onEndReachedThreshold={2}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListEmptyComponent={
+            <Text color="textSecondary" align="center" style={styles.emptyText}>
+              {t(`counts.session.empty.${searchText === '' ? segment : 'search'}`)}
+            </Text>
+          }
+        />
+      )}
+    </QueryContent>
+  );
+});
+
+const styles = StyleSheet.create({ emptyText: { padding: spacing.xl } });

@@ -1,0 +1,119 @@
+import {
+  buildCountInsert,
+  buildCountScan,
+  buildCountStatusUpdate,
+} from '@spineout/logic/dev/sample-counts';
+import {
+  buildProductInsert,
+  buildSaleInsert,
+  buildStockLevelInsert,
+} from '@spineout/logic/dev/sample-rows';
+import { openTab, pressButton } from '../e2e/support/actions';
+import { captureScreen, DEMO_ADMIN, DEMO_STAFF, test } from './support/fixtures';
+
+async function countBySearch(page, title) {
+  await pressButton(page, 'Type a code');
+  await pressButton(page, 'Search by title or author');
+  await page.getByRole('searchbox').fill(title);
+  await pressButton(page, new RegExp(`^${title},`));
+}
+
+test('counts tab and session', async ({ openDevice }) => {
+  const { page, signIn, setOnline, scanCode } = await openDevice();
+  await signIn(DEMO_ADMIN);
+  await openTab(page, 'Counts');
+  await captureScreen(page, 'counts', 'Classics recount');
+  await pressButton(page, 'New count');
+  await captureScreen(page, 'count-start', 'Start counting');
+  await pressButton(page, 'Close');
+
+  // Staying offline leaves the demo store unchanged for the other screenshots.
+  await setOnline(false);
+  await pressButton(page, /^Classics recount/);
+  await countBySearch(page, 'Circe');
+  await captureScreen(page, 'count-session-misplaced', /^Belongs in/);
+  await countBySearch(page, 'Middlemarch');
+  await pressButton(page, 'One more');
+  await captureScreen(page, 'count-session', 'Just scanned');
+  await pressButton(page, /^Set quantity:/);
+  await captureScreen(page, 'count-set-quantity', 'Copies counted');
+  await pressButton(page, 'Close');
+  await scanCode('9780306406157');
+  await captureScreen(page, 'count-unknown-code', 'Not in your stock yet');
+  await pressButton(page, 'Skip');
+  await pressButton(page, 'Search this count');
+  await openTab(page, /^Not counted/);
+  await captureScreen(page, 'count-session-search', /^Not counted/);
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'count-menu', 'Close for review');
+});
+
+test('count review and record', async ({ openDevice }) => {
+  const { page, signIn } = await openDevice();
+  await signIn(DEMO_ADMIN);
+  await openTab(page, 'Counts');
+  await pressButton(page, /^Front of shop/);
+  await captureScreen(page, 'count-review', /synced$/);
+  await page
+    .getByRole('button', { name: /Expected/ })
+    .first()
+    .click();
+  await captureScreen(page, 'count-review-line', 'Add copies kept elsewhere');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Recount');
+  await page.getByRole('dialog').getByRole('checkbox').first().click();
+  await captureScreen(page, 'count-recount', 'Recount 1 title');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Annual count/);
+  await captureScreen(page, 'count-record', /^Expected/);
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Cards and gifts/);
+  await captureScreen(page, 'count-discarded', 'This count was discarded');
+});
+
+test('count review for staff', async ({ openDevice }) => {
+  const { page, signIn } = await openDevice();
+  await signIn(DEMO_STAFF);
+  await openTab(page, 'Counts');
+  await pressButton(page, /^Front of shop/);
+  await captureScreen(page, 'count-review-staff', 'Waiting for an administrator');
+});
+
+test('Apply with a sale before the scan', async ({ openDevice, store }) => {
+  const product = buildProductInsert({ title: 'Frankenstein', costPrice: 630 });
+  const count = buildCountInsert();
+  await store.pushItems([product, buildStockLevelInsert(product.payload.id, 10), count]);
+  await store.pushItems([buildSaleInsert(product.payload.id)]);
+  await store.pushItems([
+    buildCountScan(count.payload.id, product.payload.id, { increment: 8 }),
+    buildCountStatusUpdate(count.payload.id, 'review'),
+  ]);
+  const { page, signIn, setOnline } = await openDevice();
+  await signIn(store.admin);
+  await openTab(page, 'Counts');
+  await pressButton(page, /^Year-end count/);
+  await pressButton(page, 'Apply');
+  await captureScreen(page, 'count-apply', 'Apply this count?');
+  await setOnline(false);
+  await captureScreen(page, 'count-apply-offline', /^Connection needed/);
+});
+
+test('a count that the server rejects', async ({ openDevice, store }) => {
+  const product = buildProductInsert();
+  await store.pushItems([product]);
+  const { page, signIn, setOnline, scanCode } = await openDevice();
+  await signIn(store.admin);
+  await openTab(page, 'Counts');
+  await captureScreen(page, 'counts-empty', 'No count in progress');
+  await setOnline(false);
+  await pressButton(page, 'Start a count');
+  await pressButton(page, 'Start counting');
+  await captureScreen(page, 'count-session-empty', /^Scan each copy/);
+  await scanCode(product.payload.code);
+  await store.pushItems([buildCountInsert()]);
+  await setOnline(true);
+  await captureScreen(page, 'count-rejected', 'This count wasn’t started');
+  await pressButton(page, 'Open Sync');
+  await captureScreen(page, 'sync-rejected-scans', 'Move to Year-end count');
+});
