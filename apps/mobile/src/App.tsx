@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,6 +9,7 @@ import { createI18n } from '@/i18n';
 import { SessionRouter } from '@/navigation/SessionRouter';
 import type { Services } from '@/platform/services';
 import { ServicesContext } from '@/platform/ServicesContext';
+import { RecoveryScreen } from '@/screens/system/RecoveryScreen';
 import { AppStoresContext, createAppStores } from '@/state/AppStoresContext';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
@@ -22,7 +24,15 @@ export function App({ services }: { services: Services }): ReactNode {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <ThemeProvider>
-                  <SessionRouter />
+                  <ErrorBoundary
+                    fallbackRender={({ resetErrorBoundary }) => (
+                      <RecoveryScreen cause="render" onRetry={resetErrorBoundary} />
+                    )}
+                    // An error during launch would otherwise leave the splash screen on top.
+                    onError={() => void services.splashScreen.hide()}
+                  >
+                    <SessionRouter />
+                  </ErrorBoundary>
                   <ToastOverlay />
                 </ThemeProvider>
               </KeyboardProvider>

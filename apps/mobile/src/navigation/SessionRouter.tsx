@@ -26,7 +26,11 @@ export function SessionRouter(): ReactNode {
       return <Page />;
     case 'failed':
       return (
-        <RecoveryScreen cause="storage" onRetry={() => void sessionManager.restoreSession()} />
+        <RecoveryScreen
+          cause="storage"
+          onRetry={() => void sessionManager.restoreSession()}
+          onSignOut={() => void sessionManager.clearFailedSession()}
+        />
       );
     case 'signedOut':
       return <StackNavigator>{authRoutes}</StackNavigator>;

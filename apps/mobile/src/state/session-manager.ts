@@ -51,6 +51,15 @@ export class SessionManager {
     await Promise.allSettled([session.api.POST('/auth/logout')]);
   }
 
+  /** Signs out of a session whose database does not open, so that another member can sign in. */
+  clearFailedSession(): Promise<void> {
+    return this.runTransition(async () => {
+      if (this.store.getState().status !== 'failed') return;
+      await clearCredentials(this.services);
+      this.store.setState({ status: 'signedOut', reason: 'requested', email: '' }, true);
+    });
+  }
+
   private async activateSession(credentials: Credentials): Promise<void> {
     const session: Session = await openSession(this.services, credentials, (error) =>
       this.handleErrorResponse(session, error),

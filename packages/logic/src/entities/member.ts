@@ -24,4 +24,11 @@ export const emailSchema = z
   .max(MAX_EMAIL_LENGTH, { abort: true })
   .check(z.email());
 
+export const singleUseCodeSchema = z
+  .string()
+  .min(1)
+  .max(100)
+  .describe('Letter case, spaces and hyphens are ignored.');
+
+export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);

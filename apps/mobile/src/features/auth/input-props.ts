@@ -7,3 +7,9 @@ export const EMAIL_INPUT_PROPS: Partial<InputFieldProps> = {
   autoCapitalize: 'none',
   autoCorrect: false,
 };
+
+export const SINGLE_USE_CODE_INPUT_PROPS: Partial<InputFieldProps> = {
+  autoComplete: 'off',
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+};

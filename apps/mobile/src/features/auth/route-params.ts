@@ -1,4 +1,6 @@
 export type AuthRouteParams = {
   SignIn: undefined;
   CreateStore: undefined;
+  JoinStore: undefined;
+  ResetPassword: undefined;
 };

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Page, TabHeader } from '@/components';
 import { SyncButton } from '@/features/sync-status/SyncButton';
+import { AccountBanners } from './AccountBanners';
 
 interface TabPageProps extends PropsWithChildren {
   title: string;
@@ -17,6 +18,7 @@ export function TabPage({ title, caption, actions, children }: TabPageProps): Re
         <SyncButton />
         {actions}
       </TabHeader>
+      <AccountBanners />
       {children}
     </Page>
   );

@@ -1,1 +1,9 @@
-export type SettingsRouteParams = Record<never, never>;
+export type SettingsRouteParams = {
+  StoreDetails: undefined;
+  Staff: undefined;
+  Member: { memberId: string };
+  Subscription: undefined;
+  SubscriptionNotice: undefined;
+  ChangePassword: undefined;
+  DeleteStore: undefined;
+};

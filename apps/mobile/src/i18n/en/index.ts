@@ -5,7 +5,9 @@ import { orderErrors, orders } from './orders';
 import { productErrors, products } from './products';
 import { scanning } from './scanning';
 import { settings, settingsErrors } from './settings';
+import { staff, staffErrors } from './staff';
 import { stock } from './stock';
+import { subscription } from './subscription';
 import { sync } from './sync';
 
 export const en = {
@@ -16,7 +18,9 @@ export const en = {
   products,
   scanning,
   settings,
+  staff,
   stock,
+  subscription,
   sync,
   validation,
   /** Keyed by the error codes of the server and of the mutation handlers. */
@@ -27,5 +31,6 @@ export const en = {
     ...orderErrors,
     ...productErrors,
     ...settingsErrors,
+    ...staffErrors,
   },
 };

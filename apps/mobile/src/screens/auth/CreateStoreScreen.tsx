@@ -11,10 +11,8 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
-  Button,
   FieldRow,
   FormInput,
-  Notice,
   Page,
   PageScrollView,
   SectionHeader,
@@ -27,6 +25,7 @@ import { useStartSession } from '@/features/auth/useStartSession';
 import { useAction } from '@/features/errors/useAction';
 import { CurrencyField } from '@/features/forms/CurrencyField';
 import { createRateInputSchema } from '@/features/forms/input-schemas';
+import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
 import { useUnsavedChangesGuard } from '@/features/forms/useUnsavedChangesGuard';
 import { useServices } from '@/platform/ServicesContext';
@@ -65,18 +64,7 @@ export function CreateStoreScreen(): ReactNode {
     <Page>
       <TopBar title={t('auth.createStore')} />
       <PageScrollView
-        footer={
-          <>
-            {createStore.errorMessage !== null && (
-              <Notice tone="error" message={createStore.errorMessage} />
-            )}
-            <Button
-              label={t('auth.createStoreSubmit')}
-              isBusy={createStore.isBusy}
-              onPress={createStore.run}
-            />
-          </>
-        }
+        footer={<SubmitButton label={t('auth.createStoreSubmit')} action={createStore} />}
       >
         <Text color="textSecondary">{t('auth.createStoreHint')}</Text>
         <FormInput

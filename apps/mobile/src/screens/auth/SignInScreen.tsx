@@ -1,4 +1,5 @@
-import { emailSchema, MAX_PASSWORD_LENGTH } from '@spineout/logic';
+import { emailSchema, passwordSchema } from '@spineout/logic';
+import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -25,10 +26,7 @@ import type { ScreenProps } from '@/navigation/root-stack';
 import { useAppStores } from '@/state/AppStoresContext';
 import { SHORT_WINDOW_HEIGHT, spacing } from '@/theme';
 
-const signInSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
-});
+const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
@@ -76,7 +74,17 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         <VStack gap="md" style={styles.actions}>
           {signIn.errorMessage !== null && <Notice tone="error" message={signIn.errorMessage} />}
           <Button label={t('auth.signIn')} isBusy={signIn.isBusy} onPress={signIn.run} />
+          <Button
+            label={t('auth.haveCode')}
+            variant="secondary"
+            icon={Ticket}
+            onPress={() => navigation.navigate('JoinStore')}
+          />
           <HStack style={styles.links}>
+            <TextButton
+              label={t('auth.forgotPassword')}
+              onPress={() => navigation.navigate('ResetPassword')}
+            />
             <TextButton
               label={t('auth.createStore')}
               onPress={() => navigation.navigate('CreateStore')}

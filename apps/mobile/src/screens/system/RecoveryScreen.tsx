@@ -6,13 +6,23 @@ import { Button, EmptyState, Page, PageScrollView } from '@/components';
 interface RecoveryScreenProps {
   cause: 'storage' | 'render';
   onRetry: () => void;
+  onSignOut?: () => void;
 }
 
-export function RecoveryScreen({ cause, onRetry }: RecoveryScreenProps): ReactNode {
+export function RecoveryScreen({ cause, onRetry, onSignOut }: RecoveryScreenProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Page>
-      <PageScrollView footer={<Button label={t('common.retry')} onPress={onRetry} />}>
+      <PageScrollView
+        footer={
+          <>
+            <Button label={t('common.retry')} onPress={onRetry} />
+            {onSignOut && (
+              <Button label={t('auth.signOut')} variant="secondary" onPress={onSignOut} />
+            )}
+          </>
+        }
+      >
         <EmptyState
           icon={LifeBuoy}
           title={t(`common.recovery.${cause}.title`)}

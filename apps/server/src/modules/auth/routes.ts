@@ -1,8 +1,13 @@
-import { emailSchema, newPasswordSchema } from '@spineout/logic';
+import {
+  emailSchema,
+  newPasswordSchema,
+  passwordSchema,
+  singleUseCodeSchema,
+} from '@spineout/logic';
 import { z } from 'zod';
 import { definePublicRoute, defineRoute } from '../../http/route';
 import { replacePassword, requireCurrentPassword } from './password-change';
-import { passwordSchema, singleUseCodeSchema, tokenResponseSchema } from './schemas';
+import { tokenResponseSchema } from './schemas';
 import { deleteSession, signInWithPassword } from './sessions';
 import { acceptSignInCode } from './sign-in-codes';
 

@@ -1,19 +1,5 @@
-import {
-  emailSchema,
-  MAX_PASSWORD_LENGTH,
-  memberSchema,
-  newPasswordSchema,
-  timestampSchema,
-} from '@spineout/logic';
+import { emailSchema, memberSchema, newPasswordSchema, timestampSchema } from '@spineout/logic';
 import { z } from 'zod';
-
-export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
-
-export const singleUseCodeSchema = z
-  .string()
-  .min(1)
-  .max(100)
-  .describe('Letter case, spaces and hyphens are ignored.');
 
 export const newAccountSchema = z.object({
   displayName: memberSchema.shape.displayName,

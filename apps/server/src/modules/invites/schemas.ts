@@ -1,6 +1,6 @@
-import { idSchema, roleSchema, timestampSchema } from '@spineout/logic';
+import { idSchema, roleSchema, singleUseCodeSchema, timestampSchema } from '@spineout/logic';
 import { z } from 'zod';
-import { newAccountSchema, singleUseCodeSchema } from '../auth/schemas';
+import { newAccountSchema } from '../auth/schemas';
 
 const inviteShape = {
   id: idSchema,

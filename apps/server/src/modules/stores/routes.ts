@@ -1,8 +1,8 @@
-import { timestampSchema } from '@spineout/logic';
+import { passwordSchema, timestampSchema } from '@spineout/logic';
 import { z } from 'zod';
 import { definePublicRoute, defineRoute } from '../../http/route';
 import { requireCurrentPassword } from '../auth/password-change';
-import { passwordSchema, tokenResponseSchema } from '../auth/schemas';
+import { tokenResponseSchema } from '../auth/schemas';
 import { createSession } from '../auth/sessions';
 import { cancelDeletion, requestDeletion } from './deletion-request';
 import { getProfile } from './profile';

@@ -1,0 +1,36 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Card, Notice } from '@/components';
+import { useColors } from '@/theme';
+import { getErrorMessage } from './error-message';
+
+interface InlineQueryContentProps<Data> {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Like `QueryContent`, for one section of a screen whose other parts work without `query`. */
+export function InlineQueryContent<Data>({
+  query,
+  children,
+}: InlineQueryContentProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  if (query.isSuccess) return children(query.data);
+  if (query.isError && !query.isFetching) {
+    return (
+      <Notice
+        tone="warning"
+        message={getErrorMessage(t, query.error)}
+        action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+      />
+    );
+  }
+  return (
+    <Card>
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />
+    </Card>
+  );
+}
