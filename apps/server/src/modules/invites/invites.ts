@@ -7,23 +7,23 @@ import { runStoreTransaction, type ActorContext } from '../../database/store-tra
 import { ApiError } from '../../http/api-error';
 import { generateSingleUseCode, hashSingleUseCode } from '../../secrets';
 import { createAccount } from '../auth/accounts';
+import { runAdminMutation } from '../members/admin-mutation';
 import type { AcceptInviteRequest, CreatedInvite, Invite } from './schemas';
 
 const INVITE_DAYS = 7;
 
-export async function createInvite(
-  { database, actor, now }: ActorContext,
-  role: Role,
-): Promise<CreatedInvite> {
-  const invite = { id: randomUUID(), role, createdAt: now, expiresAt: addDays(now, INVITE_DAYS) };
-  const inviteCode = generateSingleUseCode();
-  await database.insert(invites).values({
-    ...invite,
-    storeId: actor.storeId,
-    createdBy: actor.id,
-    codeHash: hashSingleUseCode(inviteCode),
+export function createInvite(actorContext: ActorContext, role: Role): Promise<CreatedInvite> {
+  return runAdminMutation(actorContext, async ({ transaction, actor, now }) => {
+    const invite = { id: randomUUID(), role, createdAt: now, expiresAt: addDays(now, INVITE_DAYS) };
+    const inviteCode = generateSingleUseCode();
+    await transaction.insert(invites).values({
+      ...invite,
+      storeId: actor.storeId,
+      createdBy: actor.id,
+      codeHash: hashSingleUseCode(inviteCode),
+    });
+    return { ...invite, inviteCode };
   });
-  return { ...invite, inviteCode };
 }
 
 export async function listInvites({ database, actor, now }: ActorContext): Promise<Invite[]> {

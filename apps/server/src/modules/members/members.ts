@@ -2,10 +2,11 @@ import { requireRow, type Member } from '@spineout/logic';
 import { and, eq } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
 import { invites, members, sessions, signInCodes, users } from '../../database/schema';
-import { runMutation, type ActorContext } from '../../database/store-transaction';
+import type { ActorContext } from '../../database/store-transaction';
 import { ApiError } from '../../http/api-error';
 import type { SignInCode } from '../auth/schemas';
 import { createSignInCode } from '../auth/sign-in-codes';
+import { isActiveAdmin, runAdminMutation } from './admin-mutation';
 import type { MemberChanges, MemberDetails } from './schemas';
 
 export async function listMembers({ database, actor }: ActorContext): Promise<MemberDetails[]> {
@@ -24,7 +25,7 @@ export function updateMember(
   memberId: string,
   changes: MemberChanges,
 ): Promise<Member> {
-  return runMutation(actorContext, async (context) => {
+  return runAdminMutation(actorContext, async (context) => {
     const { transaction, unitOfWork } = context;
     const member = { ...(await requireRow(context, 'members', memberId)), ...changes };
     unitOfWork.putRow('members', member);
@@ -41,16 +42,12 @@ export function updateMember(
 }
 
 export function issueSignInCode(actorContext: ActorContext, memberId: string): Promise<SignInCode> {
-  return runMutation(actorContext, async (context) => {
+  return runAdminMutation(actorContext, async (context) => {
     const { transaction, actor, now } = context;
     const member = await requireRow(context, 'members', memberId);
     if (!member.active) throw new ApiError('not_found', `no active member has id ${memberId}`);
     return createSignInCode(transaction, { member, createdBy: actor.id, now });
   });
-}
-
-function isActiveAdmin(member: Member): boolean {
-  return member.active && member.role === 'admin';
 }
 
 async function revokeAccess(transaction: QueryExecutor, { id }: Member): Promise<void> {

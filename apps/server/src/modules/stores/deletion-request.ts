@@ -1,12 +1,13 @@
 import { requireRow } from '@spineout/logic';
 import { addDays } from '../../clock';
-import { runMutation, type ActorContext } from '../../database/store-transaction';
+import type { ActorContext } from '../../database/store-transaction';
+import { runAdminMutation } from '../members/admin-mutation';
 
 const CANCELLATION_PERIOD_DAYS = 30;
 
 /** Schedules the store's purge. A repeated request keeps the first `purgeAt`. */
 export function requestDeletion(actorContext: ActorContext): Promise<{ purgeAt: string }> {
-  return runMutation(actorContext, async (context) => {
+  return runAdminMutation(actorContext, async (context) => {
     const store = await requireRow(context, 'stores', context.actor.storeId);
     const purgeAt = store.purgeAt ?? addDays(context.now, CANCELLATION_PERIOD_DAYS);
     context.unitOfWork.putRow('stores', { ...store, purgeAt });
@@ -15,7 +16,7 @@ export function requestDeletion(actorContext: ActorContext): Promise<{ purgeAt: 
 }
 
 export function cancelDeletion(actorContext: ActorContext): Promise<void> {
-  return runMutation(actorContext, async (context) => {
+  return runAdminMutation(actorContext, async (context) => {
     const store = await requireRow(context, 'stores', context.actor.storeId);
     context.unitOfWork.putRow('stores', { ...store, purgeAt: null });
   });
