@@ -4,6 +4,7 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from './api-error';
 import { createAuthenticator, requireAdminRole, requireSubscription } from './authentication';
 import { defaultBodyFormat } from './body-format';
+import { getClientAddress } from './client-address';
 import { RateLimiter } from './rate-limiter';
 import { downloadSchema, isSubscriptionRequired, type Route, type RouteInput } from './route';
 
@@ -13,7 +14,7 @@ export function createRouter(dependencies: Dependencies, routes: Route[]): Route
 
   async function runRoute(route: Route, request: Request, response: Response): Promise<unknown> {
     const now = dependencies.clock.getTimestamp();
-    const context = { ...dependencies, now, rateLimiter, clientAddress: request.ip ?? 'unknown' };
+    const context = { ...dependencies, now, rateLimiter, clientAddress: getClientAddress(request) };
     if (route.access === 'public') {
       return route.handle(context, await readInput(route, request, response));
     }
