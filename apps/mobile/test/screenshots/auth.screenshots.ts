@@ -1,4 +1,4 @@
-import { pressButton } from '../e2e/support/actions';
+import { fillField, pressButton } from '../e2e/support/actions';
 import { captureScreen, test } from './support/fixtures';
 
 test('sign-in and store creation', async ({ openDevice }) => {
@@ -18,4 +18,16 @@ test('first sync', async ({ openDevice, store }) => {
   await captureScreen(page, 'first-sync', 'Bringing in your store');
   await setOnline(false);
   await captureScreen(page, 'first-sync-offline', 'Connection needed');
+});
+
+test('invite code and sign-in code', async ({ openDevice }) => {
+  const { page } = await openDevice();
+  await pressButton(page, 'I have a code');
+  await captureScreen(page, 'join-store', 'Invite code');
+  await pressButton(page, 'My code is for a forgotten password');
+  await captureScreen(page, 'reset-password', 'Reset password');
+  await fillField(page, 'Sign-in code', 'AAAA-AAAA-AAAA');
+  await fillField(page, 'New password', 'new-password');
+  await pressButton(page, 'Save and sign in');
+  await captureScreen(page, 'reset-password-invalid-code', 'mistyped');
 });

@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+import {
+  openSettings,
+  renderAppWithStore,
+  renderAppWithUnsentSale,
+  setOnline,
+} from '../support/account-actions';
+import { advanceTime, buildStockedProduct, pressButton } from '../support/render-app';
+
+const INACTIVE = { subscriptionStatus: 'inactive' };
+
+it('replaces the tabs with the notice while inactive', async () => {
+  await renderAppWithStore(INACTIVE);
+
+  expect(screen.getByRole('heading', { name: 'Your subscription has ended' })).toBeOnTheScreen();
+  expect(screen.queryAllByRole('tab')).toEqual([]);
+});
+
+it("shows an administrator the server's renewal instructions", async () => {
+  await renderAppWithStore(INACTIVE);
+
+  await pressButton('How to renew');
+
+  expect(screen.getByText('Renew from the Billing page of your store account.')).toBeOnTheScreen();
+});
+
+it('shows staff "Ask your administrator." instead of renewal instructions', async () => {
+  await renderAppWithStore(INACTIVE, { role: 'staff' });
+
+  expect(screen.getByText(/Ask your administrator\./)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'How to renew' })).toBeNull();
+});
+
+it('reports an unchanged status after Check again', async () => {
+  await renderAppWithStore(INACTIVE);
+
+  await pressButton('Check again');
+
+  expect(screen.getByText(/hasn’t been renewed yet/)).toBeOnTheScreen();
+});
+
+it('lists saved products under the read-only banner', async () => {
+  await renderAppWithStore(INACTIVE, {
+    mutations: buildStockedProduct({ title: 'Emma' }).mutations,
+  });
+
+  await pressButton('View saved data');
+
+  expect(screen.getByRole('button', { name: /^Read-only/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Emma/ })).toBeOnTheScreen();
+});
+
+it('has no Scan button in read-only mode', async () => {
+  await renderAppWithStore(INACTIVE);
+
+  await pressButton('View saved data');
+
+  expect(screen.queryAllByRole('button', { name: /^Scan/ })).toEqual([]);
+});
+
+it('has no store editor in read-only mode', async () => {
+  await renderAppWithStore(INACTIVE);
+  await pressButton('View saved data');
+
+  await openSettings();
+
+  expect(screen.queryByRole('button', { name: /^Name/ })).toBeNull();
+});
+
+it('shows the grace end date in a banner', async () => {
+  await renderAppWithStore({
+    subscriptionStatus: 'grace',
+    graceEndsAt: '2099-01-15T12:00:00.000Z',
+  });
+
+  expect(screen.getByText(/^Renew the subscription by Jan 15, 2099/)).toBeOnTheScreen();
+});
+
+it('shows the notice when the grace period ends offline', async () => {
+  const graceEndsAt = new Date(Date.now() + 90_000).toISOString();
+  const { services } = await renderAppWithStore({ graceEndsAt });
+  await setOnline(services, false);
+
+  await advanceTime(150_000);
+
+  expect(screen.getByRole('heading', { name: 'Your subscription has ended' })).toBeOnTheScreen();
+});
+
+it('sends a sale that was queued before the lapse after renewal', async () => {
+  const { server, services, getServerOnHand } = await renderAppWithUnsentSale();
+  server.setSubscriptionStatus('inactive');
+  await setOnline(services, true);
+  server.setSubscriptionStatus('active');
+
+  await pressButton('Check again');
+
+  expect(getServerOnHand()).toBe(2);
+});
