@@ -1,4 +1,6 @@
-import { expect, it } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { expect, it, vi } from 'vitest';
+import { replacePassword } from '../../src/modules/auth/password-change';
 import { getOutcome, PASSWORD, signIn, startTestStore } from '../support';
 
 function changePassword(member, currentPassword = PASSWORD) {
@@ -31,3 +33,23 @@ it('ends every session except the current one', async () => {
   expect(getOutcome(await server.createClient(body.token).get('/me'))).toBe('401 unauthenticated');
   expect(getOutcome(await admin.client.get('/me'))).toBe('200');
 });
+
+it('rejects a sign-in with the old password that overlaps the change', async () => {
+  const { server, admin } = await startTestStore();
+
+  const { outcomePromise } = await server.database.transaction(async (transaction) => {
+    await replacePassword(transaction, { member: admin, newPassword: 'new-password' });
+    const outcomePromise = signIn(server, admin.email).then(getOutcome);
+    await vi.waitUntil(() => hasBlockedQuery(server.database), { timeout: 10_000 });
+    return { outcomePromise };
+  });
+
+  expect(await outcomePromise).toBe('401 invalid_credentials');
+});
+
+async function hasBlockedQuery(database) {
+  const { rowCount } = await database.execute(
+    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rowCount > 0;
+}

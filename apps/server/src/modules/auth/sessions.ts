@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { addDays } from '../../clock';
 import type { QueryExecutor } from '../../database/connection';
-import { sessions } from '../../database/schema';
+import { sessions, users } from '../../database/schema';
 import { ApiError } from '../../http/api-error';
 import { SESSION_DAYS } from '../../http/authentication';
 import type { RequestContext } from '../../http/route';
@@ -32,12 +32,24 @@ export async function signInWithPassword(
 ): Promise<TokenResponse> {
   const account = await findActiveAccount(database, email);
   const isPasswordValid = await verifyPassword(account?.passwordHash, password);
-  if (!account || !isPasswordValid) {
-    throw new ApiError('invalid_credentials', 'email and password match no active member');
-  }
-  return createSession(database, account.member, now);
+  if (!account || !isPasswordValid) throw createInvalidCredentialsError();
+
+  return database.transaction(async (transaction) => {
+    // Lock the user row, so that a concurrent password change cannot miss this session.
+    const [user] = await transaction
+      .select({ passwordHash: users.passwordHash })
+      .from(users)
+      .where(eq(users.email, email))
+      .for('share');
+    if (user?.passwordHash !== account.passwordHash) throw createInvalidCredentialsError();
+    return createSession(transaction, account.member, now);
+  });
 }
 
 export async function deleteSession(executor: QueryExecutor, tokenHash: string): Promise<void> {
   await executor.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+function createInvalidCredentialsError(): ApiError {
+  return new ApiError('invalid_credentials', 'email and password match no active member');
 }
