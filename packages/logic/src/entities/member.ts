@@ -32,3 +32,10 @@ export const singleUseCodeSchema = z
 
 export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+
+export const newAccountSchema = z.object({
+  displayName: memberSchema.shape.displayName,
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+export type NewAccount = z.output<typeof newAccountSchema>;

@@ -1,26 +1,9 @@
-import {
-  emailSchema,
-  isCurrencyCode,
-  memberSchema,
-  MIN_PASSWORD_LENGTH,
-  newPasswordSchema,
-  storeSchema,
-} from '@spineout/logic';
+import { isCurrencyCode, newAccountSchema, storeSchema } from '@spineout/logic';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import {
-  FieldRow,
-  FormInput,
-  Page,
-  PageScrollView,
-  SectionHeader,
-  Text,
-  TopBar,
-  VStack,
-} from '@/components';
-import { EMAIL_INPUT_PROPS } from '@/features/auth/input-props';
+import { FieldRow, FormInput, Page, PageScrollView, Text, TopBar } from '@/components';
+import { NewAccountFields } from '@/features/auth/NewAccountFields';
 import { useStartSession } from '@/features/auth/useStartSession';
 import { useAction } from '@/features/errors/useAction';
 import { CurrencyField } from '@/features/forms/CurrencyField';
@@ -35,13 +18,10 @@ export function CreateStoreScreen(): ReactNode {
   const { currency, timeZone, decimalSeparator } = useServices().locale;
   const startSession = useStartSession();
   const form = useSchemaForm(
-    z.object({
+    newAccountSchema.extend({
       storeName: storeSchema.shape.name,
       currency: storeSchema.shape.currency,
       defaultTaxRate: createRateInputSchema(t, decimalSeparator),
-      displayName: memberSchema.shape.displayName,
-      email: emailSchema,
-      password: newPasswordSchema,
     }),
     {
       storeName: '',
@@ -90,35 +70,9 @@ export function CreateStoreScreen(): ReactNode {
             inputMode="decimal"
           />
         </FieldRow>
-        <VStack>
-          <SectionHeader title={t('auth.accountSection')} />
-          <FormInput
-            form={form}
-            name="displayName"
-            nextName="email"
-            label={t('auth.displayName')}
-            autoComplete="name"
-            autoCapitalize="words"
-          />
-        </VStack>
-        <FormInput
-          form={form}
-          name="email"
-          nextName="password"
-          label={t('auth.email')}
-          placeholder={t('auth.emailPlaceholder')}
-          {...EMAIL_INPUT_PROPS}
-        />
-        <FormInput
-          form={form}
-          name="password"
-          label={t('auth.password')}
-          hint={t('auth.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
-          isPassword
-          autoComplete="new-password"
-          enterKeyHint="go"
-          onSubmitEditing={() => createStore.run()}
-        />
+        <FormProvider {...form}>
+          <NewAccountFields onSubmit={createStore.run} />
+        </FormProvider>
       </PageScrollView>
       {promptSheet}
     </Page>

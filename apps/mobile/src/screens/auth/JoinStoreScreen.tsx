@@ -1,24 +1,10 @@
-import {
-  emailSchema,
-  memberSchema,
-  MIN_PASSWORD_LENGTH,
-  newPasswordSchema,
-  singleUseCodeSchema,
-} from '@spineout/logic';
+import { newAccountSchema, singleUseCodeSchema } from '@spineout/logic';
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import {
-  FormInput,
-  Page,
-  PageScrollView,
-  SectionHeader,
-  Text,
-  TextButton,
-  TopBar,
-  VStack,
-} from '@/components';
-import { EMAIL_INPUT_PROPS, SINGLE_USE_CODE_INPUT_PROPS } from '@/features/auth/input-props';
+import { FormInput, Page, PageScrollView, Text, TextButton, TopBar } from '@/components';
+import { SINGLE_USE_CODE_INPUT_PROPS } from '@/features/auth/input-props';
+import { NewAccountFields } from '@/features/auth/NewAccountFields';
 import { useStartSession } from '@/features/auth/useStartSession';
 import { useAction } from '@/features/errors/useAction';
 import { SubmitButton } from '@/features/forms/SubmitButton';
@@ -26,11 +12,8 @@ import { useSchemaForm } from '@/features/forms/useSchemaForm';
 import { useUnsavedChangesGuard } from '@/features/forms/useUnsavedChangesGuard';
 import type { ScreenProps } from '@/navigation/root-stack';
 
-const joinStoreSchema = z.object({
+const joinStoreSchema = newAccountSchema.extend({
   inviteCode: singleUseCodeSchema,
-  displayName: memberSchema.shape.displayName,
-  email: emailSchema,
-  password: newPasswordSchema,
 });
 
 export function JoinStoreScreen({ navigation }: ScreenProps<'JoinStore'>): ReactNode {
@@ -61,35 +44,9 @@ export function JoinStoreScreen({ navigation }: ScreenProps<'JoinStore'>): React
           placeholder={t('auth.codePlaceholder')}
           {...SINGLE_USE_CODE_INPUT_PROPS}
         />
-        <VStack>
-          <SectionHeader title={t('auth.accountSection')} />
-          <FormInput
-            form={form}
-            name="displayName"
-            nextName="email"
-            label={t('auth.displayName')}
-            autoComplete="name"
-            autoCapitalize="words"
-          />
-        </VStack>
-        <FormInput
-          form={form}
-          name="email"
-          nextName="password"
-          label={t('auth.email')}
-          placeholder={t('auth.emailPlaceholder')}
-          {...EMAIL_INPUT_PROPS}
-        />
-        <FormInput
-          form={form}
-          name="password"
-          label={t('auth.password')}
-          hint={t('auth.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
-          isPassword
-          autoComplete="new-password"
-          enterKeyHint="go"
-          onSubmitEditing={() => joinStore.run()}
-        />
+        <FormProvider {...form}>
+          <NewAccountFields onSubmit={joinStore.run} />
+        </FormProvider>
         <TextButton
           label={t('auth.join.haveSignInCode')}
           onPress={() => navigation.navigate('ResetPassword')}

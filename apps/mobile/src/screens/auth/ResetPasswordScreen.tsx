@@ -1,9 +1,10 @@
-import { MIN_PASSWORD_LENGTH, newPasswordSchema, singleUseCodeSchema } from '@spineout/logic';
+import { newPasswordSchema, singleUseCodeSchema } from '@spineout/logic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormInput, Page, PageScrollView, Text, TopBar } from '@/components';
 import { SINGLE_USE_CODE_INPUT_PROPS } from '@/features/auth/input-props';
+import { NewPasswordInput } from '@/features/auth/NewPasswordInput';
 import { useStartSession } from '@/features/auth/useStartSession';
 import { useAction } from '@/features/errors/useAction';
 import { SubmitButton } from '@/features/forms/SubmitButton';
@@ -43,15 +44,11 @@ export function ResetPasswordScreen(): ReactNode {
           hint={t('auth.reset.soleAdminHint')}
           {...SINGLE_USE_CODE_INPUT_PROPS}
         />
-        <FormInput
+        <NewPasswordInput
           form={form}
           name="newPassword"
           label={t('auth.newPassword')}
-          hint={t('auth.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
-          isPassword
-          autoComplete="new-password"
-          enterKeyHint="go"
-          onSubmitEditing={() => resetPassword.run()}
+          onSubmit={resetPassword.run}
         />
       </PageScrollView>
       {promptSheet}

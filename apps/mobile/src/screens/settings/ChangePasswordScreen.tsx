@@ -1,8 +1,9 @@
-import { MIN_PASSWORD_LENGTH, newPasswordSchema, passwordSchema } from '@spineout/logic';
+import { newPasswordSchema, passwordSchema } from '@spineout/logic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormInput, Page, PageScrollView, Text, TopBar } from '@/components';
+import { NewPasswordInput } from '@/features/auth/NewPasswordInput';
 import { useAction } from '@/features/errors/useAction';
 import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
@@ -48,15 +49,11 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           isPassword
           autoComplete="current-password"
         />
-        <FormInput
+        <NewPasswordInput
           form={form}
           name="newPassword"
           label={t('auth.newPassword')}
-          hint={t('auth.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
-          isPassword
-          autoComplete="new-password"
-          enterKeyHint="go"
-          onSubmitEditing={() => changePassword.run()}
+          onSubmit={changePassword.run}
         />
       </PageScrollView>
       {promptSheet}

@@ -1,4 +1,4 @@
-import type { Member } from '@spineout/logic';
+import type { Member, NewAccount } from '@spineout/logic';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { QueryExecutor } from '../../database/connection';
@@ -6,7 +6,6 @@ import { members, users } from '../../database/schema';
 import type { StoreTransaction } from '../../database/store-transaction';
 import { ApiError } from '../../http/api-error';
 import { hashPassword } from './passwords';
-import type { NewAccount } from './schemas';
 
 export type MemberKey = Pick<Member, 'storeId' | 'id'>;
 

@@ -1,12 +1,5 @@
-import { emailSchema, memberSchema, newPasswordSchema, timestampSchema } from '@spineout/logic';
+import { timestampSchema } from '@spineout/logic';
 import { z } from 'zod';
-
-export const newAccountSchema = z.object({
-  displayName: memberSchema.shape.displayName,
-  email: emailSchema,
-  password: newPasswordSchema,
-});
-export type NewAccount = z.output<typeof newAccountSchema>;
 
 export const signInCodeSchema = z
   .object({ signInCode: z.string(), expiresAt: timestampSchema })

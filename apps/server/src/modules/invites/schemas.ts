@@ -1,6 +1,11 @@
-import { idSchema, roleSchema, singleUseCodeSchema, timestampSchema } from '@spineout/logic';
+import {
+  idSchema,
+  newAccountSchema,
+  roleSchema,
+  singleUseCodeSchema,
+  timestampSchema,
+} from '@spineout/logic';
 import { z } from 'zod';
-import { newAccountSchema } from '../auth/schemas';
 
 const inviteShape = {
   id: idSchema,

@@ -1,7 +1,6 @@
-import { storeSchema, timestampSchema } from '@spineout/logic';
+import { newAccountSchema, storeSchema, timestampSchema } from '@spineout/logic';
 import { z } from 'zod';
 import { rowSchemas } from '../../http/component-schemas';
-import { newAccountSchema } from '../auth/schemas';
 
 export const registerRequestSchema = newAccountSchema
   .extend({
