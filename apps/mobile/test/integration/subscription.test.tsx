@@ -73,7 +73,7 @@ it('shows the grace end date in a banner', async () => {
     graceEndsAt: '2099-01-15T12:00:00.000Z',
   });
 
-  expect(screen.getByText(/^Renew the subscription by Jan 15, 2099/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Subscription due by Jan 15, 2099/)).toBeOnTheScreen();
 });
 
 it('shows the notice when the grace period ends offline', async () => {

@@ -31,3 +31,15 @@ test('invite code and sign-in code', async ({ openDevice }) => {
   await pressButton(page, 'Save and sign in');
   await captureScreen(page, 'reset-password-invalid-code', 'mistyped');
 });
+
+test('storage failure', async ({ openDevice, store }) => {
+  const { page, submitSignIn } = await openDevice();
+  await page.getByText('Forgot password?').waitFor();
+  await page.evaluate(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error('storage is unreadable');
+    };
+  });
+  await submitSignIn(store.admin);
+  await captureScreen(page, 'recovery', 'Nothing has been deleted');
+});

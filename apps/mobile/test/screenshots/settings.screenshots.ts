@@ -29,7 +29,7 @@ test('settings of an administrator', async ({ openDevice }) => {
   await pressButton(page, 'Change password');
   await captureScreen(page, 'change-password', 'Current password');
   await pressButton(page, 'Close');
-  await page.getByText('Delete store').scrollIntoViewIfNeeded();
+  await page.getByText('Delete store').evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'settings-end', 'Delete store');
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'sign-out', 'Sign out?');
@@ -79,7 +79,7 @@ test('grace period and store deletion', async ({ openDevice, store }) => {
   await captureScreen(page, 'delete-store-pending', 'Keep this store');
   await pressButton(page, 'Back');
   await openTab(page, 'Stock');
-  await captureScreen(page, 'account-banners', 'Renew the subscription');
+  await captureScreen(page, 'account-banners', 'Subscription due');
 });
 
 test('subscription notice of an administrator', async ({ openDevice, store }) => {

@@ -36,7 +36,7 @@ export function SubscriptionSummary(): ReactNode {
   const { icon, tone } = STATUS_STYLES[status];
 
   return (
-    <VStack gap="gutter" style={styles.summary}>
+    <VStack gap={isShortWindow ? 'sm' : 'gutter'} style={styles.summary}>
       <VStack gap="gutter" style={styles.introduction}>
         {!isShortWindow && <IconTile icon={icon} size="large" color="accentText" />}
         <VStack gap="sm">

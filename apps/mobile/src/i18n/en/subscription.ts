@@ -35,7 +35,7 @@ export const subscription = {
   notRenewed: 'Checked just now. It hasn’t been renewed yet.',
   viewSavedData: 'View saved data',
   banners: {
-    grace: 'Renew the subscription by {{date}} to keep making changes.',
+    grace: 'Subscription due by {{date}}.',
     inactive: 'Read-only: the subscription has ended.',
     action: 'Details',
   },
