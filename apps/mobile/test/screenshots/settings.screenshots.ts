@@ -69,7 +69,7 @@ test('staff management', async ({ openDevice, store }) => {
 test('grace period and store deletion', async ({ openDevice, store }) => {
   await setSubscription(store, '--ends-at', new Date().toISOString());
   const { page } = await openSettings(openDevice, store.admin);
-  await pressButton(page, /^Subscription/);
+  await pressButton(page, /^Subscription due/);
   await captureScreen(page, 'subscription-grace', 'time to renew');
   await pressButton(page, 'Back');
   await pressButton(page, 'Delete store');

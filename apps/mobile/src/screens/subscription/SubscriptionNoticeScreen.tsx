@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { HStack, Page, PageScrollView, TextButton, useSheet, VStack, Wordmark } from '@/components';
 import { SignOutSheet } from '@/features/auth/SignOutSheet';
 import { RenewalActions } from '@/features/subscription/RenewalActions';
 import { SubscriptionSummary } from '@/features/subscription/SubscriptionSummary';
-import { spacing } from '@/theme';
+import { SHORT_WINDOW_HEIGHT, spacing } from '@/theme';
 
 export function SubscriptionNoticeScreen({
   onViewSavedData,
@@ -13,13 +13,12 @@ export function SubscriptionNoticeScreen({
   onViewSavedData: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const signOutSheet = useSheet();
   return (
     <Page>
       <PageScrollView>
-        <VStack style={styles.header}>
-          <Wordmark />
-        </VStack>
+        <VStack style={styles.header}>{!isShortWindow && <Wordmark />}</VStack>
         <SubscriptionSummary />
         <VStack gap="md">
           <RenewalActions />
