@@ -196,6 +196,14 @@ describe('recounting', () => {
     expect(await count.reviewLines()).toMatchObject([{ recountReason: 'several_members' }]);
   });
 
+  it('is not suggested for copies that an administrator added in review', async () => {
+    const count = await createTestCount();
+    await count.scanCopies(8, { role: 'staff' });
+    await count.scanCopies(2, { role: 'admin', entryDelta: 0 });
+
+    expect(await count.reviewLines()).toMatchObject([{ recountReason: null }]);
+  });
+
   it('is not suggested for a sale after the last scan', async () => {
     const count = await createTestCount();
     await count.scanCopies(8, { time: '10:00' });

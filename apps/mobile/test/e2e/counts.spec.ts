@@ -89,3 +89,18 @@ test('a burst of 200 hardware scans loses none', async ({ openDevice, store }) =
     .poll(() => store.pullRows('count_lines'), { timeout: 30_000 })
     .toMatchObject([{ counted: 200 }]);
 });
+
+test('hardware scans still count while an unknown code waits for its title', async ({
+  openDevice,
+  store,
+}) => {
+  const { page, signIn } = await openDevice();
+  await startCount({ page, signIn }, store.admin);
+  await expect(page.getByTestId('hardware-scanner-input')).toBeFocused();
+  await page.keyboard.type('9780306406157\n');
+  await expect(page.getByText('Not in your stock yet')).toBeVisible();
+
+  await page.keyboard.type(`${KNOWN_CODE}\n`);
+
+  await expect.poll(() => store.pullRows('count_lines')).toMatchObject([{ counted: 1 }]);
+});

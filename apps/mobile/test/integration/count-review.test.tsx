@@ -1,6 +1,7 @@
 import { buildCountScan } from '@spineout/logic/dev/sample-counts';
 import { buildSaleInsert } from '@spineout/logic/dev/sample-rows';
 import { screen } from '@testing-library/react-native';
+import { defineFakeRoute } from '../../dev/fake-server/fake-route';
 import { openCount } from '../support/count-fixtures';
 import { advanceTime, fillField, pressButton, pressControl } from '../support/render-app';
 
@@ -30,13 +31,34 @@ describe('Count review', () => {
     await server.store.applyMutations([buildSaleInsert(emma.id)]);
     await advanceTime(SYNC_INTERVAL_MS);
 
-    expect(screen.getByText('1 out since · stock will be 7')).toBeOnTheScreen();
+    expect(screen.getByText('1 sold since · stock will be 7')).toBeOnTheScreen();
   });
 
   it('states the effect of Zero uncounted', async () => {
     await openReview();
 
     expect(screen.getByText('Sets 1 title to 0 · −$20.00 at cost')).toBeOnTheScreen();
+  });
+
+  it('shows the reserved copies of a short line', async () => {
+    const { server, emma, getServerProduct } = await openReview();
+
+    server.store.putRow('products', { ...getServerProduct(emma), reserved: 2 });
+    await advanceTime(SYNC_INTERVAL_MS);
+
+    expect(screen.getByText('2 reserved · check the hold shelf')).toBeOnTheScreen();
+  });
+
+  it('warns about a member who has not synced since the count was closed', async () => {
+    const { server } = await openReview();
+    const members = server.store.database
+      .listRows('members')
+      .map((member) => ({ ...member, lastSyncedAt: '2020-03-04T12:00:00.000Z' }));
+
+    server.overrideRoute(defineFakeRoute('get', '/members', () => ({ members })));
+    await advanceTime(2 * SYNC_INTERVAL_MS);
+
+    expect(screen.getByText(/2020 · may have unsent scans$/)).toBeOnTheScreen();
   });
 
   it('shows staff no amount', async () => {

@@ -32,7 +32,7 @@ test('counts tab and session', async ({ openDevice }) => {
   await pressButton(page, /^Classics recount/);
   await countBySearch(page, 'Circe');
   await captureScreen(page, 'count-session-misplaced', /^Belongs in/);
-  await countBySearch(page, 'Middlemarch');
+  await countBySearch(page, 'Frankenstein');
   await pressButton(page, 'One more');
   await captureScreen(page, 'count-session', 'Just scanned');
   await pressButton(page, /^Set quantity:/);

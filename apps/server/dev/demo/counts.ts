@@ -54,7 +54,7 @@ const DEMO_COUNTS: DemoCount[] = [
     status: 'review',
     daysAgo: 2,
     countedFraction: 0.85,
-    varianceProbability: 0.4,
+    varianceProbability: 0.7,
   },
   {
     name: 'Classics recount',
@@ -81,10 +81,16 @@ async function seedCount(store: DemoStore, demoCount: DemoCount): Promise<void> 
   await applyMutations(store, { actor: admin, createdAt: startedAt }, [
     { table: 'counts', op: 'insert', payload: { id, name, scopeLocation } },
   ]);
-  const lines = await createRowReader(database, admin.storeId).readRows('count_lines', 'countId', [
-    id,
-  ]);
-  const scans = lines.flatMap((line) => buildScans(demoCount, line));
+  const rowReader = createRowReader(database, admin.storeId);
+  const lines = await rowReader.readRows('count_lines', 'countId', [id]);
+  const products = await rowReader.readRows('products', 'storeId', [admin.storeId]);
+  // A variance on these products could make stock negative or release a demo reservation.
+  const scarceProductIds = products
+    .filter(({ onHand, reserved }) => onHand - reserved < 2)
+    .map((product) => product.id);
+  const scans = lines.flatMap((line) =>
+    buildScans(demoCount, line, !scarceProductIds.includes(line.productId)),
+  );
   await applyMutations(store, { actor: staff, createdAt: scannedAt }, scans);
 
   if (status === 'applied') {
@@ -101,9 +107,10 @@ async function seedCount(store: DemoStore, demoCount: DemoCount): Promise<void> 
 function buildScans(
   { countedFraction, varianceProbability }: DemoCount,
   { id, countId, productId, expected }: CountLine,
+  canHaveVariance: boolean,
 ): Mutation[] {
   if (getSeededRandom('isCounted', id) >= countedFraction) return [];
-  const hasVariance = getSeededRandom('hasVariance', id) < varianceProbability;
+  const hasVariance = canHaveVariance && getSeededRandom('hasVariance', id) < varianceProbability;
   const variance = getSeededRandom('variance', id) < 0.7 ? -1 : 1;
   const increment = Math.max(0, hasVariance ? expected + variance : expected);
   return [{ table: 'count_lines', op: 'update', payload: { countId, productId, increment } }];

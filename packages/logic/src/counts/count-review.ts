@@ -29,6 +29,8 @@ export interface LineReview {
   /** True if stock moved before the first scan, so that the baselines give different results. */
   requiresBaseline: boolean;
   recountReason: RecountReason | null;
+  /** True if stock has moved since the count's start, and only by sales and refunds. */
+  hasOnlySales: boolean;
 }
 
 /** The one calculation behind both Count review and Apply. It writes nothing. */
@@ -72,7 +74,8 @@ async function reviewLine(
   const hasMovedBeforeScan =
     scanEffect.observedAt > count.createdAt &&
     startEffect.movedSinceQty !== scanEffect.movedSinceQty;
-  const skipReason = await findSkipReason(unitOfWork, count, line, product);
+  const movements = await findPhysicalMovementsAfter(unitOfWork, product.id, count.createdAt);
+  const skipReason = getSkipReason(count, line, product, movements.length > 0);
   const requiresBaseline =
     skipReason === null &&
     hasMovedBeforeScan &&
@@ -85,22 +88,23 @@ async function reviewLine(
     effects: { first_scan: scanEffect, count_start: requiresBaseline ? startEffect : scanEffect },
     requiresBaseline,
     recountReason: skipReason === null ? await findRecountReason(unitOfWork, line) : null,
+    hasOnlySales:
+      movements.length > 0 && movements.every((movement) => movement.reason === 'sale_adjust'),
   };
 }
 
-async function findSkipReason(
-  unitOfWork: UnitOfWork,
+function getSkipReason(
   count: Count,
   line: CountLine,
   product: Product,
-): Promise<SkipReason | null> {
+  hasMovedSinceStart: boolean,
+): SkipReason | null {
   if (line.isExcluded) return 'excluded';
   if (line.firstScannedAt !== null) return isInCountLocation(count, product) ? null : 'misplaced';
   if (!isInCountScope(count, product)) return 'left_scope';
 
   // Zeroing a last copy that was sold before its shelf was counted would give −1.
-  const movements = await findPhysicalMovementsAfter(unitOfWork, product.id, count.createdAt);
-  return movements.length > 0 ? 'moved_since_start' : null;
+  return hasMovedSinceStart ? 'moved_since_start' : null;
 }
 
 async function findRecountReason(

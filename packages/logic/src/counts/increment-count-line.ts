@@ -20,7 +20,7 @@ export const incrementCountLine = defineHandler({
     countId: idSchema,
     productId: idSchema,
     increment: z.int().min(-MAX_STOCK_QTY).max(MAX_STOCK_QTY),
-    /** −1 for an undo. */
+    /** −1 for an undo, and 0 for copies that are added in review. */
     entryDelta: z.int().min(-1).max(1).default(1),
     occurredAt: timestampSchema.optional(),
   }),
@@ -59,20 +59,21 @@ export const incrementCountLine = defineHandler({
 
     const entryCount = Math.max(0, line.entryCount + payload.entryDelta);
     const isCounted = entryCount > 0 || counted > 0;
+    const { id: memberId } = context.actor;
+    const isNewMember = payload.entryDelta > 0 && !line.memberIds.includes(memberId);
+    const memberIds = isNewMember ? [...line.memberIds, memberId] : line.memberIds;
     const changes = isCounted
-      ? { counted, entryCount, ...mergeScanDetails(line, context.actor.id, occurredAt) }
+      ? { counted, entryCount, memberIds, ...mergeScanTimes(line, occurredAt) }
       : UNCOUNTED_FIELDS;
     context.unitOfWork.putRow('count_lines', { ...line, ...changes, updatedAt: context.createdAt });
   },
 });
 
-function mergeScanDetails(
-  { memberIds, firstScannedAt, lastScannedAt }: CountLine,
-  memberId: string,
+function mergeScanTimes(
+  { firstScannedAt, lastScannedAt }: CountLine,
   occurredAt: string,
-): Pick<CountLine, 'memberIds' | 'firstScannedAt' | 'lastScannedAt'> {
+): Pick<CountLine, 'firstScannedAt' | 'lastScannedAt'> {
   return {
-    memberIds: memberIds.includes(memberId) ? memberIds : [...memberIds, memberId],
     firstScannedAt:
       firstScannedAt !== null && firstScannedAt < occurredAt ? firstScannedAt : occurredAt,
     lastScannedAt:

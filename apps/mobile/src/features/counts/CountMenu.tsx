@@ -1,4 +1,4 @@
-import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { isCountFinished, type Count } from '@spineout/logic';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Diff from 'lucide-react-native/icons/diff';
@@ -13,6 +13,7 @@ import { useAccount } from '@/features/session/AccountContext';
 import { useSession } from '@/features/session/SessionContext';
 import { useShowToast } from '@/state/AppStoresContext';
 import { buildStatusUpdate } from './count-mutations';
+import { useCountNavigation } from './useCountNavigation';
 
 /** The administrator's top bar button that closes, reopens or discards a count. */
 export function CountMenu({ count }: { count: Count }): ReactNode {
@@ -24,16 +25,7 @@ export function CountMenu({ count }: { count: Count }): ReactNode {
   const showToast = useShowToast();
   const menuSheet = useSheet();
   const discardSheet = useSheet();
-
-  // Replacing keeps the review, which reads every line, from running again after each scan.
-  function replaceScreen(routeName: 'CountSession' | 'CountReview'): void {
-    navigation.dispatch(StackActions.replace(routeName, { countId: count.id }));
-  }
-
-  const changeStatus = useAction(async (status: 'open' | 'review') => {
-    if (status !== count.status) await executeMutations([buildStatusUpdate(count, status)]);
-    replaceScreen(status === 'open' ? 'CountSession' : 'CountReview');
-  });
+  const { replaceScreen, changeStatus } = useCountNavigation(count);
   const discard = useAction(async () => {
     await executeMutations([buildStatusUpdate(count, 'discarded')]);
     navigation.goBack();

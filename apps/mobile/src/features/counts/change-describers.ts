@@ -21,7 +21,10 @@ async function describeCountChange(
   title: string,
 ): Promise<ChangeDescription> {
   const count = await selectRowById(executor, 'counts', countId);
-  if (!count) return { icon, title, subject: t('counts.changes.unstartedCount') };
+  if (!count) {
+    const rejectedReason = t('counts.changes.unstartedReason');
+    return { icon, title, subject: t('counts.changes.unstartedCount'), rejectedReason };
+  }
   const routeName = count.status === 'open' ? 'CountSession' : 'CountReview';
   const navigationAction = CommonActions.navigate(routeName, { countId });
   return {
@@ -52,6 +55,7 @@ export const countItemDescribers = {
         icon: ClipboardCheck,
         title: t('counts.changes.started'),
         subject: payload.name,
+        rejectedTitle: t('counts.changes.rejectedStart', { name: payload.name }),
       }),
   },
   'counts.update': {

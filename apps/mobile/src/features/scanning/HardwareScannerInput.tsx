@@ -6,20 +6,26 @@ const REFOCUS_INTERVAL_MS = 250;
 
 interface HardwareScannerInputProps {
   onScan: (text: string) => void;
+  /** If false, the input receives scans only until the user focuses another field. */
+  shouldReclaimFocus?: boolean;
 }
 
 /**
- * Receives the keystrokes of a Bluetooth scanner. It holds the focus while mounted, so unmount it
+ * Receives the keystrokes of a Bluetooth scanner. By default it holds the focus, so unmount it
  * while the user types in another field.
  */
-export function HardwareScannerInput({ onScan }: HardwareScannerInputProps): ReactNode {
+export function HardwareScannerInput({
+  onScan,
+  shouldReclaimFocus = true,
+}: HardwareScannerInputProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const [buffer] = useState(() => new KeystrokeBuffer());
 
   useEffect(() => {
+    if (!shouldReclaimFocus) return;
     const timer = setInterval(() => inputRef.current?.focus(), REFOCUS_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, []);
+  }, [shouldReclaimFocus]);
 
   return (
     <TextInput

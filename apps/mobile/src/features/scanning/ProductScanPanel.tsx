@@ -67,13 +67,19 @@ export function ProductScanPanel({
     if (isCreated) repeatedScans.forEach(scanInput.submitCode);
   }
 
+  // A member with a hardware scanner may keep scanning without noticing that a scan opened a sheet.
+  const isPromptOpen = unknownCode !== undefined || archivedProduct !== null;
+
   return (
     <VStack>
       <ScanPanel scanInput={scanInput}>
         <IconButton icon={KeyboardIcon} label={t('scanning.typeCode')} onPress={codeSheet.open} />
       </ScanPanel>
-      {scanInput.isListening && !isTextFieldFocused && (
-        <HardwareScannerInput onScan={scanInput.submitScannerText} />
+      {(scanInput.isListening || isPromptOpen) && !isTextFieldFocused && (
+        <HardwareScannerInput
+          onScan={scanInput.submitScannerText}
+          shouldReclaimFocus={!isPromptOpen}
+        />
       )}
       <CodeEntrySheet
         {...codeSheet.props}

@@ -55,7 +55,9 @@ export function AttentionSection({
               group.rejectedTitle ??
               t('sync.rejectedTitle', { change: joinDetails(group.title, group.subject) })
             }
-            message={getErrorCodeMessage(t, group.errorCode ?? 'unexpected')}
+            message={
+              group.rejectedReason ?? getErrorCodeMessage(t, group.errorCode ?? 'unexpected')
+            }
             actions={[
               ...(group.remedies ?? []).map((remedy) => ({
                 label: remedy.label,

@@ -26,6 +26,8 @@ export interface ChangeDescription {
   subject: string;
   /** Replaces the default heading of a rejection, which is "Not saved: <title> · <subject>". */
   rejectedTitle?: string;
+  /** Replaces the text of the rejection's error code. */
+  rejectedReason?: string;
   /** Offered only if the items were rejected. */
   remedies?: Remedy[];
 }

@@ -93,10 +93,16 @@ export const counts = {
     },
     expectedAndCounted: 'Expected {{expected, number}} · counted {{counted, number}}',
     expectedOnly: 'Expected {{expected, number}} · not counted',
-    outBeforeScan: '{{qty, number}} out before it was scanned',
-    inBeforeScan: '{{qty, number}} in before it was scanned',
-    outSince: '{{qty, number}} out since',
-    inSince: '{{qty, number}} in since',
+    movedBeforeScan: {
+      sold: '{{qty, number}} sold before it was scanned',
+      out: 'Down {{qty, number}} before it was scanned',
+      in: 'Up {{qty, number}} before it was scanned',
+    },
+    movedSince: {
+      sold: '{{qty, number}} sold since',
+      out: '{{qty, number}} out since',
+      in: '{{qty, number}} in since',
+    },
     stockWillBe: 'stock will be {{qty, number}}',
     stockBecame: 'stock became {{qty, number}}',
     reserved_one: '{{count, number}} reserved · check the hold shelf',
@@ -181,6 +187,8 @@ export const counts = {
   },
   changes: {
     started: 'Count started',
+    rejectedStart: '{{name}} wasn’t started',
+    unstartedReason: 'Another phone was already counting the same products.',
     statuses: {
       open: 'Count reopened',
       review: 'Count closed for review',
@@ -190,7 +198,7 @@ export const counts = {
     scans_other: '{{count, number}} scans',
     rejectedScans_one: '{{count, number}} scan wasn’t added to {{name}}',
     rejectedScans_other: '{{count, number}} scans weren’t added to {{name}}',
-    unstartedCount: 'a count that couldn’t start',
+    unstartedCount: 'your count',
     moveScans: 'Move to {{name}}',
     openCount: 'Open count',
     recounts_one: 'Recount of {{count, number}} title',

@@ -1,13 +1,14 @@
 import { isCountFinished } from '@spineout/logic';
 import Search from 'lucide-react-native/icons/search';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Page, TopBar } from '@/components';
+import { useAndroidBackButton } from '@/components/sheet/useAndroidBackButton';
 import { useCount } from '@/features/counts/count-hooks';
 import { CountMenu } from '@/features/counts/CountMenu';
 import { MissingCountState } from '@/features/counts/MissingCountState';
-import { CountOverview } from '@/features/counts/review/CountOverview';
+import { CountResults } from '@/features/counts/review/CountResults';
 import { CountSession } from '@/features/counts/session/CountSession';
 import { QueryContent } from '@/features/errors/QueryContent';
 import type { ScreenProps } from '@/navigation/root-stack';
@@ -17,6 +18,8 @@ export function CountSessionScreen({ route }: ScreenProps<'CountSession'>): Reac
   const query = useCount(route.params.countId);
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
+  const closeSearch = useCallback(() => setSearchText(null), []);
+  useAndroidBackButton(isSearching, closeSearch);
 
   return (
     <Page>
@@ -35,7 +38,7 @@ export function CountSessionScreen({ route }: ScreenProps<'CountSession'>): Reac
       <QueryContent query={query}>
         {(count) => {
           if (!count) return <MissingCountState />;
-          if (isCountFinished(count)) return <CountOverview count={count} />;
+          if (isCountFinished(count)) return <CountResults count={count} />;
           return (
             <CountSession
               count={count}

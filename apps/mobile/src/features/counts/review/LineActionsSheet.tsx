@@ -62,7 +62,7 @@ function LineActions({
         initialQty={1}
         minQty={1}
         onSubmit={(increment) =>
-          saveMutations([buildIncrement({ ...lineKey, increment, occurredAt })])
+          saveMutations([buildIncrement({ ...lineKey, increment, entryDelta: 0, occurredAt })])
         }
       />
     );

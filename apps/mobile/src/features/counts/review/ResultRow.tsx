@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ProductCover, Text, Touchable, VStack } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { spacing } from '@/theme';
 import { getVarianceColor } from '../count-display';
 import type { ResultEntry } from './result-entries';
 import { listResultNotes } from './result-notes';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 interface ResultRowProps {
   entry: ResultEntry;
@@ -16,10 +18,11 @@ interface ResultRowProps {
 export function ResultRow({ entry, onPress }: ResultRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatCountDelta, formatMoneyDelta } = useFormatters();
+  const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { variance, unitCost } = entry.result;
   const content = (
     <>
-      <ProductCover product={entry.product} />
+      <ProductCover product={entry.product} size={isNarrowWindow ? 'tiny' : 'row'} />
       <VStack isFlexible>
         <Text variant="rowTitle" numberOfLines={2}>
           {entry.product.title}

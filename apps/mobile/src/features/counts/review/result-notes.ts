@@ -59,11 +59,15 @@ function formatMovements(t: TFunction, { line, result, review }: ResultEntry): s
   const movedBeforeQty = line.counted - variance - line.expected;
   if (movedBeforeQty === 0 && movedSinceQty === 0) return '';
 
-  const beforeKey = movedBeforeQty < 0 ? 'outBeforeScan' : 'inBeforeScan';
-  const sinceKey = movedSinceQty < 0 ? 'outSince' : 'inSince';
+  function formatMovedQty(period: 'movedBeforeScan' | 'movedSince', qty: number): string {
+    if (qty === 0) return '';
+    const outgoingKey = review?.hasOnlySales ? 'sold' : 'out';
+    return t(`counts.review.${period}.${qty < 0 ? outgoingKey : 'in'}`, { qty: Math.abs(qty) });
+  }
+
   return joinDetails(
-    movedBeforeQty !== 0 && t(`counts.review.${beforeKey}`, { qty: Math.abs(movedBeforeQty) }),
-    movedSinceQty !== 0 && t(`counts.review.${sinceKey}`, { qty: Math.abs(movedSinceQty) }),
+    formatMovedQty('movedBeforeScan', movedBeforeQty),
+    formatMovedQty('movedSince', movedSinceQty),
     t(review ? 'counts.review.stockWillBe' : 'counts.review.stockBecame', { qty: resultingOnHand }),
   );
 }

@@ -1,13 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Count } from '@spineout/logic';
 import { memo, useCallback, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PageRowSeparator, Text } from '@/components';
+import { PageRowSeparator } from '@/components';
 import { QueryContent } from '@/features/errors/QueryContent';
 import { usePagedLocalQuery } from '@/features/session/usePagedLocalQuery';
-import { spacing } from '@/theme';
+import { EmptyLineList } from './EmptyLineList';
 import { searchSessionLines, type SessionLine, type SessionSegment } from './session-queries';
 import { SessionLineRow } from './SessionLineRow';
 
@@ -24,7 +22,6 @@ export const SessionLineList = memo(function SessionLineList({
   searchText,
   onLinePress,
 }: SessionLineListProps): ReactNode {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const search = { countId: count.id, segment, text: searchText };
   const { query, loadMore } = usePagedLocalQuery({
@@ -54,14 +51,10 @@ export const SessionLineList = memo(function SessionLineList({
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={
-            <Text color="textSecondary" align="center" style={styles.emptyText}>
-              {t(`counts.session.empty.${searchText === '' ? segment : 'search'}`)}
-            </Text>
+            <EmptyLineList count={count} list={searchText === '' ? segment : 'search'} />
           }
         />
       )}
     </QueryContent>
   );
 });
-
-const styles = StyleSheet.create({ emptyText: { padding: spacing.xl } });
