@@ -1,5 +1,6 @@
 import {
   isAwaitingDelivery,
+  type PurchaseLine,
   type PurchaseOrder,
   type PurchaseOrderStatus,
   type Supplier,
@@ -23,6 +24,11 @@ export function formatOrderName(t: TFunction, number: number | null): string {
   return number === null
     ? t('orders.purchase.unnumbered')
     : t('orders.purchase.numbered', { number });
+}
+
+/** A product has several lines if some of its copies are for customers. */
+export function countTitles(lines: readonly PurchaseLine[]): number {
+  return new Set(lines.map((line) => line.productId)).size;
 }
 
 /** Returns the timestamp of the expected delivery, or null if none is outstanding. */

@@ -7,9 +7,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupRow, IconTile, Text, type IconSource } from '@/components';
+import { GroupRow, type IconSource, IconTile, Text } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
+import { formatOrderName } from '@/features/purchase-orders/purchase-order-display';
 import { getMovementKind, type HistoryEntry, type MovementKind } from './movement-history';
 
 export const MOVEMENT_ICONS: Record<MovementKind, IconSource> = {
@@ -29,10 +30,15 @@ export function MovementRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const { t } = useTranslation();
   const { formatCountDelta, formatRecentTime } = useFormatters();
   const kind = getMovementKind(entry);
+  const orderName =
+    entry.orderNumber === null ? entry.customerLabel : formatOrderName(t, entry.orderNumber);
   return (
     <GroupRow
       title={t(`stock.movements.${kind}`)}
-      subtitle={joinDetails(formatRecentTime(entry.occurredAt), entry.note ?? entry.memberName)}
+      subtitle={joinDetails(
+        formatRecentTime(entry.occurredAt),
+        orderName ?? entry.note ?? entry.memberName,
+      )}
       leading={<IconTile icon={MOVEMENT_ICONS[kind]} />}
       trailing={
         <Text variant="amount" color={entry.delta > 0 ? 'success' : 'text'}>

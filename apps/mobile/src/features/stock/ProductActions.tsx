@@ -1,9 +1,10 @@
-import type { Product } from '@spineout/logic';
+import { calculateAvailableQty, type Product } from '@spineout/logic';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, Text, useSheet } from '@/components';
+import { Button, ButtonRow, ConfirmSheet, Text, useSheet } from '@/components';
 import { useAction } from '@/features/errors/useAction';
+import { OrderProductButton } from '@/features/orders/OrderProductButton';
 import { buildArchivedUpdate } from '@/features/products/product-mutations';
 import { useAccount } from '@/features/session/AccountContext';
 import { useSession } from '@/features/session/SessionContext';
@@ -18,12 +19,15 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
   const adjustSheet = useSheet();
   const recordMovements = useRecordMovements();
   const restore = useAction(() => executeMutations([buildArchivedUpdate(product.id, false)]));
-  const sellOne = useAction(() =>
-    recordMovements(
+  const reservedSheet = useSheet();
+  const isFullyReserved = product.reserved > 0 && calculateAvailableQty(product) <= 0;
+  const sellOne = useAction(() => {
+    reservedSheet.close();
+    return recordMovements(
       [{ productId: product.id, delta: -1, reason: 'sale_adjust' }],
       t('stock.soldOne'),
-    ),
-  );
+    );
+  });
 
   if (product.archived && isAdmin) {
     return <Button icon={ArchiveRestore} label={t('products.restore')} onPress={restore.run} />;
@@ -42,7 +46,18 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
         label={t(isAdmin ? 'stock.adjust.action' : 'stock.adjust.refund.label')}
         onPress={adjustSheet.open}
       />
-      <Button label={t('stock.sellOne')} onPress={sellOne.run} />
+      <OrderProductButton product={product} />
+      <Button
+        label={t('stock.sellOne')}
+        onPress={isFullyReserved ? reservedSheet.open : sellOne.run}
+      />
+      <ConfirmSheet
+        {...reservedSheet.props}
+        title={t('orders.product.sellReservedTitle')}
+        message={t('orders.product.sellReservedMessage')}
+        confirmLabel={t('orders.product.sellReserved')}
+        onConfirm={sellOne.run}
+      />
       <AdjustStockSheet {...adjustSheet.props} product={product} />
     </ButtonRow>
   );

@@ -22,9 +22,18 @@ export interface HistoryEntry extends Pick<
   /** 1 if `refId` is another movement, which this one reverses or corrects. */
   isReversal: 0 | 1;
   memberName: string | null;
+  /** Set if `refId` is a numbered purchase order. */
+  orderNumber: number | null;
+  /** Set if `refId` is a customer order. */
+  customerLabel: string | null;
 }
 
-export const HISTORY_TABLES: LocalTableName[] = ['stock_movements', 'members'];
+export const HISTORY_TABLES: LocalTableName[] = [
+  'stock_movements',
+  'members',
+  'purchase_orders',
+  'customer_orders',
+];
 
 /** Returns the product's latest movements, newest first. */
 export function listHistoryEntries(
@@ -36,6 +45,8 @@ export function listHistoryEntries(
     executor,
     `SELECT id, delta, reason, refId, note, occurredAt, isCorrection,
             EXISTS (SELECT 1 FROM stock_movements WHERE id = movement.refId) AS isReversal,
+            (SELECT number FROM purchase_orders WHERE id = movement.refId) AS orderNumber,
+            (SELECT customerLabel FROM customer_orders WHERE id = movement.refId) AS customerLabel,
             (SELECT displayName FROM members WHERE id = movement.memberId) AS memberName
      FROM stock_movements AS movement
      WHERE productId = ? ORDER BY occurredAt DESC, createdAt DESC LIMIT ?`,

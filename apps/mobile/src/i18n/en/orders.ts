@@ -40,7 +40,6 @@ export const orders = {
     qtyAtPrice: '{{qty, number}} × {{price}}',
   },
   product: {
-    section: 'Orders',
     order: 'Order',
     reserved: 'Reserved',
     available: 'Available',

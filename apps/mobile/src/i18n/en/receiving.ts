@@ -33,6 +33,9 @@ export const receiving = {
   concurrentReceipt:
     'Another phone received copies of this order while you were scanning. Check that this isn’t the same delivery.',
   orderClosed: 'This order has been closed, so these copies will be received without an order.',
+  unconfirmed_one: '{{count, number}} scanned copy isn’t in stock yet.',
+  unconfirmed_other: '{{count, number}} scanned copies aren’t in stock yet.',
+  resume: 'Continue receiving',
   post: 'Add to stock',
   postWithExtras: 'Accept extra copies',
   done_one: '{{count, number}} copy added to stock',

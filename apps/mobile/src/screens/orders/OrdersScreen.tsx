@@ -1,10 +1,56 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Truck from 'lucide-react-native/icons/truck';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton, SegmentedControl, VStack } from '@/components';
+import { CustomerOrderList } from '@/features/customer-orders/CustomerOrderList';
 import { TabPage } from '@/features/home/TabPage';
+import { NewOrderButton } from '@/features/orders/NewOrderButton';
+import { useOrdersCaption } from '@/features/orders/useOrdersCaption';
+import { PurchaseOrderList } from '@/features/purchase-orders/PurchaseOrderList';
+import { UnconfirmedScansNotice } from '@/features/receiving/UnconfirmedScansNotice';
 import { useAccount } from '@/features/session/AccountContext';
+import { spacing } from '@/theme';
 
 export function OrdersScreen(): ReactNode {
   const { t } = useTranslation();
-  const { store } = useAccount();
-  return <TabPage title={t('common.tabs.Orders')} caption={store.name} />;
+  const navigation = useNavigation();
+  const { isReadOnly } = useAccount();
+  const caption = useOrdersCaption();
+  const [segment, setSegment] = useState<'purchase' | 'customer'>('purchase');
+  return (
+    <TabPage
+      title={t('common.tabs.Orders')}
+      caption={caption}
+      actions={
+        isReadOnly ? (
+          <IconButton
+            icon={Truck}
+            label={t('orders.suppliers.title')}
+            onPress={() => navigation.navigate('Suppliers')}
+          />
+        ) : (
+          <NewOrderButton />
+        )
+      }
+    >
+      <VStack gap="md" style={styles.segments}>
+        <SegmentedControl
+          segments={[
+            { value: 'purchase', label: t('orders.purchase.segment') },
+            { value: 'customer', label: t('orders.customer.segment') },
+          ]}
+          value={segment}
+          onChange={setSegment}
+        />
+        {!isReadOnly && <UnconfirmedScansNotice />}
+      </VStack>
+      {segment === 'purchase' ? <PurchaseOrderList /> : <CustomerOrderList />}
+    </TabPage>
+  );
 }
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});

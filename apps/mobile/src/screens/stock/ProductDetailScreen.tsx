@@ -15,6 +15,7 @@ import {
 } from '@/components';
 import { QueryContent } from '@/features/errors/QueryContent';
 import { useFormatters } from '@/features/format/FormattersProvider';
+import { ProductOrderSection } from '@/features/orders/ProductOrderSection';
 import { useProduct } from '@/features/products/product-hooks';
 import { useAccount } from '@/features/session/AccountContext';
 import { MissingProductState } from '@/features/stock/MissingProductState';
@@ -22,6 +23,7 @@ import { ProductActions } from '@/features/stock/ProductActions';
 import { ProductHero } from '@/features/stock/ProductHero';
 import { RecentHistory } from '@/features/stock/RecentHistory';
 import { StockCard } from '@/features/stock/StockCard';
+import { UsualSupplierRow } from '@/features/suppliers/UsualSupplierRow';
 import type { ScreenProps } from '@/navigation/root-stack';
 
 export function ProductDetailScreen({
@@ -60,6 +62,7 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
     <PageScrollView footer={!isReadOnly && <ProductActions product={product} />}>
       <ProductHero product={product} />
       <StockCard product={product} />
+      <ProductOrderSection product={product} />
       <FigureRow
         figures={[
           { label: t('products.retail'), value: formatPrice(product.retailPrice) },
@@ -67,6 +70,7 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
           { label: t('products.tax'), value: formatRate(product.taxRate) },
         ]}
       />
+      <UsualSupplierRow product={product} />
       {product.notes !== null && (
         <VStack>
           <SectionHeader title={t('products.fields.notes')} />

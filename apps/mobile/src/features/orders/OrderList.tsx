@@ -1,0 +1,94 @@
+import { FlashList } from '@shopify/flash-list';
+import Archive from 'lucide-react-native/icons/archive';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, SearchInput, SectionHeader, VStack } from '@/components';
+import { QueryContent } from '@/features/errors/QueryContent';
+import { useTabBarInset } from '@/features/home/useTabBarInset';
+import type { PagedQuery } from '@/features/session/usePagedLocalQuery';
+import { useSyncRefreshControl } from '@/features/sync-status/useSyncRefreshControl';
+import { spacing } from '@/theme';
+import type { OrderSearch } from './order-search';
+
+interface OrderListProps<Order> {
+  orders: PagedQuery<Order>;
+  renderOrder: (order: Order) => ReactElement;
+  search: OrderSearch;
+  searchPlaceholder: string;
+  onSearchChange: (search: OrderSearch) => void;
+  /** Shown if there is no open order. */
+  emptyState: ReactElement;
+}
+
+/** One segment of the Orders tab. */
+export function OrderList<Order extends { id: string }>({
+  orders,
+  renderOrder,
+  search,
+  searchPlaceholder,
+  onSearchChange,
+  emptyState,
+}: OrderListProps<Order>): ReactNode {
+  const { t } = useTranslation();
+  const tabBarInset = useTabBarInset();
+  const refreshControl = useSyncRefreshControl();
+  const { text, isClosed } = search;
+
+  function renderEmptyState(): ReactElement {
+    if (text.trim() !== '')
+      return (
+        <EmptyState
+          icon={SearchX}
+          title={t('common.noMatches')}
+          message={t('orders.noMatchesHint')}
+        />
+      );
+    if (isClosed)
+      return (
+        <EmptyState
+          icon={Archive}
+          title={t('orders.noClosedOrders')}
+          message={t('orders.noClosedOrdersHint')}
+        />
+      );
+    return emptyState;
+  }
+
+  const header = (
+    <VStack gap="xs">
+      <SearchInput
+        placeholder={searchPlaceholder}
+        value={text}
+        onChangeText={(newText) => onSearchChange({ text: newText, isClosed })}
+      />
+      <SectionHeader
+        title={t(isClosed ? 'orders.filters.closed' : 'orders.filters.open')}
+        action={{
+          label: t(isClosed ? 'orders.filters.showOpen' : 'orders.filters.showClosed'),
+          onPress: () => onSearchChange({ text, isClosed: !isClosed }),
+        }}
+      />
+    </VStack>
+  );
+
+  return (
+    <QueryContent query={orders.query}>
+      {(data) => (
+        <FlashList
+          data={data}
+          keyExtractor={(order) => order.id}
+          renderItem={({ item }) => renderOrder(item)}
+          ListHeaderComponent={header}
+          ListEmptyComponent={renderEmptyState()}
+          contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: tabBarInset }}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={orders.loadMore}
+        />
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,143 @@
+import {
+  canChangePurchaseStatus,
+  isPurchaseOrderEditable,
+  noteSchema,
+  type PurchaseOrder,
+  type PurchaseOrderStatus,
+  type Supplier,
+} from '@spineout/logic';
+import Ban from 'lucide-react-native/icons/ban';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import PackageX from 'lucide-react-native/icons/package-x';
+import Share from 'lucide-react-native/icons/share';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Truck from 'lucide-react-native/icons/truck';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  BottomSheet,
+  Button,
+  ConfirmSheet,
+  FormInput,
+  IconButton,
+  MenuSheet,
+  useSheet,
+} from '@/components';
+import { useAction } from '@/features/errors/useAction';
+import { useSchemaForm } from '@/features/forms/useSchemaForm';
+import { useAccount } from '@/features/session/AccountContext';
+import { useSession } from '@/features/session/SessionContext';
+import { SupplierPickerSheet } from '@/features/suppliers/SupplierPickerSheet';
+import { CloseOrderSheet } from './CloseOrderSheet';
+import { formatOrderName } from './purchase-order-display';
+import { buildPurchaseOrderUpdate } from './purchase-order-mutations';
+import type { PurchaseOrderDetail } from './purchase-order-queries';
+import { ShareOrderSheet } from './ShareOrderSheet';
+
+/** The top bar's button for the secondary actions on `order`. */
+export function PurchaseOrderMenu({ order }: { order: PurchaseOrderDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { member, isReadOnly } = useAccount();
+  const { executeMutations } = useSession();
+  const menu = useSheet();
+  const shareSheet = useSheet();
+  const noteSheet = useSheet();
+  const supplierSheet = useSheet();
+  const closeSheet = useSheet();
+  const cancelSheet = useSheet();
+  const changeSupplier = useAction(({ id }: Supplier) =>
+    executeMutations([buildPurchaseOrderUpdate(order, { supplierId: id })]),
+  );
+  const changeStatus = useAction((status: PurchaseOrderStatus) => {
+    cancelSheet.close();
+    return executeMutations([buildPurchaseOrderUpdate(order, { status })]);
+  });
+
+  const isEditable = isPurchaseOrderEditable(order.status) && !isReadOnly;
+  const canChangeTo = (status: PurchaseOrderStatus): boolean =>
+    !isReadOnly && canChangePurchaseStatus(member.role, order.status, status);
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={menu.open} />
+      <MenuSheet
+        {...menu.props}
+        title={formatOrderName(t, order.number)}
+        actions={[
+          { label: t('orders.purchase.share.title'), icon: Share, onPress: shareSheet.open },
+          {
+            label: t('orders.purchase.note'),
+            icon: StickyNote,
+            isHidden: !isEditable,
+            onPress: noteSheet.open,
+          },
+          {
+            label: t('orders.purchase.changeSupplier'),
+            icon: Truck,
+            isHidden: !isEditable,
+            onPress: supplierSheet.open,
+          },
+          {
+            label: t('orders.purchase.returnToDraft'),
+            icon: Undo2,
+            isHidden: !canChangeTo('draft'),
+            onPress: () => changeStatus.run('draft'),
+          },
+          {
+            label: t('orders.purchase.close.action'),
+            icon: PackageX,
+            isHidden: !canChangeTo('closed'),
+            onPress: closeSheet.open,
+          },
+          {
+            label: t('orders.cancel'),
+            icon: Ban,
+            isDestructive: true,
+            isHidden: !canChangeTo('cancelled'),
+            onPress: cancelSheet.open,
+          },
+        ]}
+      />
+      <ShareOrderSheet {...shareSheet.props} order={order} />
+      <BottomSheet {...noteSheet.props} title={t('orders.purchase.note')}>
+        <NoteForm order={order} onSaved={noteSheet.close} />
+      </BottomSheet>
+      <SupplierPickerSheet
+        {...supplierSheet.props}
+        supplierId={order.supplierId}
+        onSelect={changeSupplier.run}
+      />
+      <CloseOrderSheet {...closeSheet.props} order={order} />
+      <ConfirmSheet
+        {...cancelSheet.props}
+        title={t('orders.cancelTitle')}
+        message={t('orders.purchase.cancelMessage')}
+        confirmLabel={t('orders.cancel')}
+        cancelLabel={t('orders.keep')}
+        isDestructive
+        onConfirm={() => changeStatus.run('cancelled')}
+      />
+    </>
+  );
+}
+
+function NoteForm({ order, onSaved }: { order: PurchaseOrder; onSaved: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { executeMutations } = useSession();
+  const [initialOrder] = useState(order);
+  const form = useSchemaForm(z.object({ note: noteSchema }), { note: order.note ?? '' });
+  const save = useAction(
+    form.handleSubmit(async (values) => {
+      await executeMutations([buildPurchaseOrderUpdate(initialOrder, values)]);
+      onSaved();
+    }),
+  );
+  return (
+    <>
+      <FormInput form={form} name="note" label={t('common.optionalNote')} multiline autoFocus />
+      <Button label={t('orders.purchase.saveNote')} isBusy={save.isBusy} onPress={save.run} />
+    </>
+  );
+}
