@@ -1,0 +1,133 @@
+import {
+  buildCustomerLineInsert,
+  buildCustomerOrderInsert,
+  buildPickupInsert,
+} from '@spineout/logic/dev/sample-orders';
+import { screen } from '@testing-library/react-native';
+import { openCustomerOrder, pressButtons, renderOrders } from '../support/orders';
+import { pressControl, scanCode } from '../support/render-app';
+
+async function renderCustomerOrder(options = {}) {
+  const context = await renderOrders(options);
+  await openCustomerOrder();
+  return context;
+}
+
+it('splits a line into reserved, on-order and uncovered copies', async () => {
+  await renderCustomerOrder({ status: 'sent', onHand: 1, customerQty: 8 });
+
+  expect(screen.getByText('1 reserved')).toBeOnTheScreen();
+  expect(screen.getByText('5 on order')).toBeOnTheScreen();
+  expect(screen.getByText('2 needed')).toBeOnTheScreen();
+});
+
+it('links the uncovered copies to an open draft', async () => {
+  const { listServerRows, customerLine } = await renderCustomerOrder({ customerQty: 2 });
+
+  await pressButtons('Order 2 copies', /^Harbor/);
+
+  expect(listServerRows('purchase_lines')[1]).toMatchObject({
+    qtyOrdered: 2,
+    customerOrderLineId: customerLine.id,
+  });
+});
+
+it('adds a book that the store has never stocked', async () => {
+  const { services } = await renderCustomerOrder();
+  await pressButtons('Scan');
+
+  await scanCode(services, '9780306406157');
+  await pressButtons(/^Create/);
+
+  expect(screen.getByText('Sample Title · 1 on this order')).toBeOnTheScreen();
+});
+
+it('shares a message with the titles and the balance', async () => {
+  const { services } = await renderCustomerOrder({ onHand: 1, customerQty: 1 });
+
+  await pressButtons(/Tell the customer/);
+
+  expect(services.shareSheet.sharedTexts).toEqual([
+    'Hello! Your order is ready to collect at Sample Books:\n1 × Emma\nTo pay: $6.00',
+  ]);
+});
+
+it('moves the missing copies to a new order on a partial collection', async () => {
+  await renderCustomerOrder({ onHand: 1, customerQty: 3 });
+
+  await pressButtons('Collect what’s here', 'Confirm collection', /Open it/);
+
+  expect(screen.getByText('2 needed')).toBeOnTheScreen();
+});
+
+it('shows the deposit to refund after a cancellation', async () => {
+  await renderCustomerOrder({ customerQty: 1 });
+
+  await pressButtons('More actions', 'Cancel order', 'Cancel order');
+
+  expect(screen.getByText(/Deposit to refund: \$5\.00/)).toBeOnTheScreen();
+});
+
+it('asks before selling a reserved copy', async () => {
+  await renderOrders({ onHand: 1, customerQty: 1 });
+  await pressControl('tab', 'Stock');
+
+  await pressButtons(/^Emma/, 'Sell one');
+
+  expect(screen.getByText('Sell a reserved copy?')).toBeOnTheScreen();
+});
+
+it('explains a collection that another phone recorded first', async () => {
+  const { server, setOnline, customerLine, listServerRows } = await renderCustomerOrder({
+    onHand: 3,
+    customerQty: 1,
+  });
+  await setOnline(false);
+  await pressButtons('Mark collected', 'Confirm collection', 'Back', /^Sync: /);
+
+  await server.store.applyMutations([buildPickupInsert(customerLine, 1)]);
+  await setOnline(true);
+
+  expect(screen.getByText(/^Another phone already marked this order collected/)).toBeOnTheScreen();
+  expect(listServerRows('products')[0].onHand).toBe(2);
+});
+
+describe('when another phone reserves the last copy first', () => {
+  async function renderLostReservation() {
+    const context = await renderCustomerOrder({ onHand: 1 });
+    await context.setOnline(false);
+    await pressButtons('Search', /^Emma/);
+    const order = buildCustomerOrderInsert({ customerLabel: 'Corner café' });
+    await context.server.store.applyMutations([
+      order,
+      buildCustomerLineInsert(order.payload.id, context.emma.id),
+    ]);
+    await context.setOnline(true);
+    return context;
+  }
+
+  it('reserves the copy once', async () => {
+    const { listServerRows } = await renderLostReservation();
+
+    expect(listServerRows('customer_order_lines')).toMatchObject([
+      { reserved: 1 },
+      { reserved: 0 },
+    ]);
+  });
+
+  it('explains it on the order', async () => {
+    await renderLostReservation();
+
+    expect(
+      screen.getByText('Emma · Another phone reserved or sold this stock first.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('explains it in the sync panel', async () => {
+    await renderLostReservation();
+
+    await pressButtons('Back', /^Sync: /);
+
+    expect(screen.getByText('Another phone reserved or sold this stock first.')).toBeOnTheScreen();
+  });
+});

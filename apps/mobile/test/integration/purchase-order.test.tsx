@@ -1,0 +1,108 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButtons, renderOrders } from '../support/orders';
+import { advanceTime, scanCode } from '../support/render-app';
+
+it('keeps every rapid stepper press and logs no conflict', async () => {
+  const { listServerRows } = await renderOrders();
+  await pressButtons(/^Harbor/);
+
+  const button = screen.getByRole('button', { name: 'One more: Emma' });
+  for (let pressIndex = 0; pressIndex < 10; pressIndex++) fireEvent.press(button);
+  await advanceTime();
+
+  expect(listServerRows('purchase_lines')).toMatchObject([{ qtyOrdered: 15 }]);
+  expect(listServerRows('edit_conflicts')).toEqual([]);
+});
+
+it("proposes a scanned product's unit cost from the supplier's discount", async () => {
+  const { services, dracula } = await renderOrders();
+  await pressButtons(/^Harbor/, 'Scan');
+
+  await scanCode(services, dracula.code);
+
+  expect(screen.getByText('$6.00 each · $6.00')).toBeOnTheScreen();
+});
+
+it('restores a removed line on Undo', async () => {
+  const { listServerRows } = await renderOrders();
+
+  await pressButtons(/^Harbor/, /^Emma/, 'Remove', 'Undo');
+
+  expect(listServerRows('purchase_lines')).toMatchObject([{ qtyOrdered: 5, unitCost: 700 }]);
+});
+
+it('shows "Connection needed" for an offline approval', async () => {
+  const { setOnline } = await renderOrders({ status: 'submitted' });
+  await setOnline(false);
+
+  await pressButtons(/^Harbor/, 'Approve');
+
+  expect(screen.getByText(/^Connection needed/)).toBeOnTheScreen();
+});
+
+it('shows staff no Approve button', async () => {
+  await renderOrders({ status: 'submitted', role: 'staff' });
+
+  await pressButtons(/^Harbor/);
+
+  expect(screen.getByText('Waiting for an administrator to approve.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+it.each([
+  [/^ISBN and quantity/, '9780141439587,5\r\n'],
+  [
+    /^Spreadsheet/,
+    '\ufeffCode,Title,Quantity,Unit cost,Amount,Tax,Currency\r\n9780141439587,Emma,5,7.00,35.00,3.50,USD\r\n',
+  ],
+])('shares %s offline', async (format, content) => {
+  const { services, setOnline } = await renderOrders({ status: 'approved' });
+  await setOnline(false);
+
+  await pressButtons(/^Harbor/, 'Share', format);
+
+  expect(services.shareSheet.sharedFiles).toMatchObject([{ content }]);
+});
+
+it("shares the server's PDF", async () => {
+  const { services } = await renderOrders({ status: 'approved' });
+
+  await pressButtons(/^Harbor/, 'Share', /^PDF/);
+
+  expect(services.shareSheet.sharedFiles).toMatchObject([{ name: 'order-38.pdf' }]);
+});
+
+it('moves the outstanding copies of a closed order to a new draft', async () => {
+  const { listServerRows } = await renderOrders({ status: 'sent' });
+  await pressButtons(/^Harbor/, 'More actions', 'Close short delivery', 'Close order');
+
+  fireEvent.press(screen.getByRole('radio', { name: /^Harbor/ }));
+  await advanceTime();
+
+  expect(listServerRows('purchase_orders')).toMatchObject([
+    { status: 'closed' },
+    { status: 'draft' },
+  ]);
+  expect(screen.getByText('1 title · 5 copies')).toBeOnTheScreen();
+});
+
+it.each([
+  ['emma', 1],
+  ['38', 1],
+  ['dracula', 0],
+])('finds for the search text %s %i orders', async (text, expectedCount) => {
+  await renderOrders();
+
+  fireEvent.changeText(screen.getByPlaceholderText('Supplier, number or title'), text);
+  await advanceTime();
+
+  expect(screen.queryAllByText('Harbor Book Supply')).toHaveLength(expectedCount);
+});
+
+it('archives a supplier that has orders', async () => {
+  const { listServerRows } = await renderOrders();
+
+  await pressButtons('New order or delivery', 'Suppliers', /^Harbor/, /^Archive supplier/);
+
+  expect(listServerRows('suppliers')).toMatchObject([{ archived: true }]);
+});
