@@ -26,7 +26,12 @@ async function seedCompleteDelivery(store: DemoStore): Promise<void> {
     dueInDays: -5,
     qtyByTitle: { Trust: 2 },
   });
-  const lines = [...bookClub.lines, ...cafe.lines, { title: 'James', qty: 6 }];
+  const lines = [
+    ...bookClub.lines,
+    ...cafe.lines,
+    { title: 'James', qty: 6 },
+    { title: 'Hamnet', qty: 3 },
+  ];
   await seedPurchaseOrder(store, {
     supplierId: DEMO_SUPPLIERS.harbor.id,
     daysAgo: 12,
