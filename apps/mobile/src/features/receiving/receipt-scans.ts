@@ -1,6 +1,6 @@
 import { MAX_LINE_QTY } from '@spineout/logic';
 import { v7 as uuidV7 } from 'uuid';
-import { LocalDatabase } from '@/database/local-database';
+import type { LocalDatabase } from '@/database/local-database';
 import { insertValues } from '@/database/sql';
 import type { Session } from '@/state/session';
 import { calculateRemainingQty, type DraftLine, readReceiptDraft } from './receipt-draft';
