@@ -8,7 +8,7 @@ import { openCount } from '../support/count-fixtures';
 import { advanceTime, fillField, pressButton, pressControl, scanCode } from '../support/render-app';
 
 describe('Counts tab', () => {
-  async function startCountOf(locationName) {
+  async function startLocationCount(locationName) {
     const count = await openCount();
     await pressButton('Back');
     await pressButton('New count');
@@ -19,7 +19,7 @@ describe('Counts tab', () => {
   }
 
   it('starts a count of one location', async () => {
-    const { server } = await startCountOf(/^Window/);
+    const { server } = await startLocationCount(/^Window/);
 
     expect(server.store.database.listRows('counts')[1]).toMatchObject({
       name: 'Window count',
@@ -28,7 +28,7 @@ describe('Counts tab', () => {
   });
 
   it('refuses a second count of the same location', async () => {
-    await startCountOf(/^Classics/);
+    await startLocationCount(/^Classics/);
 
     expect(screen.getByText('A count of these products is already in progress.')).toBeOnTheScreen();
   });
