@@ -11,7 +11,11 @@ export const SAMPLE_BOOK: CatalogBook = {
 /** Returns `SAMPLE_BOOK` for its ISBN, and delegates every other ISBN to `catalogLookup`. */
 export function createFakeBookLookup(catalogLookup: BookLookup): BookLookup {
   return {
-    findBook: async (isbn13) =>
-      isbn13 === SAMPLE_BOOK.isbn ? SAMPLE_BOOK : catalogLookup.findBook(isbn13),
+    async findBooks(isbns) {
+      const books = await catalogLookup.findBooks(
+        isbns.filter((isbn) => isbn !== SAMPLE_BOOK.isbn),
+      );
+      return isbns.includes(SAMPLE_BOOK.isbn) ? [SAMPLE_BOOK, ...books] : books;
+    },
   };
 }

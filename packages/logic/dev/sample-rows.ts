@@ -10,6 +10,7 @@ export function buildStore(overrides: Partial<Store> = {}): Store {
     currency: 'USD',
     defaultTaxRate: '0.1',
     timeZone: 'UTC',
+    salesSource: 'app',
     subscriptionStatus: 'active',
     subscriptionEndsAt: '2099-01-01T00:00:00.000Z',
     graceEndsAt: '2099-01-15T00:00:00.000Z',

@@ -30,6 +30,7 @@ it('creates a store with a 30-day trial and its administrator', async () => {
       subscriptionEndsAt: '2030-03-31T12:00:00.000Z',
       graceEndsAt: '2030-04-14T12:00:00.000Z',
       purgeAt: null,
+      salesSource: 'app',
       updatedAt: '2030-03-01T12:00:00.000Z',
     },
     email: 'owner@store.example',

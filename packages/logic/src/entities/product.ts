@@ -16,6 +16,8 @@ export const productSchema = z.object({
   storeId: idSchema,
   kind: z.enum(['book', 'merchandise']),
   code: productCodeSchema,
+  /** The product's id in the store's point-of-sale system. Imports match rows by it. */
+  sku: nullableTextSchema,
   title: requiredTextSchema,
   author: nullableTextSchema,
   publisher: nullableTextSchema,

@@ -20,6 +20,8 @@ export const storeSchema = z.object({
   currency: z.string().refine(isCurrencyCode, 'must be an ISO 4217 code'),
   defaultTaxRate: rateSchema,
   timeZone: requiredTextSchema.refine(isTimeZone, 'must be an IANA time zone'),
+  /** Where sales are recorded. With `files`, the app hides its Sell controls. */
+  salesSource: z.enum(['app', 'files']),
   /** The stored status. `getEffectiveSubscriptionStatus` combines it with the two dates. */
   subscriptionStatus: subscriptionStatusSchema,
   subscriptionEndsAt: timestampSchema,
@@ -29,3 +31,4 @@ export const storeSchema = z.object({
   updatedAt: timestampSchema,
 });
 export type Store = z.infer<typeof storeSchema>;
+export type SalesSource = Store['salesSource'];

@@ -10,6 +10,7 @@ import { findActiveProductByCode } from './product-lookup';
 const payloadSchema = productSchema
   .pick({ id: true, kind: true, code: true, title: true, taxRate: true })
   .extend({
+    sku: nullableTextSchema.default(null),
     author: nullableTextSchema.default(null),
     publisher: nullableTextSchema.default(null),
     category: nullableTextSchema.default(null),

@@ -8,7 +8,7 @@ import { MutationError } from '../mutations/mutation-error';
 import { hasOrderAmounts } from '../orders/stored-amounts';
 
 const changesSchema = storeSchema
-  .pick({ name: true, currency: true, defaultTaxRate: true, timeZone: true })
+  .pick({ name: true, currency: true, defaultTaxRate: true, timeZone: true, salesSource: true })
   .partial()
   .strict();
 

@@ -2,7 +2,7 @@ export const STOCK_TABLES = [
   `CREATE TABLE stores (
     id TEXT PRIMARY KEY, name TEXT, currency TEXT, defaultTaxRate TEXT, timeZone TEXT,
     subscriptionStatus TEXT, subscriptionEndsAt TEXT, graceEndsAt TEXT, purgeAt TEXT,
-    updatedAt TEXT
+    salesSource TEXT, updatedAt TEXT
   )`,
 
   `CREATE TABLE members (
@@ -14,7 +14,7 @@ export const STOCK_TABLES = [
     publisher TEXT, category TEXT, location TEXT, retailPrice INTEGER, costPrice INTEGER,
     taxRate TEXT, onHand INTEGER, reorderLevel INTEGER, notes TEXT, archived INTEGER,
     reserved INTEGER, supplierId TEXT, lastCountedAt TEXT, createdAt TEXT, updatedAt TEXT,
-    searchText TEXT, locationKey TEXT, isLowStock INTEGER
+    sku TEXT, searchText TEXT, locationKey TEXT, isLowStock INTEGER
   )`,
   'CREATE INDEX products_code ON products (code)',
   'CREATE INDEX products_search ON products (searchText, archived)',

@@ -7,4 +7,12 @@ export const catalogBooks = pgTable('catalog_books', {
   author: text(),
   publisher: text(),
   category: text(),
+  /** Keys of `catalogAuthors`, from which an import derives `author`. */
+  authorKeys: text().array(),
+});
+
+/** Open Library lists authors apart from editions, and either file may be imported first. */
+export const catalogAuthors = pgTable('catalog_authors', {
+  key: text().primaryKey(),
+  name: text().notNull(),
 });

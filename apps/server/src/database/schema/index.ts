@@ -1,6 +1,7 @@
 export * from './auth';
 export * from './catalog';
 export * from './counts';
+export * from './imports';
 export * from './members';
 export * from './orders';
 export * from './products';

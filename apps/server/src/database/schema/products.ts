@@ -14,6 +14,7 @@ export const products = pgTable(
       .references(() => stores.id),
     kind: text().$type<ProductKind>().notNull(),
     code: text().notNull(),
+    sku: text(),
     title: text().notNull(),
     author: text(),
     publisher: text(),

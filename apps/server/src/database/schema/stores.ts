@@ -1,4 +1,4 @@
-import type { SubscriptionStatus } from '@spineout/logic';
+import type { SalesSource, SubscriptionStatus } from '@spineout/logic';
 import { bigint, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from './columns';
 
@@ -14,6 +14,7 @@ export const stores = pgTable('stores', {
   currency: text().notNull(),
   defaultTaxRate: numeric().notNull(),
   timeZone: text().notNull(),
+  salesSource: text().$type<SalesSource>().notNull().default('app'),
   subscriptionStatus: text().$type<SubscriptionStatus>().notNull(),
   subscriptionEndsAt: isoTimestamp().notNull(),
   graceEndsAt: isoTimestamp().notNull(),

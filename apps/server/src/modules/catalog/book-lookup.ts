@@ -1,21 +1,21 @@
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { catalogBooks } from '../../database/schema';
 
-export type CatalogBook = typeof catalogBooks.$inferSelect;
+export type CatalogBook = Omit<typeof catalogBooks.$inferSelect, 'authorKeys'>;
 
 export interface BookLookup {
-  findBook(isbn13: string): Promise<CatalogBook | undefined>;
+  /** Returns the records that exist for `isbns`, which are ISBN-13s, in no particular order. */
+  findBooks(isbns: string[]): Promise<CatalogBook[]>;
 }
 
 export function createCatalogBookLookup(database: Database): BookLookup {
+  const { isbn, title, author, publisher, category } = catalogBooks;
   return {
-    async findBook(isbn13) {
-      const [book] = await database
-        .select()
+    findBooks: (isbns) =>
+      database
+        .select({ isbn, title, author, publisher, category })
         .from(catalogBooks)
-        .where(eq(catalogBooks.isbn, isbn13));
-      return book;
-    },
+        .where(sql`${isbn} = any(${sql.param(isbns)})`),
   };
 }

@@ -24,7 +24,7 @@ export const catalogRoutes = [
     response: catalogBookSchema,
     errorCodes: ['not_found'],
     async handle({ bookLookup }, { params }) {
-      const book = await bookLookup.findBook(params.isbn);
+      const [book] = await bookLookup.findBooks([params.isbn]);
       if (!book) throw new ApiError('not_found', `catalog has no record with isbn ${params.isbn}`);
       return book;
     },
