@@ -128,6 +128,20 @@ test('collection subtracts the reserved copies', async ({ openDevice, store }) =
   await expectServerRows(store, 'products', [{ onHand: 1, reserved: 0 }]);
 });
 
+test('a picked due date does not shift with the time zone', async ({ openDevice, store }) => {
+  const { page } = await openOrders(() => openDevice({ timezoneId: 'America/Los_Angeles' }), store);
+  await pressButton(page, 'New order or delivery');
+  await pressButton(page, 'New customer order');
+  await fillField(page, 'Customer', 'Tuesday book club');
+
+  await pressButton(page, /Due date/);
+  // The calendar also renders the two months before and after the visible one.
+  await page.getByText('15', { exact: true }).nth(2).click();
+  await pressButton(page, 'Create order');
+
+  await expectServerRows(store, 'customer_orders', [{ dueDate: expect.stringMatching(/-15$/) }]);
+});
+
 test('a left swipe removes a purchase line', async ({ openDevice, store }) => {
   await createDraft(store);
   const { page } = await openOrders(openDevice, store);

@@ -6,7 +6,7 @@ import {
   buildPurchaseOrderInsert,
   buildPurchaseStatusUpdate,
 } from '@spineout/logic/dev/sample-orders';
-import { randomUUID } from 'node:crypto';
+import { v7 as uuidV7 } from 'uuid';
 import { addDays } from '../../src/clock';
 import { runMutation } from '../../src/database/store-transaction';
 import { getDemoProduct } from './products';
@@ -75,7 +75,7 @@ export async function seedPurchaseOrder(
   await applyAsStaff(store, daysAgo, [buildPurchaseStatusUpdate(poId, 'sent')]);
   if (receiptLines.length === 0) return;
 
-  const payload = { id: randomUUID(), poId, invoiceNumber, lines: receiptLines };
+  const payload = { id: uuidV7(), poId, invoiceNumber, lines: receiptLines };
   await applyAsStaff(store, daysAgo - DELIVERY_DAYS, [
     { table: 'receipts', op: 'insert', payload },
   ]);
@@ -92,7 +92,7 @@ export async function seedCustomerOrder(
   const orderInsert = buildCustomerOrderInsert({ ...fields, dueDate });
   const orderId = orderInsert.payload.id;
   const lines = Object.entries(qtyByTitle).map(([title, qty]) => ({
-    customerOrderLineId: randomUUID(),
+    customerOrderLineId: uuidV7(),
     title,
     qty,
   }));

@@ -8,9 +8,9 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PaperProvider, useTheme } from 'react-native-paper';
+import { PaperProvider, useTheme, type MD3Theme } from 'react-native-paper';
 import { Calendar, en, ja, registerTranslation } from 'react-native-paper-dates';
-import { spacing } from '@/theme';
+import { spacing, useColors } from '@/theme';
 import { Button } from '../Button';
 import { Icon, type IconSource } from '../Icon';
 import { BottomSheet } from '../sheet/BottomSheet';
@@ -50,7 +50,7 @@ export function DateField({
   onChange,
 }: DateFieldProps): ReactNode {
   const { i18n } = useTranslation();
-  const paperTheme = useTheme();
+  const calendarTheme = useCalendarTheme();
   const sheet = useSheet();
 
   function selectDate(date: Date | undefined): void {
@@ -69,7 +69,7 @@ export function DateField({
       />
       <BottomSheet {...sheet.props} title={label}>
         <View style={styles.calendar}>
-          <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+          <PaperProvider theme={calendarTheme} settings={PAPER_SETTINGS}>
             <Calendar
               mode="single"
               locale={i18n.resolvedLanguage ?? 'en'}
@@ -84,6 +84,14 @@ export function DateField({
       </BottomSheet>
     </>
   );
+}
+
+/** The calendar paints its header with `elevation.level3`, which must match the sheet. */
+function useCalendarTheme(): MD3Theme {
+  const theme = useTheme();
+  const elevation = { ...theme.colors.elevation, level3: useColors().card };
+  const onSurfaceVariant = theme.colors.onSurface;
+  return { ...theme, colors: { ...theme.colors, elevation, onSurfaceVariant } };
 }
 
 const styles = StyleSheet.create({

@@ -55,13 +55,17 @@ export function OrderList<Order extends { id: string }>({
     return emptyState;
   }
 
+  const { data: listedOrders, isPlaceholderData } = orders.query;
+  const isSearchable = text !== '' || isPlaceholderData || listedOrders?.length !== 0;
   const header = (
     <VStack gap="xs">
-      <SearchInput
-        placeholder={searchPlaceholder}
-        value={text}
-        onChangeText={(newText) => onSearchChange({ text: newText, isClosed })}
-      />
+      {isSearchable && (
+        <SearchInput
+          placeholder={searchPlaceholder}
+          value={text}
+          onChangeText={(newText) => onSearchChange({ text: newText, isClosed })}
+        />
+      )}
       <SectionHeader
         title={t(isClosed ? 'orders.filters.closed' : 'orders.filters.open')}
         action={{

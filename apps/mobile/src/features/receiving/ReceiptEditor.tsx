@@ -51,7 +51,7 @@ export function ReceiptEditor({ draft, holds }: ReceiptEditorProps): ReactNode {
   const [editedLine, setEditedLine] = useState<DraftLine | null>(null);
   const { orderId, order, lines } = draft;
   const hasOrder = order !== null;
-  const { orderedQty, scannedQty, remainingQty } = sumDraftQuantities(draft);
+  const { expectedQty, scannedQty, remainingQty } = sumDraftQuantities(draft);
   const recordAction = (action: DraftAction): Promise<void> =>
     recordDraftAction(session, orderId, action);
   const markAllArrived = useAction(() => recordAction(createAllArrivedAction()));
@@ -78,8 +78,12 @@ export function ReceiptEditor({ draft, holds }: ReceiptEditorProps): ReactNode {
     setEditedLine(null);
   }
 
+  const isFirstDelivery = order?.status === 'sent';
   const figures = [
-    { label: t('orders.receiving.ordered'), value: formatCount(orderedQty) },
+    {
+      label: t(isFirstDelivery ? 'orders.receiving.ordered' : 'orders.receiving.expected'),
+      value: formatCount(expectedQty),
+    },
     { label: t('orders.receiving.scanned'), value: formatCount(scannedQty) },
     { label: t('orders.receiving.toCome'), value: formatCount(remainingQty) },
   ];

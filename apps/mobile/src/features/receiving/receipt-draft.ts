@@ -1,3 +1,4 @@
+import { calculateOutstandingQty } from '@spineout/logic';
 import type { LocalTableName, SqlExecutor } from '@/database/local-database';
 import { selectAll } from '@/database/sql';
 import { LINE_PRODUCT_COLUMNS, type LineProduct } from '@/features/orders/line-product';
@@ -62,12 +63,12 @@ export function calculateExcessQty(line: DraftLine): number {
 }
 
 export function sumDraftQuantities({ lines }: ReceiptDraft): {
-  orderedQty: number;
+  expectedQty: number;
   scannedQty: number;
   remainingQty: number;
 } {
   return {
-    orderedQty: sumBy(lines, (line) => line.qtyOrdered),
+    expectedQty: sumBy(lines, calculateOutstandingQty),
     scannedQty: sumBy(lines, (line) => line.scannedQty),
     remainingQty: sumBy(lines, (line) => Math.max(0, calculateRemainingQty(line))),
   };

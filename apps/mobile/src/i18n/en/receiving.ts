@@ -3,6 +3,7 @@ export const receiving = {
   title: 'Receive delivery',
   withoutOrder: 'Receive without an order',
   ordered: 'Ordered',
+  expected: 'Expected',
   scanned: 'Scanned',
   toCome: 'To come',
   allArrived: 'All arrived',
