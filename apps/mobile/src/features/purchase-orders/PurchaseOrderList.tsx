@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { calculatePurchaseTotals } from '@spineout/logic';
 import Package from 'lucide-react-native/icons/package';
 import { type ReactNode, useState } from 'react';
@@ -33,6 +33,8 @@ export function PurchaseOrderList(): ReactNode {
   const orders = usePagedLocalQuery({
     queryKey: ['purchaseOrders', search],
     tables: PURCHASE_ORDER_TABLES,
+    // The totals need every line, which is too slow to reread behind each scan in the editor.
+    isSubscribed: useIsFocused(),
     read: (executor, limit) => searchPurchaseOrders(executor, search, limit),
   });
 

@@ -21,6 +21,8 @@ interface LocalQueryOptions<Data> {
   read: (executor: SqlExecutor) => Promise<Data>;
   /** Shows the previous result while a changed `queryKey` loads. */
   keepsPreviousData?: boolean;
+  /** While false, a commit only marks the result as stale. Defaults to true. */
+  isSubscribed?: boolean;
 }
 
 /** Reads from the phone's database and stays current. */
@@ -29,12 +31,14 @@ export function useLocalQuery<Data>({
   tables,
   read,
   keepsPreviousData,
+  isSubscribed = true,
 }: LocalQueryOptions<Data>): UseQueryResult<Data> {
   const { database } = useSession();
   return useQuery({
     queryKey,
     meta: { tables },
     staleTime: Infinity,
+    subscribed: isSubscribed,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     queryFn: ({ signal }) =>
       database.read((executor) => {
