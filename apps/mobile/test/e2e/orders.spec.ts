@@ -135,8 +135,8 @@ test('a picked due date does not shift with the time zone', async ({ openDevice,
   await fillField(page, 'Customer', 'Tuesday book club');
 
   await pressButton(page, /Due date/);
-  // The calendar also renders the two months before and after the visible one.
-  await page.getByText('15', { exact: true }).nth(2).click();
+  const month = await page.evaluate(() => `${new Date().getFullYear()}-${new Date().getMonth()}`);
+  await page.getByTestId(`react-native-paper-dates-day-${month}-15`).click();
   await pressButton(page, 'Create order');
 
   await expectServerRows(store, 'customer_orders', [{ dueDate: expect.stringMatching(/-15$/) }]);
