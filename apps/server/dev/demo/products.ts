@@ -47,6 +47,7 @@ function buildBooks({ category, location, reorderLevel, books }: BookSection): D
   return books.map(([title, author, publisher, retailPrice]) => ({
     id: deriveId('demo_product', title),
     kind: 'book',
+    sku: null,
     code: generateDemoCode('9780', title),
     title,
     author,
@@ -65,6 +66,7 @@ function buildMerchandise(): DemoProduct[] {
   return MERCHANDISE.map(([title, category, location, retailPrice]) => ({
     id: deriveId('demo_product', title),
     kind: 'merchandise',
+    sku: null,
     code: generateDemoCode('200', title),
     title,
     author: null,
