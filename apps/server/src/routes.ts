@@ -4,8 +4,10 @@ import { catalogRoutes } from './modules/catalog/routes';
 import { countRoutes } from './modules/counts/routes';
 import { healthRoutes } from './modules/health/routes';
 import { inviteRoutes } from './modules/invites/routes';
+import { labelRoutes } from './modules/labels/routes';
 import { memberRoutes } from './modules/members/routes';
 import { orderRoutes } from './modules/orders/routes';
+import { returnRoutes } from './modules/returns/routes';
 import { storeRoutes } from './modules/stores/routes';
 import { syncRoutes } from './modules/sync/routes';
 
@@ -18,6 +20,8 @@ export const routes: Route[] = [
   ...inviteRoutes,
   ...countRoutes,
   ...orderRoutes,
+  ...returnRoutes,
+  ...labelRoutes,
   ...catalogRoutes,
   ...healthRoutes,
 ];

@@ -48,23 +48,39 @@ export function drawField(document: PdfDocument, caption: string, text: string |
   applyTextStyle(document, 'body').text(text).moveDown(0.8);
 }
 
+export function createDocument({
+  title,
+  paperSize,
+  margin,
+}: {
+  title: string;
+  paperSize: PaperSize;
+  margin: number;
+}): PdfDocument {
+  return new PDFDocument({
+    size: paperSize,
+    margin,
+    font: REGULAR_FONT,
+    bufferPages: true,
+    info: { Title: title },
+  });
+}
+
+export function finishDocument(document: PdfDocument): Promise<Buffer> {
+  document.end();
+  return buffer(document);
+}
+
 /** Renders a document with `title` as its heading, and the title and page number in each footer. */
 export function renderPdf(
   { title, paperSize }: { title: string; paperSize: PaperSize },
   drawContent: (document: PdfDocument) => void,
 ): Promise<Buffer> {
-  const document = new PDFDocument({
-    size: paperSize,
-    margin: PAGE_MARGIN,
-    font: REGULAR_FONT,
-    bufferPages: true,
-    info: { Title: title },
-  });
+  const document = createDocument({ title, paperSize, margin: PAGE_MARGIN });
   applyTextStyle(document, 'title').text(title).moveDown(0.6);
   drawContent(document);
   drawFooters(document, title);
-  document.end();
-  return buffer(document);
+  return finishDocument(document);
 }
 
 function drawFooters(document: PdfDocument, title: string): void {

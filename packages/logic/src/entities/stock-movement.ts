@@ -5,8 +5,15 @@ export const stockMovementSchema = z.object({
   id: idSchema,
   productId: idSchema,
   delta: z.int(),
-  reason: z.enum(['receive', 'sale_adjust', 'customer_pickup', 'count_adjust', 'manual']),
-  /** The order, count or movement that caused this movement. */
+  reason: z.enum([
+    'receive',
+    'sale_adjust',
+    'customer_pickup',
+    'supplier_return',
+    'count_adjust',
+    'manual',
+  ]),
+  /** The order, return, count or movement that caused this movement. */
   refId: idSchema.nullable(),
   memberId: idSchema,
   note: noteSchema,

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { countTableSchemas } from '../counts/tables';
 import { orderTableSchemas } from '../orders/tables';
+import { returnTableSchemas } from '../returns/tables';
 import { editConflictSchema } from './edit-conflict';
 import { memberSchema } from './member';
 import { productAliasSchema, productSchema } from './product';
@@ -17,6 +18,7 @@ export const tableSchemas = {
   stock_movements: stockMovementSchema,
   ...countTableSchemas,
   ...orderTableSchemas,
+  ...returnTableSchemas,
 };
 
 export type TableName = keyof typeof tableSchemas;

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { countHandlers } from '../counts';
 import { orderHandlers } from '../orders';
 import { productHandlers } from '../products';
+import { returnHandlers } from '../returns';
 import { stockHandlers } from '../stock';
 import { storeHandlers } from '../stores';
 import type { MutationHandler } from './define-handler';
@@ -12,6 +13,7 @@ export const mutationHandlers = [
   ...stockHandlers,
   ...countHandlers,
   ...orderHandlers,
+  ...returnHandlers,
 ];
 
 type HandlerInput<Handler> = Handler extends MutationHandler

@@ -1,5 +1,6 @@
 import type { CountErrorCode } from '../counts/error-codes';
 import type { OrderErrorCode } from '../orders/error-codes';
+import type { ReturnErrorCode } from '../returns/error-codes';
 
 export type MutationErrorCode =
   | 'invalid_item'
@@ -11,7 +12,8 @@ export type MutationErrorCode =
   | 'product_in_use'
   | 'currency_decimals_differ'
   | CountErrorCode
-  | OrderErrorCode;
+  | OrderErrorCode
+  | ReturnErrorCode;
 
 /** A business rule refused a mutation. `code` is for clients; `message` is for developers. */
 export class MutationError extends Error {

@@ -14,6 +14,7 @@ export { deriveRemainderOrderId } from './customer-orders/remainder';
 export * from './customer-orders/rules';
 export * from './purchase-orders/approve';
 export * from './purchase-orders/rules';
+export * from './reorder';
 export * from './row-order';
 
 export const orderHandlers = [

@@ -8,7 +8,12 @@ export async function hasOrderAmounts(
   const orders = await unitOfWork.findRows('customer_orders', 'storeId', actor.storeId);
   if (orders.some((order) => order.deposit > 0)) return true;
 
-  for (const table of ['purchase_lines', 'receipt_lines', 'customer_order_lines'] as const) {
+  for (const table of [
+    'purchase_lines',
+    'receipt_lines',
+    'return_lines',
+    'customer_order_lines',
+  ] as const) {
     await unitOfWork.preloadRows(table, 'productId', productIds);
     for (const productId of productIds) {
       const lines = await unitOfWork.findRows(table, 'productId', productId);

@@ -56,7 +56,7 @@ const deleteSupplier = defineHandler({
     const { unitOfWork } = context;
     if (!(await unitOfWork.findRow('suppliers', id))) return;
 
-    for (const table of ['purchase_orders', 'receipts'] as const) {
+    for (const table of ['purchase_orders', 'receipts', 'supplier_returns'] as const) {
       const rows = await unitOfWork.findRows(table, 'supplierId', id);
       if (rows.length > 0) {
         throw new MutationError('supplier_in_use', `supplier ${id} has ${rows.length} ${table}`);

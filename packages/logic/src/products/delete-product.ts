@@ -10,6 +10,7 @@ export const PRODUCT_REFERENCE_TABLES = [
   'stock_movements',
   ...COUNT_PRODUCT_REFERENCE_TABLES,
   ...ORDER_PRODUCT_REFERENCE_TABLES,
+  'return_lines',
 ] as const;
 
 export const deleteProduct = defineHandler({

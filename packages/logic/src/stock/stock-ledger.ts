@@ -28,6 +28,14 @@ export interface StockLevelEffect {
   correctionDelta: number;
 }
 
+/** Returns true if the product's latest stock level was observed after `occurredAt`. */
+export function isReflectedInStockLevel(
+  product: Product,
+  occurredAt: string,
+): product is Product & { lastCountedAt: string } {
+  return product.lastCountedAt !== null && occurredAt < product.lastCountedAt;
+}
+
 /** Records copies that came or went. */
 export async function postStockMovement(
   context: MutationContext,
@@ -36,7 +44,7 @@ export async function postStockMovement(
   const product = await requireProduct(context, movement.productId);
   insertMovement(context, { ...movement, productId: product.id, isCorrection: false });
 
-  if (product.lastCountedAt === null || movement.occurredAt >= product.lastCountedAt) {
+  if (!isReflectedInStockLevel(product, movement.occurredAt)) {
     await saveOnHand(context, { ...product, onHand: product.onHand + movement.delta });
     return;
   }

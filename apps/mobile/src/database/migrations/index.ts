@@ -1,5 +1,7 @@
 import { COUNT_TABLES } from './count-tables';
 import { ORDER_TABLES } from './order-tables';
+import { RETURN_TABLES } from './return-tables';
+import { SALES_VIEW } from './sales-view';
 import { STOCK_TABLES } from './stock-tables';
 import { SYNC_TABLES } from './sync-tables';
 
@@ -9,5 +11,12 @@ import { SYNC_TABLES } from './sync-tables';
  * key, because a rebase passes through states that would violate one.
  */
 export const MIGRATIONS: string[][] = [
-  [...SYNC_TABLES, ...STOCK_TABLES, ...COUNT_TABLES, ...ORDER_TABLES],
+  [
+    ...SYNC_TABLES,
+    ...STOCK_TABLES,
+    ...COUNT_TABLES,
+    ...ORDER_TABLES,
+    ...RETURN_TABLES,
+    ...SALES_VIEW,
+  ],
 ];

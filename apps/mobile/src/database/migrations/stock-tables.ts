@@ -30,6 +30,4 @@ export const STOCK_TABLES = [
     id TEXT PRIMARY KEY, productId TEXT, delta INTEGER, reason TEXT, refId TEXT, memberId TEXT,
     note TEXT, isCorrection INTEGER, occurredAt TEXT, createdAt TEXT
   )`,
-  'CREATE INDEX stock_movements_product ON stock_movements (productId, occurredAt)',
-  'CREATE INDEX stock_movements_time ON stock_movements (occurredAt)',
 ];

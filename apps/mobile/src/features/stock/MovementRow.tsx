@@ -1,5 +1,7 @@
+import type { TFunction } from 'i18next';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import PackageCheck from 'lucide-react-native/icons/package-check';
+import PackageMinus from 'lucide-react-native/icons/package-minus';
 import PackageX from 'lucide-react-native/icons/package-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -29,17 +31,17 @@ export const MOVEMENT_ICONS: Record<MovementKind, IconSource> = {
 export function MovementRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const { t } = useTranslation();
   const { formatCountDelta, formatRecentTime } = useFormatters();
-  const kind = getMovementKind(entry);
+  const { title, icon } = describeMovement(t, entry);
   const orderName =
     entry.orderNumber === null ? entry.customerLabel : formatOrderName(t, entry.orderNumber);
   return (
     <GroupRow
-      title={t(`stock.movements.${kind}`)}
+      title={title}
       subtitle={joinDetails(
         formatRecentTime(entry.occurredAt),
         orderName ?? entry.note ?? entry.memberName,
       )}
-      leading={<IconTile icon={MOVEMENT_ICONS[kind]} />}
+      leading={<IconTile icon={icon} />}
       trailing={
         <Text variant="amount" color={entry.delta > 0 ? 'success' : 'text'}>
           {formatCountDelta(entry.delta)}
@@ -47,4 +49,13 @@ export function MovementRow({ entry }: { entry: HistoryEntry }): ReactNode {
       }
     />
   );
+}
+
+function describeMovement(
+  t: TFunction,
+  { reason, ...entry }: HistoryEntry,
+): { title: string; icon: IconSource } {
+  if (reason === 'supplier_return') return { title: t('returns.movement'), icon: PackageMinus };
+  const kind = getMovementKind({ ...entry, reason });
+  return { title: t(`stock.movements.${kind}`), icon: MOVEMENT_ICONS[kind] };
 }

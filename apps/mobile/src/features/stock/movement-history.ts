@@ -59,7 +59,9 @@ export function getMovementKind({
   delta,
   isCorrection,
   isReversal,
-}: Pick<HistoryEntry, 'reason' | 'delta' | 'isCorrection' | 'isReversal'>): MovementKind {
+}: Pick<HistoryEntry, 'delta' | 'isCorrection' | 'isReversal'> & {
+  reason: Exclude<HistoryEntry['reason'], 'supplier_return'>;
+}): MovementKind {
   switch (reason) {
     case 'receive':
       return 'receipt';

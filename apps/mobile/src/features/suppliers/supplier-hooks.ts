@@ -11,16 +11,17 @@ export function useSuppliers(): UseQueryResult<Supplier[]> {
   });
 }
 
-/** Returns true if the supplier has orders or receipts, and undefined while loading. */
+/** Returns true if the supplier has orders, receipts or returns, and undefined while loading. */
 export function useIsSupplierReferenced(supplierId: string): boolean | undefined {
   return useLocalQuery({
     queryKey: ['isSupplierReferenced', supplierId],
-    tables: ['purchase_orders', 'receipts'],
+    tables: ['purchase_orders', 'receipts', 'supplier_returns'],
     async read(executor) {
       const rows = await executor.execute(
         `SELECT 1 FROM purchase_orders WHERE supplierId = ?
+         UNION ALL SELECT 1 FROM supplier_returns WHERE supplierId = ?
          UNION ALL SELECT 1 FROM receipts WHERE supplierId = ? LIMIT 1`,
-        [supplierId, supplierId],
+        [supplierId, supplierId, supplierId],
       );
       return rows.length > 0;
     },

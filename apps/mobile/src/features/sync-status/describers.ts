@@ -1,5 +1,6 @@
 import { countItemDescribers } from '@/features/counts/change-describers';
 import { orderItemDescribers, orderRowDescribers } from '@/features/orders/change-describers';
+import { returnItemDescribers, returnRowDescribers } from '@/features/returns/change-describers';
 import {
   settingsItemDescribers,
   settingsRowDescribers,
@@ -11,11 +12,13 @@ export const ITEM_DESCRIBERS: Record<string, ItemDescriber> = {
   ...stockItemDescribers,
   ...countItemDescribers,
   ...orderItemDescribers,
+  ...returnItemDescribers,
   ...settingsItemDescribers,
 } satisfies ItemDescribers;
 
 export const ROW_DESCRIBERS: Record<string, RowDescriber> = {
   ...stockRowDescribers,
   ...orderRowDescribers,
+  ...returnRowDescribers,
   ...settingsRowDescribers,
 };

@@ -3,6 +3,7 @@ import { common, commonErrors, validation } from './common';
 import { countErrors, counts } from './counts';
 import { orderErrors, orders } from './orders';
 import { productErrors, products } from './products';
+import { returnErrors, returns } from './returns';
 import { scanning } from './scanning';
 import { settings, settingsErrors } from './settings';
 import { staff, staffErrors } from './staff';
@@ -16,6 +17,7 @@ export const en = {
   counts,
   orders,
   products,
+  returns,
   scanning,
   settings,
   staff,
@@ -30,6 +32,7 @@ export const en = {
     ...countErrors,
     ...orderErrors,
     ...productErrors,
+    ...returnErrors,
     ...settingsErrors,
     ...staffErrors,
   },

@@ -55,3 +55,14 @@ export function defineStoreForeignKey(
 ): ForeignKeyBuilder {
   return foreignKey({ name, columns, foreignColumns: [parentTable.storeId, parentTable.id] });
 }
+
+export function defineIndexedForeignKey(
+  name: string,
+  [storeId, parentId]: [ExtraConfigColumn, ExtraConfigColumn],
+  parentTable: { storeId: AnyPgColumn; id: AnyPgColumn },
+): PgTableExtraConfigValue[] {
+  return [
+    defineStoreForeignKey(`${name}_fk`, [storeId, parentId], parentTable),
+    index(`${name}_index`).on(parentId, storeId),
+  ];
+}

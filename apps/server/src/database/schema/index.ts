@@ -5,6 +5,7 @@ export * from './imports';
 export * from './members';
 export * from './orders';
 export * from './products';
+export * from './returns';
 export * from './stock';
 export * from './stores';
 export * from './sync';

@@ -10,25 +10,17 @@ import {
   text,
   uniqueIndex,
   uuid,
-  type AnyPgColumn,
-  type ExtraConfigColumn,
-  type PgTableExtraConfigValue,
 } from 'drizzle-orm/pg-core';
-import { defineStoreForeignKey, defineSyncKeys, isoTimestamp, syncedColumns } from './columns';
+import {
+  defineIndexedForeignKey,
+  defineStoreForeignKey,
+  defineSyncKeys,
+  isoTimestamp,
+  syncedColumns,
+} from './columns';
 import { members } from './members';
 import { products } from './products';
 import { stores } from './stores';
-
-function defineIndexedForeignKey(
-  name: string,
-  [storeId, parentId]: [ExtraConfigColumn, ExtraConfigColumn],
-  parentTable: { storeId: AnyPgColumn; id: AnyPgColumn },
-): PgTableExtraConfigValue[] {
-  return [
-    defineStoreForeignKey(`${name}_fk`, [storeId, parentId], parentTable),
-    index(`${name}_index`).on(parentId, storeId),
-  ];
-}
 
 export const suppliers = pgTable(
   'suppliers',

@@ -1,13 +1,13 @@
 import {
   calculatePurchaseTotals,
   compareByCreation,
-  getCurrencyDecimalPlaces,
   requireRow,
   UnitOfWork,
 } from '@spineout/logic';
 import { createRowReader } from '../../database/row-reader';
 import type { ActorContext } from '../../database/store-transaction';
 import { drawField, renderPdf, type PaperSize } from '../../pdf/document';
+import { createAmountFormatter, joinLines } from '../../pdf/format';
 import { drawSummary, drawTable, type TableColumn } from '../../pdf/table';
 
 const COLUMNS: TableColumn[] = [
@@ -57,18 +57,4 @@ export async function renderPurchaseOrderPdf(
     ]);
   });
   return { fileName: `order-${order.number}.pdf`, content };
-}
-
-function joinLines(...lines: (string | null)[]): string {
-  return lines.filter((line) => line !== null).join('\n');
-}
-
-function createAmountFormatter(currency: string): (amount: number) => string {
-  const decimalPlaces = getCurrencyDecimalPlaces(currency);
-  const numberFormat = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: decimalPlaces,
-  });
-  return (amount) => numberFormat.format(amount / 10 ** decimalPlaces);
 }

@@ -42,7 +42,7 @@ export const operationCases: OperationCase[] = [
 ];
 
 /** By default both roles may send the payload, and another store cannot find the fixture. */
-function defineCase(table, op, createFixture, buildPayload, outcomes = {}): HandlerCase {
+export function defineCase(table, op, createFixture, buildPayload, outcomes = {}): HandlerCase {
   return {
     table,
     op,

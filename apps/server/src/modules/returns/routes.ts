@@ -1,0 +1,21 @@
+import { idSchema } from '@spineout/logic';
+import { z } from 'zod';
+import { defineRoute, downloadSchema } from '../../http/route';
+import { renderReturnNotePdf } from './return-note-pdf';
+
+export const returnRoutes = [
+  defineRoute({
+    operationId: 'downloadReturnNotePdf',
+    method: 'get',
+    path: '/supplier-returns/{id}/pdf',
+    summary: 'Render the note that accompanies a supplier return',
+    access: 'member',
+    params: z.object({ id: idSchema }),
+    query: z.object({ paperSize: z.enum(['A4', 'LETTER']).default('A4') }),
+    response: downloadSchema,
+    downloadContentType: 'application/pdf',
+    errorCodes: ['not_found'],
+    handle: (context, { params, query }) =>
+      renderReturnNotePdf(context, params.id, query.paperSize),
+  }),
+];

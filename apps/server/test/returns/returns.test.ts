@@ -1,0 +1,27 @@
+import { extractText } from 'unpdf';
+import { expect, it } from 'vitest';
+import { buildItem, pullRow, pushItems, startTestStore } from '../support';
+import { createReturnLine } from '../support/returns';
+
+it('reduces onHand once for two concurrent confirmations', async () => {
+  const { admin } = await startTestStore();
+  const { returnId, productId } = await createReturnLine(admin);
+  const pushConfirmation = () =>
+    pushItems(admin, [buildItem('return_confirmations', 'insert', { returnId, expectedQty: 2 })]);
+
+  await Promise.all([pushConfirmation(), pushConfirmation()]);
+
+  expect((await pullRow(admin, 'products', productId)).onHand).toBe(3);
+});
+
+it.each(['INV-204', 'Credit before tax $14.00'])(
+  'prints "%s" on the return note',
+  async (expectedText) => {
+    const { admin } = await startTestStore();
+    const { returnId } = await createReturnLine(admin);
+
+    const { body } = await admin.client.get(`/supplier-returns/${returnId}/pdf`).expect(200);
+
+    expect((await extractText(new Uint8Array(body))).text[0]).toContain(expectedText);
+  },
+);

@@ -1,0 +1,1 @@
+export type ReturnErrorCode = 'return_locked' | 'return_changed' | 'return_exceeds_available';
