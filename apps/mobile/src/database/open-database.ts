@@ -2,6 +2,8 @@ import type { DatabaseDriver } from '@/platform/database-driver';
 import { LocalDatabase, runInTransaction, type SqlExecutor } from './local-database';
 import { MIGRATIONS } from './migrations';
 
+const PAGE_CACHE_KIB = 32 * 1024;
+
 export function getDatabaseFileName(memberId: string): string {
   return `spineout-${memberId}.sqlite`;
 }
@@ -15,6 +17,7 @@ export async function openMemberDatabase(
   try {
     await connection.execute('PRAGMA journal_mode = WAL');
     await connection.execute('PRAGMA synchronous = FULL');
+    await connection.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     await runMigrations(connection);
     const [identity] = await connection.execute('SELECT id FROM database_identity');
     return new LocalDatabase(connection, String(identity?.id));

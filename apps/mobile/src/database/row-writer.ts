@@ -1,4 +1,5 @@
 import type { Row, TableChanges, TableName } from '@spineout/logic';
+import type { SqlValue } from '@/platform/database-driver';
 import type { Transaction } from './local-database';
 import { getRowCodec } from './row-codec';
 import { IN_JSON_ARRAY, insertValues } from './sql';
@@ -31,8 +32,38 @@ export async function writeChanges(
   transaction: Transaction,
   changes: readonly TableChanges[],
 ): Promise<void> {
-  for (const { table, insertedRows, updatedRows, deletedIds } of changes) {
-    await deleteRows(transaction, table, deletedIds);
-    await upsertRows(transaction, table, [...insertedRows, ...updatedRows]);
+  for (const tableChanges of changes) {
+    await deleteRows(transaction, tableChanges.table, tableChanges.deletedIds);
+    await upsertRows(transaction, tableChanges.table, tableChanges.insertedRows);
+    await updateRows(transaction, tableChanges);
   }
+}
+
+/** Assigns only the changed columns, so that SQLite leaves the other columns' indexes alone. */
+async function updateRows(
+  transaction: Transaction,
+  { table, updatedRows, previousRows }: TableChanges,
+): Promise<void> {
+  const { allColumns, encodeRow } = getRowCodec(table);
+  const previousValuesById = new Map(previousRows.map((row) => [row.id, encodeRow(row)]));
+  const changedColumns = new Set<string>();
+  const valueRows: SqlValue[][] = [];
+  for (const row of updatedRows) {
+    const values = encodeRow(row);
+    const previousValues = previousValuesById.get(row.id);
+    for (const [index, column] of allColumns.entries()) {
+      if (values[index] !== previousValues?.[index]) changedColumns.add(column);
+    }
+    valueRows.push(values);
+  }
+  if (changedColumns.size === 0) return;
+
+  const assignments = [...changedColumns].map((column) => `${column} = excluded.${column}`);
+  await insertValues(
+    transaction,
+    `INSERT INTO ${table} (${allColumns.join()})`,
+    valueRows,
+    `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
+  );
+  transaction.markChanged(table);
 }

@@ -32,6 +32,7 @@ export async function insertValues(
   executor: SqlExecutor,
   insertClause: string,
   valueRows: SqlValue[][],
+  conflictClause = '',
 ): Promise<void> {
   const [firstRow] = valueRows;
   if (!firstRow) return;
@@ -41,6 +42,9 @@ export async function insertValues(
   for (let start = 0; start < valueRows.length; start += chunkSize) {
     const chunk = valueRows.slice(start, start + chunkSize);
     const placeholders = chunk.map(() => rowPlaceholder).join();
-    await executor.execute(`${insertClause} VALUES ${placeholders}`, chunk.flat());
+    await executor.execute(
+      `${insertClause} VALUES ${placeholders} ${conflictClause}`,
+      chunk.flat(),
+    );
   }
 }
