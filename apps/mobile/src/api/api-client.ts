@@ -6,6 +6,7 @@ import type { paths } from './generated';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 export const FILE_TRANSFER_TIMEOUT_MS = 5 * 60_000;
+const CAPTIVE_PORTAL_STATUS = 511;
 
 const errorBodySchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
 
@@ -38,13 +39,22 @@ export function createApiClient(
   });
 }
 
-/** Returns the parsed body of a call that has one. */
-export async function getResponseData<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
+/**
+ * Returns the parsed body of a call that has one. A body that does not match `requiredSchema` is
+ * treated as a proxy's answer.
+ */
+export async function getResponseData<Data>(
+  call: Promise<{ data?: Data }>,
+  requiredSchema?: z.ZodType,
+): Promise<Data> {
   const { data } = await call.catch((error: unknown) => {
     if (error instanceof ApiError) throw error;
     throw new ApiError('unreachable', `response body is unreadable: ${String(error)}`);
   });
   if (data === undefined) throw new ApiError('unreachable', 'response body is empty');
+  if (requiredSchema && !requiredSchema.safeParse(data).success) {
+    throw new ApiError('unreachable', 'response body does not match requiredSchema');
+  }
   return data;
 }
 
@@ -68,7 +78,9 @@ async function fetchWithTimeout(
 
 async function readErrorResponse(response: Response): Promise<ApiError> {
   const { status } = response;
-  if (status >= 500) return new ApiError('server_error', `response status is ${status}`, status);
+  if (status >= 500 && status !== CAPTIVE_PORTAL_STATUS) {
+    return new ApiError('server_error', `response status is ${status}`, status);
+  }
 
   const body = errorBodySchema.safeParse(await response.json().catch(() => null));
   if (body.success) {

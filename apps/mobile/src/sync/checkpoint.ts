@@ -7,7 +7,11 @@ export interface Checkpoint {
   clockOffsetMs: number;
 }
 
-const INITIAL_CHECKPOINT: Checkpoint = { cursor: null, lastSyncedAt: null, clockOffsetMs: 0 };
+export const INITIAL_CHECKPOINT: Checkpoint = {
+  cursor: null,
+  lastSyncedAt: null,
+  clockOffsetMs: 0,
+};
 
 // The key contains the database's random id, so a new database never inherits a cursor.
 function getCheckpointKey(databaseId: string): string {

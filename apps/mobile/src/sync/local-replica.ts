@@ -62,7 +62,9 @@ export class LocalReplica {
         if (result.status === 'rejected') throw result.error;
       }
       await appendOutboxItems(transaction, items);
-      await deleteOutboxItems(transaction, replacedItemIds);
+      if ((await deleteOutboxItems(transaction, replacedItemIds)) < replacedItemIds.length) {
+        throw new MutationError('duplicate_id', 'replacedItemIds has an id that is not queued');
+      }
     });
     return items;
   }
@@ -82,7 +84,7 @@ export class LocalReplica {
   }
 
   /** Undoes the local mutations, runs `updateBase`, and replays the items that remain. */
-  private rebaseOutbox(updateBase: (transaction: Transaction) => Promise<void>): Promise<void> {
+  private rebaseOutbox(updateBase: (transaction: Transaction) => Promise<unknown>): Promise<void> {
     return this.database.write(async (transaction) => {
       await restoreBaseRows(transaction);
       await updateBase(transaction);

@@ -1,4 +1,5 @@
 import { MAX_PUSH_BYTE_COUNT, MAX_PUSH_ITEM_COUNT, type OutboxItem } from '@spineout/logic';
+import { z } from 'zod';
 import { getResponseData, type ApiClient } from '@/api/api-client';
 import { hasApiErrorCode } from '@/api/api-error';
 import type { LocalDatabase } from '@/database/local-database';
@@ -7,6 +8,8 @@ import { acknowledgeOutboxItems, readOutboxEntries, recordFailedAttempt } from '
 
 // One UTF-16 code unit takes at most 3 bytes in UTF-8.
 const MAX_BATCH_JSON_LENGTH = Math.floor(MAX_PUSH_BYTE_COUNT / 3);
+
+const pushResponseSchema = z.object({ results: z.array(z.unknown()).min(1) });
 
 export class OutboxPusher {
   private readonly batchSize = new AdaptiveSize(1, MAX_PUSH_ITEM_COUNT);
@@ -18,12 +21,11 @@ export class OutboxPusher {
 
   /** Sends batches, oldest first, until at least `itemCount` pending items are acknowledged. */
   async pushItems(itemCount: number): Promise<void> {
-    let sentCount = 0;
-    while (sentCount < itemCount) {
+    let acknowledgedCount = 0;
+    while (acknowledgedCount < itemCount) {
       const items = await this.readBatch();
       if (items.length === 0) return;
-      await this.sendBatch(items);
-      sentCount += items.length;
+      acknowledgedCount += await this.sendBatch(items);
     }
   }
 
@@ -41,11 +43,14 @@ export class OutboxPusher {
     return items;
   }
 
-  private async sendBatch(items: OutboxItem[]): Promise<void> {
+  /** Returns the number of `items` that the server answered. */
+  private async sendBatch(items: OutboxItem[]): Promise<number> {
     try {
-      const { results } = await getResponseData(this.api.POST('/sync/push', { body: { items } }));
+      const call = this.api.POST('/sync/push', { body: { items } });
+      const { results } = await getResponseData(call, pushResponseSchema);
       await this.database.write((transaction) => acknowledgeOutboxItems(transaction, results));
       this.batchSize.increase();
+      return results.length;
     } catch (error) {
       if (hasApiErrorCode(error, 'timeout', 'payload_too_large')) {
         this.batchSize.decrease(items.length);

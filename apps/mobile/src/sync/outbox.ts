@@ -128,13 +128,16 @@ export async function finalizeAcknowledgedItems(transaction: Transaction): Promi
   transaction.markChanged('outbox_items');
 }
 
+/** Returns the number of deleted items. */
 export async function deleteOutboxItems(
   transaction: Transaction,
   itemIds: readonly string[],
-): Promise<void> {
-  if (itemIds.length === 0) return;
-  await transaction.execute(`DELETE FROM outbox_items WHERE id ${IN_JSON_ARRAY}`, [
-    JSON.stringify(itemIds),
-  ]);
+): Promise<number> {
+  if (itemIds.length === 0) return 0;
+  const deletedRows = await transaction.execute(
+    `DELETE FROM outbox_items WHERE id ${IN_JSON_ARRAY} RETURNING id`,
+    [JSON.stringify(itemIds)],
+  );
   transaction.markChanged('outbox_items');
+  return deletedRows.length;
 }

@@ -1,4 +1,5 @@
 import { MAX_PULL_ROW_COUNT } from '@spineout/logic';
+import { z } from 'zod';
 import { getResponseData, type ApiClient } from '@/api/api-client';
 import { hasApiErrorCode } from '@/api/api-error';
 import { AdaptiveSize } from './adaptive-size';
@@ -6,6 +7,8 @@ import type { ServerChanges } from './local-replica';
 import type { SyncClock } from './sync-clock';
 
 const MIN_PAGE_SIZE = 25;
+
+const pageEnvelopeSchema = z.object({ cursor: z.string(), serverTime: z.iso.datetime() });
 
 export interface PullPage extends ServerChanges {
   cursor: string;
@@ -28,7 +31,10 @@ export function countPageRows(pages: readonly ServerChanges[]): number {
   return rowLists.reduce((rowCount, rows) => rowCount + rows.length, 0);
 }
 
-/** Downloads the pages of one pull. After a failure, the next call resumes at the missing page. */
+/**
+ * Downloads the pages of one pull. After a failure, the next call resumes at the missing page. Each
+ * call ends with a new page that is current, so its result includes every earlier push.
+ */
 export class PageCollector {
   private readonly pageSize = new AdaptiveSize(MIN_PAGE_SIZE, MAX_PULL_ROW_COUNT);
   private pages: PullPage[] = [];
@@ -58,7 +64,7 @@ export class PageCollector {
     }
   }
 
-  discardPages(): void {
+  private discardPages(): void {
     this.pages = [];
     this.isCursorExpired = false;
   }
@@ -79,7 +85,7 @@ export class PageCollector {
   private fetchPage(cursor: string | null): Promise<PullPage> {
     const query = { since: cursor ?? undefined, limit: this.pageSize.value };
     return this.clock.measureOffset(() =>
-      getResponseData(this.api.GET('/sync', { params: { query } })),
+      getResponseData(this.api.GET('/sync', { params: { query } }), pageEnvelopeSchema),
     );
   }
 }

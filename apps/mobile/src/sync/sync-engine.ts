@@ -4,7 +4,7 @@ import type { ApiClient } from '@/api/api-client';
 import { ApiError } from '@/api/api-error';
 import type { LocalDatabase } from '@/database/local-database';
 import type { SettingsStorage } from '@/platform/services';
-import { loadCheckpoint, saveCheckpoint, type Checkpoint } from './checkpoint';
+import { INITIAL_CHECKPOINT, loadCheckpoint, saveCheckpoint, type Checkpoint } from './checkpoint';
 import { LocalReplica } from './local-replica';
 import { readOutboxSummary } from './outbox';
 import { OutboxPusher } from './outbox-pusher';
@@ -99,8 +99,6 @@ export class SyncEngine {
     const { pendingCount } = await this.options.database.read(readOutboxSummary);
     if (pendingCount === 0) return null;
 
-    // Pages collected before this push lack its effects.
-    this.pageCollector.discardPages();
     try {
       await this.pusher.pushItems(pendingCount);
       return null;
@@ -114,6 +112,12 @@ export class SyncEngine {
     const { database, settingsStorage } = this.options;
     const { pages, lastPage, isFullSync } = await this.pageCollector.collectPages(this.cursor);
 
+    // The app is usable from the first commit on, so the clock offset must be saved before it.
+    const clockOffsetMs = this.clock.offsetMs;
+    if (this.cursor === null) {
+      await saveCheckpoint(settingsStorage, database.id, { ...INITIAL_CHECKPOINT, clockOffsetMs });
+    }
+
     const { acknowledgedCount } = await database.read(readOutboxSummary);
     if (acknowledgedCount > 0 || countPageRows(pages) > 0) {
       await this.replica.applyPull(pages, isFullSync);
@@ -124,7 +128,7 @@ export class SyncEngine {
     await saveCheckpoint(settingsStorage, database.id, {
       cursor: lastPage.cursor,
       lastSyncedAt: lastPage.serverTime,
-      clockOffsetMs: this.clock.offsetMs,
+      clockOffsetMs,
     });
     this.status.setState({ lastSyncedAt: lastPage.serverTime });
     return lastPage.hasMore;

@@ -44,12 +44,17 @@ export async function runStoreTransaction<Result>(
   });
 }
 
-/** Runs a store transaction with the context that the logic package's functions take. */
+/**
+ * Runs a store transaction with the context that the logic package's functions take. The actor is
+ * read again under the lock, because its role or activation can change while a request waits.
+ */
 export async function runMutation<Result>(
-  { database, actor, now }: ActorContext,
+  { database, actor: { id, storeId }, now }: ActorContext,
   operation: (context: MutationContext & StoreTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return runStoreTransaction(database, actor.storeId, (storeTransaction) =>
-    operation({ ...storeTransaction, actor, now, createdAt: now, itemId: randomUUID() }),
-  );
+  return runStoreTransaction(database, storeId, async (storeTransaction) => {
+    const actor = await storeTransaction.unitOfWork.findRow('members', id);
+    if (!actor?.active) throw new MutationError('forbidden', `member ${id} is not active`);
+    return operation({ ...storeTransaction, actor, now, createdAt: now, itemId: randomUUID() });
+  });
 }

@@ -95,4 +95,16 @@ describe('rebase', () => {
 
     expect((await readProduct(productId)).onHand).toBe(8);
   });
+
+  it('rejects a second remedy for the same item', async () => {
+    const { engine, server, execute, productId } = await openSyncedEngine();
+    const [item] = await execute(buildSaleInsert(productId));
+    rejectPushedItems(server);
+    await engine.runCycle();
+    await engine.replica.executeMutations([buildSaleInsert(productId)], [item.id]);
+
+    const result = engine.replica.executeMutations([buildSaleInsert(productId)], [item.id]);
+
+    await expect(result).rejects.toMatchObject({ code: 'duplicate_id' });
+  });
 });

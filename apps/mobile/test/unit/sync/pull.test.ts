@@ -1,5 +1,6 @@
 import { buildProductInsert, buildSaleInsert } from '@spineout/logic/dev/sample-rows';
 import { createErrorResponse, createFakeServer, defineFakeRoute } from '../../../dev/fake-server';
+import { createFakeSettingsStorage } from '../../fakes/fake-storage';
 import { createLibsqlDriver } from '../../fakes/libsql-driver';
 import { openSyncedEngine, openTestEngine, runCycleUntilTimeout } from '../../support/test-engine';
 
@@ -58,6 +59,48 @@ describe('pull', () => {
     await engine.runCycle();
 
     expect(server.requests[2].query.since).toBe(server.requests[1].query.since);
+  });
+
+  it('resumes an interrupted pull after a push', async () => {
+    const { engine, server, execute, productId } = await openSyncedEngine();
+    await server.store.applyMutations([buildSaleInsert(productId, 3)]);
+    interruptPull(server, 1);
+    await engine.runCycle();
+    await execute(buildSaleInsert(productId));
+
+    await engine.runCycle();
+
+    expect(server.requests[3].query.since).toBe(server.requests[1].query.since);
+  });
+
+  it('reports JSON that is not a page as unreachable', async () => {
+    const { engine } = await openTestEngine({
+      server: createFakeServer(),
+      fetch: async () => new Response('{"captive":true}'),
+    });
+
+    const { error } = await engine.runCycle();
+
+    expect(error).toMatchObject({ code: 'unreachable' });
+  });
+
+  it('keeps the clock offset when the app stops after the first commit', async () => {
+    jest.useFakeTimers({ now: Date.parse('2030-01-02T00:00:00.000Z') });
+    const server = createFakeServer();
+    async function fetch(request) {
+      const page = await (await server.fetch(request)).json();
+      return new Response(JSON.stringify({ ...page, serverTime: '2030-01-01T00:00:00.000Z' }));
+    }
+    const settingsStorage = createFakeSettingsStorage();
+    const stoppedEngine = await openTestEngine({ server, fetch, settingsStorage });
+    stoppedEngine.database.subscribe(() => {
+      jest.spyOn(settingsStorage, 'setItem').mockRejectedValue(new Error('process stopped'));
+    });
+    await stoppedEngine.engine.runCycle();
+
+    const { engine } = await openTestEngine(stoppedEngine);
+
+    expect(engine.clock.getNow()).toBe('2030-01-01T00:00:00.000Z');
   });
 
   it('halves the page size after a timeout', async () => {

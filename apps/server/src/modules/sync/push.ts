@@ -1,7 +1,13 @@
-import { applyOutboxItems, type BatchContext } from '@spineout/logic';
+import {
+  applyOutboxItems,
+  getEffectiveSubscriptionStatus,
+  requireRow,
+  type BatchContext,
+} from '@spineout/logic';
 import type { Logger } from 'pino';
 import { isDataError } from '../../database/errors';
 import { runMutation, type ActorContext } from '../../database/store-transaction';
+import { ApiError } from '../../http/api-error';
 import { buildRejection, insertPushResults, readPushResults } from './push-results';
 import type { PushResult } from './schemas';
 
@@ -14,7 +20,10 @@ type ItemProcessor = (
   items: PushedItem[],
 ) => Promise<PushResult[]> | PushResult[];
 
-/** Applies `items` in order and returns one result per item. A failing item is rejected alone. */
+/**
+ * Applies `items` in order and returns one result per item. A failing item is rejected alone.
+ * While the subscription is inactive, it applies nothing and returns only the stored results.
+ */
 export async function pushItems(
   context: ActorContext & { logger: Logger },
   items: PushedItem[],
@@ -51,9 +60,17 @@ function processItemsOnce(
   items: PushedItem[],
   processItems: ItemProcessor,
 ): Promise<PushResult[]> {
-  return runMutation(actorContext, async ({ transaction, unitOfWork, actor, now }) => {
+  return runMutation(actorContext, async (context) => {
+    const { transaction, unitOfWork, actor, now } = context;
     const itemIds = items.map((item) => item.id);
     const storedResults = await readPushResults(transaction, actor.storeId, itemIds);
+
+    const store = await requireRow(context, 'stores', actor.storeId);
+    if (getEffectiveSubscriptionStatus(store, now) === 'inactive') {
+      // A client takes a 403 to mean that no request has applied any of these items.
+      if (storedResults.length > 0) return storedResults;
+      throw new ApiError('subscription_inactive', 'subscriptionStatus is inactive');
+    }
 
     const seenIds = new Set(storedResults.map((result) => result.id));
     const newItems: PushedItem[] = [];

@@ -31,10 +31,12 @@ export const syncRoutes = [
     path: '/sync/push',
     summary: 'Apply outbox items in order, each at most once',
     access: 'member',
+    isAllowedWhileInactive: true,
     body: pushRequestSchema,
     documentedBody: documentedPushRequestSchema,
     bodyFormat: createJsonBodyFormat(MAX_PUSH_BYTE_COUNT),
     response: pushResponseSchema,
+    errorCodes: ['forbidden', 'subscription_inactive'],
     async handle(context, { body: { items } }) {
       if (items.length > MAX_PUSH_ITEM_COUNT) {
         throw new ApiError(

@@ -86,4 +86,8 @@ export type PushResult = z.output<typeof pushResultSchema>;
 
 export const pushResponseSchema = z
   .object({ results: z.array(pushResultSchema) })
-  .meta({ id: 'PushResponse' });
+  .meta({
+    id: 'PushResponse',
+    description:
+      'While the subscription is inactive, only items that were already processed have a result.',
+  });
