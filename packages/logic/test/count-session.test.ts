@@ -179,6 +179,32 @@ describe('recounting', () => {
     });
   });
 
+  it('keeps the scans that occurred after a late recount', async () => {
+    const count = await createTestCount();
+    await count.scanCopies(8, { time: '12:00' });
+
+    await count.recountLine('11:00');
+
+    expect(count.getLine().counted).toBe(8);
+  });
+
+  it('keeps the resetAt of a later recount', async () => {
+    const count = await createTestCount();
+    await count.recountLine('12:00');
+
+    await count.recountLine('11:00');
+
+    expect(count.getLine().resetAt).toBe('2027-01-09T12:00:00.000Z');
+  });
+
+  it('rejects a late recount that falls between two scans', async () => {
+    const count = await createTestCount();
+    await count.scanCopies(8, { time: '10:00' });
+    await count.scanCopies(1, { time: '12:00' });
+
+    await expect(count.recountLine('11:00')).rejects.toMatchObject({ code: 'recount_outdated' });
+  });
+
   it('is suggested when stock moved between the first and last scan', async () => {
     const count = await createTestCount();
     await count.scanCopies(4, { time: '10:00' });

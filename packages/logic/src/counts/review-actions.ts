@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../entities/fields';
 import { defineHandler } from '../mutations/define-handler';
 import { requireAdmin } from '../mutations/guards';
+import { MutationError } from '../mutations/mutation-error';
 import {
   findOrBuildCountLine,
   getCountLineId,
@@ -11,7 +12,7 @@ import {
 
 const lineKeySchema = z.object({ countId: idSchema, productId: idSchema });
 
-/** Resets a line to not counted. */
+/** Removes a line's scans from before the item's `createdAt`. It never removes a later scan. */
 export const insertRecount = defineHandler({
   table: 'count_recounts',
   op: 'insert',
@@ -25,12 +26,25 @@ export const insertRecount = defineHandler({
   async apply(context, { countId, productId }) {
     requireAdmin(context, 'recounting a line');
     const count = await requireUnfinishedCount(context, countId);
+    const line = await findOrBuildCountLine(context, count, productId);
+    const resetAt = context.createdAt;
+    if (line.resetAt !== null && line.resetAt > resetAt) return;
+
+    // A line stores only the sum of its scans, so earlier and later ones cannot be separated.
+    const hasEarlierScans = line.firstScannedAt !== null && line.firstScannedAt < resetAt;
+    const hasLaterScans = line.lastScannedAt !== null && line.lastScannedAt > resetAt;
+    if (hasEarlierScans && hasLaterScans) {
+      throw new MutationError(
+        'recount_outdated',
+        `lastScannedAt ${line.lastScannedAt} is later than createdAt ${resetAt}`,
+      );
+    }
     context.unitOfWork.putRow('count_lines', {
-      ...(await findOrBuildCountLine(context, count, productId)),
-      ...UNCOUNTED_FIELDS,
+      ...line,
+      ...(hasLaterScans ? {} : UNCOUNTED_FIELDS),
       isExcluded: false,
-      resetAt: context.createdAt,
-      updatedAt: context.createdAt,
+      resetAt,
+      updatedAt: resetAt,
     });
   },
 });

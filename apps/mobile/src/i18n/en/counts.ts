@@ -212,6 +212,8 @@ export const countErrors = {
   count_scope_in_use: 'A count of these products is already in progress.',
   count_finished: 'The count was already applied or discarded.',
   count_line_reset: 'An administrator asked for a recount after this was scanned.',
+  recount_outdated:
+    'Someone scanned this title before your recount reached them, so its earlier scans still count. Ask for the recount again.',
   counted_out_of_range:
     'That would make the counted quantity less than 0 or too large. It may have been changed on another phone.',
   count_changed: 'More scans have arrived. Check the new figures, then apply again.',
