@@ -30,7 +30,7 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   });
 }
 
-async function runOnMaintenanceDatabase(
+export async function runOnMaintenanceDatabase(
   databaseUrl: string,
   operation: (database: Database) => Promise<void>,
 ): Promise<void> {

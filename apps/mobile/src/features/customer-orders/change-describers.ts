@@ -1,7 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import type { Mutation, OutboxItem } from '@spineout/logic';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { v7 as uuidV7 } from 'uuid';
 import { selectRowById } from '@/database/row-reader';
 import { describeLineRow } from '@/features/orders/line-descriptions';
 import type {
@@ -11,6 +9,7 @@ import type {
   Remedy,
   RowDescribers,
 } from '@/features/sync-status/change-description';
+import { buildPickupSales, type PickupItem } from './customer-order-mutations';
 
 async function describeCustomerOrder(
   { executor, t }: DescriptionContext,
@@ -35,28 +34,12 @@ async function describeLineChange(
   return { ...(await describeCustomerOrder(context, line?.orderId)), title };
 }
 
-/** The copies of a rejected pickup have left the store. Returns no remedy if a line is unknown. */
 async function buildSaleRemedies(
   { executor, t }: DescriptionContext,
-  { payload, createdAt }: Extract<OutboxItem, { table: 'customer_pickups' }>,
+  item: PickupItem,
 ): Promise<Remedy[]> {
-  const mutations: Mutation[] = [];
-  for (const { customerOrderLineId, qty } of payload.lines) {
-    const line = await selectRowById(executor, 'customer_order_lines', customerOrderLineId);
-    if (!line) return [];
-    mutations.push({
-      table: 'stock_movements',
-      op: 'insert',
-      payload: {
-        id: uuidV7(),
-        productId: line.productId,
-        delta: -qty,
-        reason: 'sale_adjust',
-        occurredAt: createdAt,
-      },
-    });
-  }
-  return [{ label: t('orders.changes.recordAsSale'), mutations }];
+  const mutations = await buildPickupSales(executor, item);
+  return mutations.length > 0 ? [{ label: t('orders.changes.recordAsSale'), mutations }] : [];
 }
 
 export const customerItemDescribers = {

@@ -6,6 +6,7 @@ import {
   isPurchaseOrderEditable,
   type Mutation,
   MutationError,
+  type OutboxItem,
   type PricedLine,
 } from '@spineout/logic';
 import { v7 as uuidV7 } from 'uuid';
@@ -14,6 +15,8 @@ import { selectRowById, selectRows } from '@/database/row-reader';
 import type { LineRemoval } from '@/features/orders/useLineRemoval';
 import { findProductById } from '@/features/products/product-queries';
 import type { CustomerLineDetail, CustomerOrderDetail } from './customer-order-queries';
+
+export type PickupItem = Extract<OutboxItem, { table: 'customer_pickups' }>;
 
 /** Adds one copy: to the product's line if the order has one, or else as a new line. */
 export async function buildCustomerAddition(
@@ -115,4 +118,28 @@ export function buildPickup(order: CustomerOrderDetail): Mutation {
     qty,
   }));
   return { table: 'customer_pickups', op: 'insert', payload: { orderId: order.id, lines } };
+}
+
+/** The copies of a rejected pickup have left the store. Returns no sale if a line is unknown. */
+export async function buildPickupSales(
+  executor: SqlExecutor,
+  { payload, createdAt }: PickupItem,
+): Promise<Mutation[]> {
+  const mutations: Mutation[] = [];
+  for (const { customerOrderLineId, qty } of payload.lines) {
+    const line = await selectRowById(executor, 'customer_order_lines', customerOrderLineId);
+    if (!line) return [];
+    mutations.push({
+      table: 'stock_movements',
+      op: 'insert',
+      payload: {
+        id: uuidV7(),
+        productId: line.productId,
+        delta: -qty,
+        reason: 'sale_adjust',
+        occurredAt: createdAt,
+      },
+    });
+  }
+  return mutations;
 }

@@ -1,18 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { calculateOutstandingQty, type Supplier } from '@spineout/logic';
+import { calculateOutstandingQty, deriveRemainderOrderId, type Supplier } from '@spineout/logic';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v7 as uuidV7 } from 'uuid';
 import { CheckboxRow, ConfirmSheet, RowGroup, type SheetProps, useSheet } from '@/components';
 import { useAction } from '@/features/errors/useAction';
 import { sumBy } from '@/features/orders/quantities';
 import { useSession } from '@/features/session/SessionContext';
 import { SupplierPickerSheet } from '@/features/suppliers/SupplierPickerSheet';
-import {
-  buildDraftInsert,
-  buildPurchaseOrderUpdate,
-  buildRemainderLines,
-} from './purchase-order-mutations';
+import { buildOrderClosure } from './purchase-order-mutations';
 import type { PurchaseOrderDetail } from './purchase-order-queries';
 
 /** Closes a short delivery, and optionally moves its outstanding copies to a new draft. */
@@ -25,15 +20,10 @@ export function CloseOrderSheet({
   const { executeMutations } = useSession();
   const supplierSheet = useSheet();
   const [isReordering, setIsReordering] = useState(true);
-  const closure = buildPurchaseOrderUpdate(order, { status: 'closed' });
-  const closeOrder = useAction(() => executeMutations([closure]));
+  const closeOrder = useAction(() => executeMutations([buildOrderClosure(order)]));
   const closeAndReorder = useAction(async (supplier: Supplier) => {
-    const orderId = uuidV7();
-    await executeMutations([
-      closure,
-      buildDraftInsert(orderId, supplier.id),
-      ...buildRemainderLines(order, orderId),
-    ]);
+    await executeMutations([buildOrderClosure(order, supplier.id)]);
+    const orderId = deriveRemainderOrderId(order.id);
     navigation.dispatch(StackActions.replace('PurchaseOrder', { orderId }));
   });
 

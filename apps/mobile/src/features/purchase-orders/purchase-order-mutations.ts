@@ -1,6 +1,5 @@
 import {
   buildFieldUpdate,
-  calculateOutstandingQty,
   type Mutation,
   MutationError,
   proposeUnitCost,
@@ -96,13 +95,10 @@ export async function buildPurchaseAdditions(
   return mutations;
 }
 
-/** Builds the lines that carry the outstanding copies of `order` and their links to `draftId`. */
-export function buildRemainderLines(order: PurchaseOrderDetail, draftId: string): Mutation[] {
-  return order.lines
-    .filter((line) => calculateOutstandingQty(line) > 0)
-    .map((line) =>
-      buildLineInsert({ ...line, poId: draftId, qtyOrdered: calculateOutstandingQty(line) }),
-    );
+/** Closes `order`. With `remainderSupplierId`, its outstanding copies move to a new draft. */
+export function buildOrderClosure(order: PurchaseOrder, remainderSupplierId?: string): Mutation {
+  const update = buildFieldUpdate(order, { status: 'closed' as const });
+  return { table: 'purchase_orders', op: 'update', payload: { ...update, remainderSupplierId } };
 }
 
 function buildLineInsert(line: NewPurchaseLine): Mutation {

@@ -1,44 +1,25 @@
 import type { OutboxItem } from '@spineout/logic';
 import PackageCheck from 'lucide-react-native/icons/package-check';
-import { v7 as uuidV7 } from 'uuid';
-import { selectRows } from '@/database/row-reader';
 import { describePurchaseOrder } from '@/features/purchase-orders/change-describers';
 import type {
   DescriptionContext,
   ItemDescribers,
   Remedy,
 } from '@/features/sync-status/change-description';
+import { buildRepeatedReceipt } from './repeat-receipt';
 
 type ReceiptItem = Extract<OutboxItem, { table: 'receipts' }>;
 
-/** Receives the copies again: on top of the other phone's receipt, or else without an order. */
-async function buildRemedy(
+async function listRemedies(
   { executor, t }: DescriptionContext,
   item: ReceiptItem,
-  errorCode: string,
-): Promise<Remedy> {
-  const occurredAt = item.payload.occurredAt ?? item.createdAt;
-  const payload = { ...item.payload, id: uuidV7(), occurredAt, allowOverReceipt: true };
-
-  if (errorCode !== 'receipt_conflict') {
-    const lines = payload.lines.map((line) => ({ ...line, purchaseLineId: null }));
-    return {
-      label: t('orders.changes.receiveWithoutOrder'),
-      mutations: [{ table: 'receipts', op: 'insert', payload: { ...payload, poId: null, lines } }],
-    };
-  }
-
-  const orderLines = await selectRows(executor, 'purchase_lines', 'WHERE poId = ?', [
-    payload.poId ?? null,
-  ]);
-  const lines = payload.lines.map((line) => ({
-    ...line,
-    previousQtyReceived: orderLines.find(({ id }) => id === line.purchaseLineId)?.qtyReceived,
-  }));
-  return {
-    label: t('orders.changes.confirmReceipt'),
-    mutations: [{ table: 'receipts', op: 'insert', payload: { ...payload, lines } }],
-  };
+): Promise<Remedy[]> {
+  const receipt = await buildRepeatedReceipt(executor, item);
+  if (!receipt) return [];
+  const label = t(
+    receipt.payload.poId ? 'orders.changes.confirmReceipt' : 'orders.changes.receiveWithoutOrder',
+  );
+  return [{ label, mutations: [receipt] }];
 }
 
 export const receiptItemDescribers = {
@@ -51,7 +32,7 @@ export const receiptItemDescribers = {
         icon: PackageCheck,
         title: context.t('orders.changes.received', { count }),
         subject: order?.subject ?? context.t('common.titleCount', { count: lines.length }),
-        remedies: errorCode === null ? [] : [await buildRemedy(context, item, errorCode)],
+        remedies: errorCode === null ? [] : await listRemedies(context, item),
       };
     },
   },

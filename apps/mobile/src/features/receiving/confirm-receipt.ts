@@ -11,7 +11,7 @@ export interface DeliveryDetails {
 }
 
 /** Returns false if the draft has no order, or if its order was closed after scanning began. */
-export function hasReceivableOrder({ order }: ReceiptDraft): boolean {
+export function hasReceivableOrder({ order }: Pick<ReceiptDraft, 'order'>): boolean {
   return order !== null && (isAwaitingDelivery(order.status) || order.status === 'received');
 }
 

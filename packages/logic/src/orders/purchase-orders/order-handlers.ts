@@ -1,4 +1,4 @@
-import { noteSchema } from '../../entities/fields';
+import { idSchema, noteSchema } from '../../entities/fields';
 import {
   purchaseOrderSchema,
   type PurchaseOrder,
@@ -6,11 +6,13 @@ import {
 } from '../../entities/purchase-order';
 import { defineHandler } from '../../mutations/define-handler';
 import { mergeFieldUpdate, updatePayloadSchema } from '../../mutations/field-update';
-import { requireAdmin, requireRow, requireUnusedId } from '../../mutations/guards';
+import { requireAdmin, requireRow } from '../../mutations/guards';
 import type { MutationContext } from '../../mutations/mutation-context';
 import { MutationError } from '../../mutations/mutation-error';
 import { refreshLinkedOrderStatus } from '../customer-orders/status';
+import { insertDraft } from './insert-draft';
 import { requireEditableOrder } from './line-handlers';
+import { insertRemainderDraft } from './remainder-draft';
 import { canChangePurchaseStatus } from './rules';
 
 const insertPurchaseOrder = defineHandler({
@@ -25,20 +27,7 @@ const insertPurchaseOrder = defineHandler({
     await unitOfWork.preloadRows('purchase_orders', 'id', ids);
   },
 
-  async apply(context, payload) {
-    await requireUnusedId(context, 'purchase_orders', payload.id);
-    await requireRow(context, 'suppliers', payload.supplierId);
-    context.unitOfWork.putRow('purchase_orders', {
-      ...payload,
-      storeId: context.actor.storeId,
-      number: null,
-      status: 'draft',
-      createdBy: context.actor.id,
-      createdAt: context.createdAt,
-      sentAt: null,
-      updatedAt: context.createdAt,
-    });
-  },
+  apply: insertDraft,
 });
 
 const updatePurchaseOrder = defineHandler({
@@ -49,6 +38,9 @@ const updatePurchaseOrder = defineHandler({
       .pick({ supplierId: true, note: true, status: true })
       .partial()
       .strict(),
+    remainderSupplierId: idSchema
+      .optional()
+      .describe('With status `closed`: moves the outstanding copies to a draft for this supplier.'),
   }),
 
   async preload(unitOfWork, payloads) {
@@ -66,6 +58,9 @@ const updatePurchaseOrder = defineHandler({
       await requireRow(context, 'suppliers', row.supplierId);
     }
     context.unitOfWork.putRow('purchase_orders', row);
+    if (status === 'closed' && payload.remainderSupplierId) {
+      await insertRemainderDraft(context, row, payload.remainderSupplierId);
+    }
     if (status !== undefined && status !== row.status) await changeStatus(context, row, status);
     return outcome;
   },
