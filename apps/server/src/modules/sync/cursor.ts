@@ -22,7 +22,7 @@ const scanStateSchema = z.object({
   position: positionSchema.optional(),
 });
 
-const cursorSchema = z.object({
+export const cursorSchema = z.object({
   epoch: idSchema,
   /** The client has every change up to this version, except `history`. 0 in a first sync. */
   version: versionSchema,
