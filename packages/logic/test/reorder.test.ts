@@ -22,5 +22,7 @@ it.each([
   [{ availableQty: -3 }, 0],
   [{ reorderLevel: 50_000 }, 9_999],
 ])('calculates %j as %i', (overrides, expectedQty) => {
-  expect(calculateReorderQty({ ...DEFAULT_INPUT, ...overrides })).toBe(expectedQty);
+  const { leadDays, ...input } = { ...DEFAULT_INPUT, ...overrides };
+
+  expect(calculateReorderQty(input, leadDays)).toBe(expectedQty);
 });

@@ -9,6 +9,10 @@ const CANNED_PDF = `%PDF-1.4
 trailer<</Root 1 0 R>>
 %%EOF`;
 
+function createPdfResponse(): Response {
+  return new Response(CANNED_PDF, { headers: { 'Content-Type': 'application/pdf' } });
+}
+
 export const orderRoutes = [
   defineFakeRoute(
     'post',
@@ -25,9 +29,7 @@ export const orderRoutes = [
     },
   ),
 
-  defineFakeRoute(
-    'get',
-    '/purchase-orders/{id}/pdf',
-    () => new Response(CANNED_PDF, { headers: { 'Content-Type': 'application/pdf' } }),
-  ),
+  defineFakeRoute('get', '/purchase-orders/{id}/pdf', createPdfResponse),
+  defineFakeRoute('get', '/supplier-returns/{id}/pdf', createPdfResponse),
+  defineFakeRoute('post', '/labels/pdf', createPdfResponse),
 ];

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useAccount } from '@/features/session/AccountContext';
 import { countRoutes } from '@/screens/counts/routes';
 import { orderRoutes } from '@/screens/orders/routes';
+import { reportRoutes } from '@/screens/reports/routes';
 import { settingsRoutes } from '@/screens/settings/routes';
 import { stockRoutes } from '@/screens/stock/routes';
 import { SubscriptionNoticeScreen } from '@/screens/subscription/SubscriptionNoticeScreen';
@@ -33,6 +34,7 @@ export function StoreNavigator(): ReactNode {
       <RootStack.Screen name="SyncStatus" component={SyncStatusScreen} />
       {stockRoutes}
       {orderRoutes}
+      {reportRoutes}
       {countRoutes}
       {settingsRoutes}
     </StackNavigator>

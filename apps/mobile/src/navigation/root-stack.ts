@@ -6,6 +6,7 @@ import {
 import type { AuthRouteParams } from '@/features/auth/route-params';
 import type { CountRouteParams } from '@/features/counts/route-params';
 import type { OrderRouteParams } from '@/features/orders/route-params';
+import type { ReportRouteParams } from '@/features/reports/route-params';
 import type { SettingsRouteParams } from '@/features/settings/route-params';
 import type { StockRouteParams } from '@/features/stock/route-params';
 
@@ -22,6 +23,7 @@ export type RootStackParams = {
 } & AuthRouteParams &
   StockRouteParams &
   OrderRouteParams &
+  ReportRouteParams &
   CountRouteParams &
   SettingsRouteParams;
 

@@ -5,6 +5,7 @@ import { seedCatalog } from './catalog';
 import { seedCounts } from './counts';
 import { seedOrders } from './orders';
 import { seedProducts } from './products';
+import { seedReturns } from './returns';
 import type { SeedContext } from './seed-context';
 import { seedStock } from './stock';
 
@@ -19,6 +20,7 @@ export async function seedDemoData(context: SeedContext): Promise<void> {
     await seedProducts(store);
     await seedStock(store);
     await seedOrders(store);
+    await seedReturns(store);
     await seedCounts(store);
   });
 }

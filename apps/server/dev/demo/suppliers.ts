@@ -48,7 +48,7 @@ export async function seedSuppliers(store: DemoStore): Promise<void> {
   );
 }
 
-function getUsualSupplierId({ kind, category }: DemoProduct): string {
+export function getUsualSupplierId({ kind, category }: DemoProduct): string {
   if (kind === 'merchandise') return DEMO_SUPPLIERS.gifts.id;
   if (category === 'Poetry') return DEMO_SUPPLIERS.smallPress.id;
   return category === 'Fiction' ? DEMO_SUPPLIERS.harbor.id : DEMO_SUPPLIERS.northline.id;

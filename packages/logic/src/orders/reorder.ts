@@ -9,7 +9,6 @@ export interface ReorderInput {
   reorderLevel: number;
   /** Net sales in the last `SALES_WINDOW_DAYS`. */
   soldQty: number;
-  leadDays: number;
   /** Copies on active customer orders that are not reserved. */
   uncoveredQty: number;
   availableQty: number;
@@ -17,14 +16,17 @@ export interface ReorderInput {
   onOrderQty: number;
 }
 
-export function calculateReorderQty({
-  reorderLevel,
-  soldQty,
-  leadDays,
-  uncoveredQty,
-  availableQty,
-  onOrderQty,
-}: ReorderInput): number {
+export function calculateReorderQty(
+  {
+    reorderLevel,
+    soldQty,
+
+    uncoveredQty,
+    availableQty,
+    onOrderQty,
+  }: ReorderInput,
+  leadDays: number,
+): number {
   const coveredDays = leadDays + ORDER_INTERVAL_DAYS;
   const forecastQty = Math.round((Math.max(0, soldQty) * coveredDays) / SALES_WINDOW_DAYS);
   // Stock at the reorder level is still low, so the target is at least one copy above it.

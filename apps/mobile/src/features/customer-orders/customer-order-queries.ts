@@ -73,21 +73,9 @@ export async function findCustomerOrder(
     deriveRemainderOrderId(orderId),
   );
   const lines = await listLines(executor, [order]);
-  const productIds = JSON.stringify(lines.map((line) => line.productId));
-  const waitingLines = await selectAll<CustomerOrderLine>(
-    executor,
-    `SELECT line.* FROM customer_order_lines AS line
-     JOIN customer_orders AS parent ON parent.id = line.orderId
-     WHERE productId ${IN_JSON_ARRAY} AND reserved < qty AND status NOT IN ${CLOSED_CUSTOMER_STATUSES}
-     ORDER BY parent.createdAt, parent.id, line.createdAt`,
-    [productIds],
-  );
-  const incomingLines = await selectAll<IncomingLine>(
-    executor,
-    `SELECT line.*, status, number FROM purchase_lines AS line
-     JOIN purchase_orders AS parent ON parent.id = line.poId WHERE productId ${IN_JSON_ARRAY}`,
-    [productIds],
-  );
+  const productIds = lines.map((line) => line.productId);
+  const waitingLines = await listWaitingLines(executor, productIds);
+  const incomingLines = await listIncomingLines(executor, productIds);
 
   return {
     ...order,
@@ -103,6 +91,33 @@ export async function findCustomerOrder(
       return { ...line, ...coverage };
     }),
   };
+}
+
+/** Lists the lines with unreserved copies, oldest order first. */
+export function listWaitingLines(
+  executor: SqlExecutor,
+  productIds: string[],
+): Promise<CustomerOrderLine[]> {
+  return selectAll(
+    executor,
+    `SELECT line.* FROM customer_order_lines AS line
+     JOIN customer_orders AS parent ON parent.id = line.orderId
+     WHERE productId ${IN_JSON_ARRAY} AND reserved < qty AND status NOT IN ${CLOSED_CUSTOMER_STATUSES}
+     ORDER BY parent.createdAt, parent.id, line.createdAt`,
+    [JSON.stringify(productIds)],
+  );
+}
+
+export function listIncomingLines(
+  executor: SqlExecutor,
+  productIds: string[],
+): Promise<IncomingLine[]> {
+  return selectAll(
+    executor,
+    `SELECT line.*, status, number FROM purchase_lines AS line
+     JOIN purchase_orders AS parent ON parent.id = line.poId WHERE productId ${IN_JSON_ARRAY}`,
+    [JSON.stringify(productIds)],
+  );
 }
 
 function listLines(executor: SqlExecutor, orders: CustomerOrder[]): Promise<CustomerLineSummary[]> {

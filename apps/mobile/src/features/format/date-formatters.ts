@@ -8,6 +8,8 @@ import type { TFunction } from 'i18next';
 export interface DateFormatters {
   /** "4 Jan", with the year if it is not the current one. */
   formatDate: (isoText: string) => string;
+  /** "4 Jan", never with the year. */
+  formatDayAndMonth: (timestamp: string) => string;
   formatTime: (timestamp: string) => string;
   /** "Today, 11:20", "Yesterday, 9:05", and the date alone for earlier days. */
   formatRecentTime: (timestamp: string) => string;
@@ -25,6 +27,10 @@ export function createDateFormatters(languageTag: string, t: TFunction): DateFor
     return (isThisYear(date) ? dayFormat : yearFormat).format(date);
   }
 
+  function formatDayAndMonth(timestamp: string): string {
+    return dayFormat.format(new Date(timestamp));
+  }
+
   function formatTime(timestamp: string): string {
     return timeFormat.format(new Date(timestamp));
   }
@@ -35,5 +41,5 @@ export function createDateFormatters(languageTag: string, t: TFunction): DateFor
     return formatDate(timestamp);
   }
 
-  return { formatDate, formatTime, formatRecentTime };
+  return { formatDate, formatDayAndMonth, formatTime, formatRecentTime };
 }

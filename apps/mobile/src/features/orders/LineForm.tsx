@@ -17,6 +17,7 @@ interface LineFormProps {
   product: LineProduct;
   initialValues: PricedLine;
   unitPriceLabel: string;
+  hasTaxRate?: boolean;
   onSave: (values: PricedLine) => Promise<void>;
   onRemove: () => void;
 }
@@ -26,6 +27,7 @@ export function LineForm({
   product,
   initialValues,
   unitPriceLabel,
+  hasTaxRate = true,
   onSave,
   onRemove,
 }: LineFormProps): ReactNode {
@@ -54,18 +56,20 @@ export function LineForm({
         <FormInput
           form={form}
           name="unitPrice"
-          nextName="taxRate"
+          nextName={hasTaxRate ? 'taxRate' : undefined}
           label={unitPriceLabel}
           unit={currency}
           inputMode="decimal"
         />
-        <FormInput
-          form={form}
-          name="taxRate"
-          label={t('products.fields.taxRate')}
-          unit="%"
-          inputMode="decimal"
-        />
+        {hasTaxRate && (
+          <FormInput
+            form={form}
+            name="taxRate"
+            label={t('products.fields.taxRate')}
+            unit="%"
+            inputMode="decimal"
+          />
+        )}
       </FieldRow>
       {save.errorMessage !== null && <Notice tone="error" message={save.errorMessage} />}
       <ButtonRow>

@@ -19,6 +19,9 @@ interface OrderListProps<Order> {
   onSearchChange: (search: OrderSearch) => void;
   /** Shown if there is no open order. */
   emptyState: ReactElement;
+  /** These precede and follow the open orders, except during a search. */
+  banner?: ReactNode;
+  footer?: ReactElement;
 }
 
 /** One segment of the Orders tab. */
@@ -29,6 +32,8 @@ export function OrderList<Order extends { id: string }>({
   searchPlaceholder,
   onSearchChange,
   emptyState,
+  banner,
+  footer,
 }: OrderListProps<Order>): ReactNode {
   const { t } = useTranslation();
   const tabBarInset = useTabBarInset();
@@ -57,8 +62,10 @@ export function OrderList<Order extends { id: string }>({
 
   const { data: listedOrders, isPlaceholderData } = orders.query;
   const isSearchable = text !== '' || isPlaceholderData || listedOrders?.length !== 0;
+  const isUnfiltered = text === '' && !isClosed;
   const header = (
     <VStack gap="xs">
+      {isUnfiltered && banner}
       {isSearchable && (
         <SearchInput
           placeholder={searchPlaceholder}
@@ -85,6 +92,7 @@ export function OrderList<Order extends { id: string }>({
           renderItem={({ item }) => renderOrder(item)}
           ListHeaderComponent={header}
           ListEmptyComponent={renderEmptyState()}
+          ListFooterComponent={isUnfiltered ? footer : null}
           contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: tabBarInset }}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"

@@ -1,11 +1,17 @@
+import type { LabelSource } from '@/features/labels/label-lines';
+
 export type OrderRouteParams = {
   Suppliers: undefined;
   SupplierEdit: { supplierId: string } | undefined;
   PurchaseOrder: { orderId: string };
   /** A null `orderId` receives a delivery that has no purchase order. */
   Receiving: { orderId: string | null };
-  ReceiptResult: { receivedQty: number; readyOrderIds: string[] };
+  ReceiptResult: { receiptId: string; receivedQty: number; readyOrderIds: string[] };
   CustomerOrder: { orderId: string };
   CustomerOrderCreate: { productId: string } | undefined;
   CustomerOrderEdit: { orderId: string };
+  Reorder: undefined;
+  SupplierReturns: undefined;
+  SupplierReturn: { returnId: string };
+  Labels: LabelSource;
 };

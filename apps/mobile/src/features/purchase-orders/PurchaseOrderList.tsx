@@ -10,6 +10,8 @@ import type { OrderSearch } from '@/features/orders/order-search';
 import { OrderCard } from '@/features/orders/OrderCard';
 import { OrderList } from '@/features/orders/OrderList';
 import { sumBy } from '@/features/orders/quantities';
+import { ReorderBanner } from '@/features/reorder/ReorderBanner';
+import { OpenReturnsRow } from '@/features/returns/OpenReturnsRow';
 import { useAccount } from '@/features/session/AccountContext';
 import { usePagedLocalQuery } from '@/features/session/usePagedLocalQuery';
 import { NewPurchaseOrderSheet } from './NewPurchaseOrderSheet';
@@ -46,6 +48,8 @@ export function PurchaseOrderList(): ReactNode {
         search={search}
         searchPlaceholder={t('orders.purchase.searchPlaceholder')}
         onSearchChange={setSearch}
+        banner={!isReadOnly && <ReorderBanner />}
+        footer={<OpenReturnsRow />}
         emptyState={
           <EmptyState
             icon={Package}

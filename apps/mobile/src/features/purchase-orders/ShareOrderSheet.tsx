@@ -4,19 +4,16 @@ import FileText from 'lucide-react-native/icons/file-text';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FILE_TRANSFER_TIMEOUT_MS, getResponseData } from '@/api/api-client';
+import { getResponseData } from '@/api/api-client';
 import { MenuSheet, type SheetProps } from '@/components';
+import { getPaperSize } from '@/features/documents/document-formats';
+import { useShareCsv, useSharePdf } from '@/features/documents/share-hooks';
 import { useAction } from '@/features/errors/useAction';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { useAccount } from '@/features/session/AccountContext';
-import { useSession } from '@/features/session/SessionContext';
 import { useServices } from '@/platform/ServicesContext';
-import { useShowToast } from '@/state/AppStoresContext';
 import { formatCodeList, formatOrderCsv, formatOrderText } from './order-documents';
 import type { PurchaseOrderDetail } from './purchase-order-queries';
-
-/** The currencies of the countries that print on US Letter. */
-const LETTER_PAPER_CURRENCIES = ['USD', 'CAD', 'MXN'];
 
 export function ShareOrderSheet({
   order,
@@ -25,33 +22,21 @@ export function ShareOrderSheet({
   const { t } = useTranslation();
   const { store } = useAccount();
   const { shareSheet } = useServices();
-  const { createApi, requireSync } = useSession();
   const { formatMoney } = useFormatters();
-  const showToast = useShowToast();
   const baseName = `order-${order.number ?? 'new'}`;
 
-  const shareCsv = useAction((name: string, content: string) =>
-    shareSheet.shareFile({ name, mimeType: 'text/csv', content }),
-  );
+  const shareCsv = useShareCsv();
   const shareText = useAction(() =>
     shareSheet.shareText(formatOrderText(t, order, store, formatMoney)),
   );
-  const sharePdf = useAction(async () => {
-    showToast({ message: t('orders.purchase.share.preparingPdf') });
-    await requireSync();
-    const paperSize = LETTER_PAPER_CURRENCIES.includes(store.currency) ? 'LETTER' : 'A4';
-    const bytes = await getResponseData(
-      createApi(FILE_TRANSFER_TIMEOUT_MS).GET('/purchase-orders/{id}/pdf', {
-        params: { path: { id: order.id }, query: { paperSize } },
+  const sharePdf = useSharePdf(`${baseName}.pdf`, (api) =>
+    getResponseData(
+      api.GET('/purchase-orders/{id}/pdf', {
+        params: { path: { id: order.id }, query: { paperSize: getPaperSize(store.currency) } },
         parseAs: 'arrayBuffer',
       }),
-    );
-    await shareSheet.shareFile({
-      name: `${baseName}.pdf`,
-      mimeType: 'application/pdf',
-      content: new Uint8Array(bytes),
-    });
-  });
+    ),
+  );
 
   return (
     <MenuSheet

@@ -1,16 +1,10 @@
-import {
-  calculatePurchaseTotals,
-  formatCsv,
-  formatScaledInteger,
-  getCurrencyDecimalPlaces,
-  type Store,
-} from '@spineout/logic';
+import { calculatePurchaseTotals, formatCsv, type Store } from '@spineout/logic';
 import type { TFunction } from 'i18next';
+import { formatCsvAmount } from '@/features/documents/document-formats';
 import { formatOrderName } from './purchase-order-display';
 import type { PurchaseOrderDetail } from './purchase-order-queries';
 
 export function formatOrderCsv(t: TFunction, order: PurchaseOrderDetail, store: Store): string {
-  const decimalPlaces = getCurrencyDecimalPlaces(store.currency);
   const header = [
     t('products.fields.code'),
     t('products.fields.title'),
@@ -23,7 +17,7 @@ export function formatOrderCsv(t: TFunction, order: PurchaseOrderDetail, store: 
   const rows = order.lines.map((line) => {
     const { subtotal, tax } = calculatePurchaseTotals([line]);
     const amounts = [line.unitCost, subtotal, tax].map((amount) =>
-      formatScaledInteger(amount, decimalPlaces),
+      formatCsvAmount(amount, store.currency),
     );
     return [line.code, line.title, line.qtyOrdered, ...amounts, store.currency];
   });

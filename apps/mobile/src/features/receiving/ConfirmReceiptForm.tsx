@@ -39,7 +39,11 @@ export function ConfirmReceiptForm({ draft }: { draft: ReceiptDraft }): ReactNod
     form.handleSubmit(async ({ invoiceNumber }) => {
       const readyOrderIds = await confirmReceipt(session, draft, { invoiceNumber, supplierId });
       navigation.dispatch(
-        StackActions.replace('ReceiptResult', { receivedQty: scannedQty, readyOrderIds }),
+        StackActions.replace('ReceiptResult', {
+          receiptId: draft.firstScan?.receiptId,
+          receivedQty: scannedQty,
+          readyOrderIds,
+        }),
       );
     }),
     'inline',

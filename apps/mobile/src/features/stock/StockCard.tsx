@@ -8,6 +8,8 @@ import { getOnHandColor } from '@/features/products/product-display';
 import { createThemedStyles, sizes, spacing, textStyles } from '@/theme';
 
 const MAX_MAIN_FIGURE_LENGTH = 4;
+/** The longest word that fits half of a 320-point window in the `figure` style. */
+const MAX_FIGURE_WORD_LENGTH = 8;
 
 export function StockCard({ product }: { product: Product }): ReactNode {
   const styles = useStyles();
@@ -15,6 +17,9 @@ export function StockCard({ product }: { product: Product }): ReactNode {
   const { formatCount, formatDate } = useFormatters();
   const { location, lastCountedAt, reorderLevel } = product;
   const onHandText = formatCount(product.onHand);
+  const locationWords = location?.split(' ') ?? [];
+  const hasLongLocation =
+    locationWords.length > 2 || locationWords.some((word) => word.length > MAX_FIGURE_WORD_LENGTH);
 
   return (
     <Card style={styles.card}>
@@ -43,7 +48,10 @@ export function StockCard({ product }: { product: Product }): ReactNode {
           {t('products.fields.location')}
         </Text>
         <View style={styles.value}>
-          <Text variant="figure" color={location === null ? 'textSecondary' : 'text'}>
+          <Text
+            variant={hasLongLocation ? 'rowTitle' : 'figure'}
+            color={location === null ? 'textSecondary' : 'text'}
+          >
             {location ?? t('stock.noLocation')}
           </Text>
         </View>

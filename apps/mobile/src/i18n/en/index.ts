@@ -1,8 +1,11 @@
 import { auth, authErrors } from './auth';
 import { common, commonErrors, validation } from './common';
 import { countErrors, counts } from './counts';
+import { labels } from './labels';
 import { orderErrors, orders } from './orders';
 import { productErrors, products } from './products';
+import { reorder } from './reorder';
+import { reports } from './reports';
 import { returnErrors, returns } from './returns';
 import { scanning } from './scanning';
 import { settings, settingsErrors } from './settings';
@@ -15,8 +18,11 @@ export const en = {
   auth,
   common,
   counts,
+  labels,
   orders,
   products,
+  reorder,
+  reports,
   returns,
   scanning,
   settings,

@@ -1,4 +1,5 @@
 import PackageCheck from 'lucide-react-native/icons/package-check';
+import Tag from 'lucide-react-native/icons/tag';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +25,7 @@ export function ReceiptResultScreen({
   navigation,
 }: ScreenProps<'ReceiptResult'>): ReactNode {
   const { t } = useTranslation();
-  const { receivedQty, readyOrderIds } = route.params;
+  const { receiptId, receivedQty, readyOrderIds } = route.params;
   const { data: readyOrders = [] } = useLocalQuery({
     queryKey: ['customerOrdersById', readyOrderIds],
     tables: ['customer_orders'],
@@ -44,7 +45,14 @@ export function ReceiptResultScreen({
           icon={PackageCheck}
           iconColor="success"
           title={t('orders.receiving.done', { count: receivedQty })}
-        />
+        >
+          <Button
+            variant="secondary"
+            icon={Tag}
+            label={t('labels.print')}
+            onPress={() => navigation.navigate('Labels', { receiptId })}
+          />
+        </EmptyState>
         {readyOrders.length > 0 && (
           <VStack>
             <SectionHeader title={t('orders.receiving.readyOrders')} />

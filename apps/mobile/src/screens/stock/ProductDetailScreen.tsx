@@ -1,5 +1,6 @@
 import type { Product } from '@spineout/logic';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,6 +18,7 @@ import { QueryContent } from '@/features/errors/QueryContent';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { ProductOrderSection } from '@/features/orders/ProductOrderSection';
 import { useProduct } from '@/features/products/product-hooks';
+import { ProductSalesCard } from '@/features/sales/ProductSalesCard';
 import { useAccount } from '@/features/session/AccountContext';
 import { MissingProductState } from '@/features/stock/MissingProductState';
 import { ProductActions } from '@/features/stock/ProductActions';
@@ -37,11 +39,18 @@ export function ProductDetailScreen({
     <Page>
       <TopBar>
         {query.data && !isReadOnly && (
-          <IconButton
-            icon={Pencil}
-            label={t('products.edit')}
-            onPress={() => navigation.navigate('ProductEdit', route.params)}
-          />
+          <>
+            <IconButton
+              icon={Tag}
+              label={t('labels.print')}
+              onPress={() => navigation.navigate('Labels', route.params)}
+            />
+            <IconButton
+              icon={Pencil}
+              label={t('products.edit')}
+              onPress={() => navigation.navigate('ProductEdit', route.params)}
+            />
+          </>
         )}
       </TopBar>
       <QueryContent query={query}>
@@ -70,6 +79,7 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
           { label: t('products.tax'), value: formatRate(product.taxRate) },
         ]}
       />
+      <ProductSalesCard productId={product.id} />
       <UsualSupplierRow product={product} />
       {product.notes !== null && (
         <VStack>

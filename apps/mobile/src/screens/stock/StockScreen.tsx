@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { useSyncRefreshControl } from '@/features/sync-status/useSyncRefreshCont
 export function StockScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isReadOnly } = useAccount();
+  const { isAdmin, isReadOnly } = useAccount();
   const tabBarInset = useTabBarInset();
   const refreshControl = useSyncRefreshControl();
   const counts = useProductCounts(null);
@@ -32,13 +33,22 @@ export function StockScreen(): ReactNode {
       title={t('common.tabs.Stock')}
       caption={counts ? t('common.titleCount', { count: counts.all }) : t('common.loading')}
       actions={
-        !isReadOnly && (
-          <IconButton
-            icon={Plus}
-            label={t('products.add')}
-            onPress={() => navigation.navigate('ProductCreate')}
-          />
-        )
+        <>
+          {isAdmin && !isStoreEmpty && (
+            <IconButton
+              icon={ChartColumn}
+              label={t('reports.title')}
+              onPress={() => navigation.navigate('Reports')}
+            />
+          )}
+          {!isReadOnly && (
+            <IconButton
+              icon={Plus}
+              label={t('products.add')}
+              onPress={() => navigation.navigate('ProductCreate')}
+            />
+          )}
+        </>
       }
     >
       {isStoreEmpty ? (

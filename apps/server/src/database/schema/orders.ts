@@ -3,7 +3,6 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
-  index,
   integer,
   numeric,
   pgTable,

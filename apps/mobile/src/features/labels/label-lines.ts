@@ -1,0 +1,43 @@
+import type { Product } from '@spineout/logic';
+import type { SqlExecutor } from '@/database/local-database';
+import { selectAll } from '@/database/sql';
+import { LINE_PRODUCT_COLUMNS, type LineProduct } from '@/features/orders/line-product';
+import { findProductById } from '@/features/products/product-queries';
+
+export type LabelSource = { productId: string } | { receiptId: string } | undefined;
+export type LabelProduct = LineProduct & Pick<Product, 'id' | 'retailPrice'>;
+
+export interface LabelLine extends LabelProduct {
+  qty: number;
+}
+
+/** Returns one label for a product, or one label per copy of a delivery. */
+export async function listInitialLabelLines(
+  executor: SqlExecutor,
+  source: LabelSource,
+): Promise<LabelLine[]> {
+  if (!source) return [];
+  if ('productId' in source) {
+    const product = await findProductById(executor, source.productId);
+    return product ? [{ ...product, qty: 1 }] : [];
+  }
+  return selectAll(
+    executor,
+    `SELECT product.id, ${LINE_PRODUCT_COLUMNS}, retailPrice, sum(qty) AS qty
+     FROM receipt_lines JOIN products AS product ON product.id = productId
+     WHERE receiptId = ? GROUP BY product.id ORDER BY searchText`,
+    [source.receiptId],
+  );
+}
+
+/** Changes the quantity of `product` by `delta`. A line is removed when it reaches 0. */
+export function stepLabelQty(
+  lines: LabelLine[],
+  product: LabelProduct,
+  delta: number,
+): LabelLine[] {
+  const hasLine = lines.some((line) => line.id === product.id);
+  return (hasLine ? lines : [{ ...product, qty: 0 }, ...lines])
+    .map((line) => (line.id === product.id ? { ...line, qty: line.qty + delta } : line))
+    .filter((line) => line.qty > 0);
+}

@@ -1,0 +1,162 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  calculateAvailableQty,
+  getLocationKey,
+  type PricedLine,
+  type Product,
+} from '@spineout/logic';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BottomSheet,
+  Button,
+  GroupRow,
+  IconTile,
+  Notice,
+  PageFooter,
+  RowGroup,
+  VStack,
+} from '@/components';
+import { joinDetails } from '@/features/format/join-details';
+import { AddLineButtons } from '@/features/orders/AddLineButtons';
+import { groupBy } from '@/features/orders/group-by';
+import { GroupedLineList } from '@/features/orders/GroupedLineList';
+import { LineForm } from '@/features/orders/LineForm';
+import { LineScanner, type ScanNotice } from '@/features/orders/LineScanner';
+import { useLineRemoval } from '@/features/orders/useLineRemoval';
+import { useAccount } from '@/features/session/AccountContext';
+import { executeDerivedMutations } from '@/features/session/derived-mutations';
+import { useSession } from '@/features/session/SessionContext';
+import {
+  buildReturnAddition,
+  buildReturnLineRemoval,
+  buildReturnLineUpdate,
+} from './return-mutations';
+import {
+  listUnavailableProductIds,
+  type ReturnDetail,
+  type ReturnLineDetail,
+} from './return-queries';
+import { ReturnFooter } from './ReturnFooter';
+import { ReturnHeader } from './ReturnHeader';
+import { ReturnLineRow } from './ReturnLineRow';
+
+/** Shows a return as a pull list, grouped by location. */
+export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const session = useSession();
+  const { isReadOnly } = useAccount();
+  const removeWithUndo = useLineRemoval();
+  const [isScannerOpen, setIsScannerOpen] = useState(false);
+  const [editedLine, setEditedLine] = useState<ReturnLineDetail | null>(null);
+  const { status, lines, receiptsByProductId } = supplierReturn;
+  const isEditable = status === 'draft' && !isReadOnly;
+  const isScanning = isScannerOpen && isEditable;
+  const unavailableIds = isEditable ? listUnavailableProductIds(lines) : [];
+
+  function addProduct(product: Product): Promise<void> {
+    return executeDerivedMutations(session, (executor) =>
+      buildReturnAddition(executor, supplierReturn, product),
+    );
+  }
+
+  function describeProduct(productId: string): ScanNotice | null {
+    const line = lines.find((candidate) => candidate.productId === productId);
+    if (!line) return null;
+    if (!unavailableIds.includes(productId)) {
+      return {
+        tone: 'success',
+        message: t('returns.scanned', { title: line.title, qty: line.qty }),
+      };
+    }
+    const qty = Math.max(0, calculateAvailableQty(line));
+    return {
+      tone: 'warning',
+      message: joinDetails(line.title, t('returns.exceedsAvailable', { qty })),
+    };
+  }
+
+  async function saveLine(line: ReturnLineDetail, { qty, unitPrice }: PricedLine): Promise<void> {
+    await session.executeMutations([buildReturnLineUpdate(line, { qty, unitCost: unitPrice })]);
+    setEditedLine(null);
+  }
+
+  function removeLine(line: ReturnLineDetail): void {
+    setEditedLine(null);
+    removeWithUndo(buildReturnLineRemoval(line));
+  }
+
+  function openLine(line: ReturnLineDetail): void {
+    if (isEditable) setEditedLine(line);
+    else navigation.navigate('ProductDetail', { productId: line.productId });
+  }
+
+  return (
+    <>
+      {isScanning && <LineScanner onProduct={addProduct} describeProduct={describeProduct} />}
+      <GroupedLineList
+        groups={groupBy(lines, (line) => getLocationKey(line.location)).map((group) => ({
+          title: group[0].location ?? t('reports.value.unnamed.location'),
+          lines: group,
+        }))}
+        renderLine={(line) => (
+          <ReturnLineRow
+            line={line}
+            receipt={receiptsByProductId[line.productId]}
+            isEditable={isEditable}
+            isUnavailable={unavailableIds.includes(line.productId)}
+            onPress={() => openLine(line)}
+          />
+        )}
+        header={
+          <VStack gap="md">
+            {!isScanning && <ReturnHeader supplierReturn={supplierReturn} />}
+            {!isScanning && unavailableIds.length > 0 && (
+              <Notice tone="warning" message={t('returns.unavailableNotice')} />
+            )}
+            {lines.length === 0 && (
+              <RowGroup>
+                <GroupRow
+                  title={t('returns.noLines')}
+                  subtitle={isEditable ? t('orders.lines.emptyHint') : null}
+                  leading={<IconTile icon={ScanBarcode} />}
+                />
+              </RowGroup>
+            )}
+            {isEditable && !isScanning && (
+              <AddLineButtons onScan={() => setIsScannerOpen(true)} onProduct={addProduct} />
+            )}
+          </VStack>
+        }
+      />
+      {isScanning ? (
+        <PageFooter>
+          <Button label={t('orders.lines.stopScanning')} onPress={() => setIsScannerOpen(false)} />
+        </PageFooter>
+      ) : (
+        <ReturnFooter
+          supplierReturn={supplierReturn}
+          canConfirm={lines.length > 0 && unavailableIds.length === 0}
+        />
+      )}
+      <BottomSheet
+        isOpen={editedLine !== null}
+        onClose={() => setEditedLine(null)}
+        title={t('orders.lines.edit')}
+      >
+        {editedLine && (
+          <LineForm
+            product={editedLine}
+            initialValues={{ qty: editedLine.qty, unitPrice: editedLine.unitCost, taxRate: '0' }}
+            hasTaxRate={false}
+            unitPriceLabel={t('returns.unitCredit')}
+            onSave={(values) => saveLine(editedLine, values)}
+            onRemove={() => removeLine(editedLine)}
+          />
+        )}
+      </BottomSheet>
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Page, PageFooter, TopBar, useSheet } from '@/components';
+import { QueryContent } from '@/features/errors/QueryContent';
+import { useAction } from '@/features/errors/useAction';
+import { useUnsavedChangesGuard } from '@/features/forms/useUnsavedChangesGuard';
+import {
+  buildReorderDrafts,
+  type QtyOverrides,
+  selectSuggestions,
+} from '@/features/reorder/reorder-drafts';
+import { useSuggestionGroups } from '@/features/reorder/reorder-hooks';
+import { listSuggestionGroups } from '@/features/reorder/reorder-queries';
+import { SuggestionList } from '@/features/reorder/SuggestionList';
+import { executeDerivedMutations } from '@/features/session/derived-mutations';
+import { useSession } from '@/features/session/SessionContext';
+import { SupplierPickerSheet } from '@/features/suppliers/SupplierPickerSheet';
+import type { ScreenProps } from '@/navigation/root-stack';
+import { useShowToast } from '@/state/AppStoresContext';
+
+export function ReorderScreen({ navigation }: ScreenProps<'Reorder'>): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  const showToast = useShowToast();
+  const supplierSheet = useSheet();
+  const [fallbackSupplierId, setFallbackSupplierId] = useState<string | null>(null);
+  const [overrides, setOverrides] = useState<QtyOverrides>({});
+  const guard = useUnsavedChangesGuard(Object.values(overrides).some((qty) => qty !== undefined));
+  const query = useSuggestionGroups(fallbackSupplierId);
+  const draftCount = (query.data ?? []).filter(
+    (group) => selectSuggestions(group, overrides).length > 0,
+  ).length;
+
+  const createDrafts = useAction(async () => {
+    await executeDerivedMutations(session, async (executor) => {
+      // The rendered list may be stale, and would then order a product twice.
+      const groups = await listSuggestionGroups(executor, new Date(), fallbackSupplierId);
+      return buildReorderDrafts(executor, groups, overrides);
+    });
+    showToast({ message: t('reorder.created', { count: draftCount }) });
+    guard.allowNavigation();
+    navigation.goBack();
+  });
+
+  return (
+    <Page>
+      <TopBar title={t('reorder.title')} />
+      <QueryContent query={query}>
+        {(groups) =>
+          groups.length === 0 ? (
+            <EmptyState
+              icon={PackageCheck}
+              title={t('reorder.empty')}
+              message={t('reorder.emptyHint')}
+            />
+          ) : (
+            <>
+              <SuggestionList
+                groups={groups}
+                overrides={overrides}
+                onOverridesChange={setOverrides}
+                fallbackSupplierId={fallbackSupplierId}
+                onChooseSupplier={supplierSheet.open}
+              />
+              <PageFooter>
+                <Button
+                  label={t('reorder.create', { count: draftCount })}
+                  isDisabled={draftCount === 0}
+                  isBusy={createDrafts.isBusy}
+                  onPress={createDrafts.run}
+                />
+              </PageFooter>
+            </>
+          )
+        }
+      </QueryContent>
+      <SupplierPickerSheet
+        {...supplierSheet.props}
+        supplierId={fallbackSupplierId}
+        onSelect={({ id }) => setFallbackSupplierId(id)}
+      />
+      {guard.promptSheet}
+    </Page>
+  );
+}

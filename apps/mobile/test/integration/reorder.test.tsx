@@ -1,0 +1,65 @@
+import {
+  buildCustomerLineInsert,
+  buildCustomerOrderInsert,
+} from '@spineout/logic/dev/sample-orders';
+import { buildProductInsert } from '@spineout/logic/dev/sample-rows';
+import { screen } from '@testing-library/react-native';
+import { pressButtons } from '../support/orders';
+import { pressControl, renderApp } from '../support/render-app';
+import { buildSalesHistory } from '../support/sales-history';
+
+async function renderSuggestions(mutations = buildSalesHistory().mutations) {
+  const { server } = await renderApp({ mutations });
+  await pressControl('tab', 'Orders');
+  await pressButtons(/to reorder/);
+  return { listServerLines: () => server.store.database.listRows('purchase_lines') };
+}
+
+it('suggests nothing after the drafts are created', async () => {
+  await renderSuggestions();
+
+  await pressButtons('Create 1 draft', 'New order or delivery', 'Reorder suggestions');
+
+  expect(screen.getByText('Nothing to reorder')).toBeOnTheScreen();
+});
+
+it('orders an adjusted quantity', async () => {
+  const { listServerLines } = await renderSuggestions();
+
+  await pressButtons('One more: Emma', 'Create 1 draft');
+
+  expect(listServerLines()).toMatchObject([{ qtyOrdered: 3 }]);
+});
+
+it('disables the button when every row is skipped', async () => {
+  await renderSuggestions();
+
+  await pressButtons(/^Emma/, 'Skip this time');
+
+  expect(screen.getByRole('button', { name: 'Nothing selected' })).toBeDisabled();
+});
+
+it("links a customer's uncovered copies on their own line", async () => {
+  const { mutations, emma } = buildSalesHistory();
+  const order = buildCustomerOrderInsert();
+  const line = buildCustomerLineInsert(order.payload.id, emma.id, { qty: 2 });
+  const { listServerLines } = await renderSuggestions([...mutations, order, line]);
+
+  await pressButtons('Create 1 draft');
+
+  expect(listServerLines()).toMatchObject([
+    { qtyOrdered: 1, customerOrderLineId: line.payload.id },
+    { qtyOrdered: 3, customerOrderLineId: null },
+  ]);
+});
+
+it('orders a product without a usual supplier from the chosen supplier', async () => {
+  const insert = buildProductInsert({ reorderLevel: 4 });
+  const { listServerLines } = await renderSuggestions([...buildSalesHistory().mutations, insert]);
+
+  await pressButtons('Choose supplier');
+  await pressControl('radio', /^Harbor/);
+  await pressButtons('Create 1 draft');
+
+  expect(listServerLines()).toMatchObject([{ qtyOrdered: 2 }, { qtyOrdered: 5 }]);
+});
