@@ -2,7 +2,9 @@ import type { Route } from './http/route';
 import { authRoutes } from './modules/auth/routes';
 import { catalogRoutes } from './modules/catalog/routes';
 import { countRoutes } from './modules/counts/routes';
+import { exportRoutes } from './modules/exports/routes';
 import { healthRoutes } from './modules/health/routes';
+import { importRoutes } from './modules/imports/routes';
 import { inviteRoutes } from './modules/invites/routes';
 import { labelRoutes } from './modules/labels/routes';
 import { memberRoutes } from './modules/members/routes';
@@ -23,5 +25,7 @@ export const routes: Route[] = [
   ...returnRoutes,
   ...labelRoutes,
   ...catalogRoutes,
+  ...importRoutes,
+  ...exportRoutes,
   ...healthRoutes,
 ];

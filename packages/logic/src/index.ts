@@ -13,6 +13,7 @@ export * from './labels/label-sheets';
 export * from './limits';
 export * from './money/currency';
 export * from './money/decimal';
+export * from './money/gross-price';
 export * from './money/rate';
 export * from './money/totals';
 export * from './mutations/apply-outbox-items';

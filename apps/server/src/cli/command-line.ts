@@ -3,11 +3,17 @@ import { parseConfig } from '../config';
 import { connectDatabase } from '../database/connection';
 import { createLogger } from '../logger';
 import { authCommands } from '../modules/auth/commands';
+import { catalogCommands } from '../modules/catalog/commands';
 import { storeCommands } from '../modules/stores/commands';
 import { syncCommands } from '../modules/sync/commands';
 import type { Command, CommandContext } from './command';
 
-const commands: Command[] = [...storeCommands, ...authCommands, ...syncCommands];
+const commands: Command[] = [
+  ...storeCommands,
+  ...authCommands,
+  ...syncCommands,
+  ...catalogCommands,
+];
 
 interface CommandLineDependencies {
   environment: NodeJS.ProcessEnv;

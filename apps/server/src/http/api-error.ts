@@ -1,6 +1,13 @@
 export const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   invalid_code: 400,
+  file_empty: 400,
+  file_unsupported: 400,
+  file_truncated: 400,
+  columns_required: 400,
+  quantity_column_required: 400,
+  sale_date_required: 400,
+  date_order_required: 400,
   unauthenticated: 401,
   invalid_credentials: 401,
   invalid_password: 403,
@@ -12,6 +19,8 @@ export const STATUS_BY_ERROR_CODE = {
   cursor_expired: 410,
   store_deleted: 410,
   payload_too_large: 413,
+  file_too_large: 413,
+  too_many_rows: 413,
   rate_limited: 429,
   internal_error: 500,
 };

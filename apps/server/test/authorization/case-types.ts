@@ -21,6 +21,8 @@ export interface OperationCase {
 interface PreparedRequest {
   path?: string;
   body?: object;
+  /** The content of a multipart request's `file` part. */
+  file?: string;
 }
 
 export interface HandlerCase {

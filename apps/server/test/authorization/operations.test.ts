@@ -9,7 +9,10 @@ const operations = Object.entries(openApiDocument.paths).flatMap(([path, pathIte
 
 function sendRequest(client, operationId, request) {
   const { method, path } = operations.find((operation) => operation.operationId === operationId);
-  return client[method](request.path ?? path).send(request.body);
+  const call = client[method](request.path ?? path);
+  return request.file
+    ? call.attach('file', Buffer.from(request.file), 'file.csv')
+    : call.send(request.body);
 }
 
 it.each(operations)('cases/ has a case for $operationId', ({ operationId }) => {

@@ -9,3 +9,7 @@ export function generateInStoreCode(): string {
   const body = String(Math.floor(Math.random() * 10 ** BODY_LENGTH)).padStart(BODY_LENGTH, '0');
   return appendCheckDigit(IN_STORE_PREFIX + body);
 }
+
+export function isInStoreCode(code: string): boolean {
+  return code.length === 13 && code.startsWith(IN_STORE_PREFIX);
+}

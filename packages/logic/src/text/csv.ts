@@ -8,9 +8,14 @@ export type CsvCell = string | number | null;
 const BYTE_ORDER_MARK = '\ufeff';
 
 /** Matches text that a spreadsheet would evaluate. A negative decimal number is not a formula. */
-const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
+const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)'*[=+\-@\t\r]/;
 
 /** Formats `rows` as a CSV file for spreadsheets. Text that looks like a formula stays text. */
 export function formatCsv(rows: readonly (readonly CsvCell[])[]): string {
   return `${BYTE_ORDER_MARK}${papaparse.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
+
+/** Removes the apostrophe that `formatCsv` puts before text that looks like a formula. */
+export function unescapeCsvCell(cell: string): string {
+  return cell.startsWith("'") && FORMULA_PATTERN.test(cell) ? cell.slice(1) : cell;
 }
