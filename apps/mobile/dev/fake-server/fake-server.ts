@@ -4,6 +4,7 @@ import { countRoutes } from './count-routes';
 import { createErrorResponse, type FakeRoute } from './fake-route';
 import { FakeStore } from './fake-store';
 import { simulateFailure, type ForcedFailure } from './forced-failures';
+import { importRoutes } from './import-routes';
 import { lookupRoutes } from './lookup-routes';
 import { orderRoutes } from './order-routes';
 import { syncRoutes } from './sync-routes';
@@ -12,6 +13,7 @@ const DEFAULT_ROUTES = [
   ...accountRoutes,
   ...syncRoutes,
   ...lookupRoutes,
+  ...importRoutes,
   ...countRoutes,
   ...orderRoutes,
 ];

@@ -12,6 +12,7 @@ export * from './form/FieldRow';
 export * from './form/FormInput';
 export * from './form/InputField';
 export * from './form/PickerField';
+export * from './form/PickerRow';
 export * from './form/SearchInput';
 export * from './form/SwitchRow';
 export * from './form/ThemedTextInput';

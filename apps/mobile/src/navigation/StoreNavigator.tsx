@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '@/features/session/AccountContext';
 import { countRoutes } from '@/screens/counts/routes';
+import { importRoutes } from '@/screens/imports/routes';
 import { orderRoutes } from '@/screens/orders/routes';
 import { reportRoutes } from '@/screens/reports/routes';
 import { settingsRoutes } from '@/screens/settings/routes';
@@ -33,6 +34,7 @@ export function StoreNavigator(): ReactNode {
       <RootStack.Screen name="Home" component={HomeTabs} />
       <RootStack.Screen name="SyncStatus" component={SyncStatusScreen} />
       {stockRoutes}
+      {importRoutes}
       {orderRoutes}
       {reportRoutes}
       {countRoutes}

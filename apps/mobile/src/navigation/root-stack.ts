@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { AuthRouteParams } from '@/features/auth/route-params';
 import type { CountRouteParams } from '@/features/counts/route-params';
+import type { ImportRouteParams } from '@/features/imports/route-params';
 import type { OrderRouteParams } from '@/features/orders/route-params';
 import type { ReportRouteParams } from '@/features/reports/route-params';
 import type { SettingsRouteParams } from '@/features/settings/route-params';
@@ -22,6 +23,7 @@ export type RootStackParams = {
   SyncStatus: undefined;
 } & AuthRouteParams &
   StockRouteParams &
+  ImportRouteParams &
   OrderRouteParams &
   ReportRouteParams &
   CountRouteParams &

@@ -16,6 +16,8 @@ interface FullScreenViewfinderProps extends PropsWithChildren {
   scanInput: ScanInput;
   onTypeCode: () => void;
   onSearch: () => void;
+  /** A button below the others. */
+  extraAction: ReactNode;
 }
 
 /** `children` is the result of a scan, which replaces the buttons. */
@@ -23,6 +25,7 @@ export function FullScreenViewfinder({
   scanInput,
   onTypeCode,
   onSearch,
+  extraAction,
   children,
 }: FullScreenViewfinderProps): ReactNode {
   const styles = useStyles();
@@ -69,6 +72,7 @@ export function FullScreenViewfinder({
               onPress={onSearch}
             />
           </ButtonRow>
+          {extraAction}
         </View>
       )}
     </Page>
@@ -90,5 +94,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.group,
     backgroundColor: colors.scrim,
   },
-  actions: { paddingHorizontal: spacing.gutter },
+  actions: { gap: spacing.md, paddingHorizontal: spacing.gutter },
 }));

@@ -15,6 +15,8 @@ interface ManualEntryPageProps extends PropsWithChildren {
   scanInput: ScanInput;
   problem: CameraProblem;
   onSearch: () => void;
+  /** A button below the camera's remedy. */
+  extraAction: ReactNode;
 }
 
 /** The scanner without a camera. `children` is the result of a lookup, which replaces the field. */
@@ -22,6 +24,7 @@ export function ManualEntryPage({
   scanInput,
   problem,
   onSearch,
+  extraAction,
   children,
 }: ManualEntryPageProps): ReactNode {
   const { t } = useTranslation();
@@ -56,6 +59,7 @@ export function ManualEntryPage({
           message={t(`scanning.cameraProblems.${problem}.message`)}
         >
           {remedy && <Button variant={isFirstRequest ? 'primary' : 'secondary'} {...remedy} />}
+          {extraAction}
         </EmptyState>
       </PageScrollView>
       {children}

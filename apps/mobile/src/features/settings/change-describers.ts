@@ -19,6 +19,11 @@ export const settingsRowDescribers: RowDescribers = {
         name: { label: t('sync.storeFields.name') },
         currency: { label: t('sync.storeFields.currency') },
         timeZone: { label: t('sync.storeFields.timeZone') },
+        salesSource: {
+          label: t('imports.settings.salesSource'),
+          formatValue: (source) =>
+            t(`imports.settings.salesSources.${source === 'files' ? 'files' : 'app'}`),
+        },
         defaultTaxRate: {
           label: t('sync.storeFields.defaultTaxRate'),
           formatValue: (rate) => formatters.formatRate(String(rate)),

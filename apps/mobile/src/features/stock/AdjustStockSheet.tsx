@@ -52,7 +52,11 @@ export function AdjustStockSheet({
 function AdjustmentModes(props: AdjustmentProps): ReactNode {
   const { t } = useTranslation();
   const [mode, setMode] = useState<AdjustmentMode>('set');
-  const segments = ADJUSTMENT_MODES.map((value) => ({
+  const { store } = useAccount();
+  const modes = ADJUSTMENT_MODES.filter(
+    (value) => value !== 'refund' || store.salesSource === 'app',
+  );
+  const segments = modes.map((value) => ({
     value,
     label: t(`stock.adjust.${value}.label`),
   }));

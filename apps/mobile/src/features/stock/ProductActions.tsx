@@ -14,7 +14,8 @@ import { useRecordMovements } from './useRecordMovements';
 /** The footer of Product detail. */
 export function ProductActions({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
-  const { isAdmin } = useAccount();
+  const { isAdmin, store } = useAccount();
+  const canSell = store.salesSource === 'app';
   const { executeMutations } = useSession();
   const adjustSheet = useSheet();
   const recordMovements = useRecordMovements();
@@ -41,16 +42,20 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
   }
   return (
     <ButtonRow>
-      <Button
-        variant="secondary"
-        label={t(isAdmin ? 'stock.adjust.action' : 'stock.adjust.refund.label')}
-        onPress={adjustSheet.open}
-      />
+      {(isAdmin || canSell) && (
+        <Button
+          variant="secondary"
+          label={t(isAdmin ? 'stock.adjust.action' : 'stock.adjust.refund.label')}
+          onPress={adjustSheet.open}
+        />
+      )}
       <OrderProductButton product={product} />
-      <Button
-        label={t('stock.sellOne')}
-        onPress={isFullyReserved ? reservedSheet.open : sellOne.run}
-      />
+      {canSell && (
+        <Button
+          label={t('stock.sellOne')}
+          onPress={isFullyReserved ? reservedSheet.open : sellOne.run}
+        />
+      )}
       <ConfirmSheet
         {...reservedSheet.props}
         title={t('orders.product.sellReservedTitle')}

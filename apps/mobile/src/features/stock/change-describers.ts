@@ -103,6 +103,7 @@ export const stockRowDescribers: RowDescribers = {
               t(kind === 'book' ? 'products.kinds.book' : 'products.kinds.merchandise'),
           },
           code: { label: t('products.fields.code') },
+          sku: { label: t('products.fields.sku') },
           title: { label: t('products.fields.title') },
           author: { label: t('products.fields.author') },
           publisher: { label: t('products.fields.publisher') },

@@ -1,5 +1,6 @@
 export type StockRouteParams = {
   Scanner: undefined;
+  Sell: undefined;
   ProductDetail: { productId: string };
   ProductHistory: { productId: string };
   ProductCreate: { code?: string } | undefined;

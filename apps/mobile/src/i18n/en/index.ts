@@ -2,11 +2,13 @@ import { auth, authErrors } from './auth';
 import { common, commonErrors, validation } from './common';
 import { countErrors, counts } from './counts';
 import { labels } from './labels';
+import { importErrors, imports } from './imports';
 import { orderErrors, orders } from './orders';
 import { productErrors, products } from './products';
 import { reorder } from './reorder';
 import { reports } from './reports';
 import { returnErrors, returns } from './returns';
+import { sales } from './sales';
 import { scanning } from './scanning';
 import { settings, settingsErrors } from './settings';
 import { staff, staffErrors } from './staff';
@@ -19,11 +21,13 @@ export const en = {
   common,
   counts,
   labels,
+  imports,
   orders,
   products,
   reorder,
   reports,
   returns,
+  sales,
   scanning,
   settings,
   staff,
@@ -36,6 +40,7 @@ export const en = {
     ...commonErrors,
     ...authErrors,
     ...countErrors,
+    ...importErrors,
     ...orderErrors,
     ...productErrors,
     ...returnErrors,

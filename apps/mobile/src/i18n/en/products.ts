@@ -17,6 +17,7 @@ export const products = {
   fields: {
     kind: 'Kind',
     code: 'Code',
+    sku: 'Till SKU',
     title: 'Title',
     author: 'Author',
     publisher: 'Publisher',
@@ -33,6 +34,7 @@ export const products = {
     maker: 'Maker',
     brand: 'Brand',
     pricesSection: 'Prices before tax',
+    skuHint: 'Matches this product in your till’s sales files.',
     shelfSection: 'On the shelf',
     removalSection: 'No longer stocked?',
     locationPlaceholder: 'Shelf, table or window',

@@ -24,6 +24,8 @@ export const stock = {
     message: 'Point the camera at any barcode to start your stock list.',
     scan: 'Scan a book',
     addByHand: 'Add by hand',
+    importMessage: 'Already have a list? Bring it in from a spreadsheet or your till.',
+    importFile: 'Import a file',
   },
   low: 'Low',
   onHandCount: '{{qty}} on hand',

@@ -6,6 +6,7 @@ import { useTabBarInset } from '@/features/home/useTabBarInset';
 import { useAccount } from '@/features/session/AccountContext';
 import { useSession } from '@/features/session/SessionContext';
 import { AccountGroup } from '@/features/settings/AccountGroup';
+import { DataGroup } from '@/features/settings/DataGroup';
 import { ManagementGroup } from '@/features/settings/ManagementGroup';
 import { PhoneGroup } from '@/features/settings/PhoneGroup';
 import { StoreGroup } from '@/features/settings/StoreGroup';
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactNode {
         <ProfileCard member={member} email={email} />
         <StoreGroup />
         <ManagementGroup />
+        <DataGroup />
         <PhoneGroup />
         <AccountGroup />
       </PageScrollView>

@@ -7,6 +7,7 @@ import { Button, useSheet } from '@/components';
 import { ArchivedProductSheet } from '@/features/products/ArchivedProductSheet';
 import { findProductByCode } from '@/features/products/product-queries';
 import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
+import { SellModeButton } from '@/features/sales/SellModeButton';
 import { CodeEntrySheet } from '@/features/scanning/CodeEntrySheet';
 import { FullScreenViewfinder } from '@/features/scanning/FullScreenViewfinder';
 import { ManualEntryPage } from '@/features/scanning/ManualEntryPage';
@@ -53,6 +54,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactNode
             scanInput={scanInput}
             onTypeCode={codeSheet.open}
             onSearch={searchSheet.open}
+            extraAction={<SellModeButton />}
           >
             {unknownCode !== null && (
               <UnknownCodeCard
@@ -65,7 +67,12 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactNode
           </FullScreenViewfinder>
         </ColorSchemeContext>
       ) : (
-        <ManualEntryPage scanInput={scanInput} problem={cameraState} onSearch={searchSheet.open}>
+        <ManualEntryPage
+          scanInput={scanInput}
+          problem={cameraState}
+          extraAction={<SellModeButton variant="secondary" />}
+          onSearch={searchSheet.open}
+        >
           {unknownCode !== null && (
             <UnknownCodeCard
               code={unknownCode}

@@ -62,6 +62,16 @@ export function ShelfFields({ form, product }: ShelfFieldsProps): ReactNode {
         </FieldRow>
       )}
       <FormInput form={form} name="notes" label={t('products.fields.notes')} multiline />
+      {isAdmin && (
+        <FormInput
+          form={form}
+          name="sku"
+          label={t('products.fields.sku')}
+          hint={t('products.form.skuHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
     </>
   );
 }

@@ -16,6 +16,7 @@ import type { InputSchemas } from '@/features/forms/useInputSchemas';
 export type ProductFormOutput = Pick<
   Product,
   | 'kind'
+  | 'sku'
   | 'title'
   | 'author'
   | 'publisher'
@@ -51,6 +52,7 @@ export function createProductFormSchema(
       context.addIssue(t(`scanning.codeErrors.${parsedCode.error}`));
       return z.NEVER;
     }),
+    sku: createTextInputSchema(shape.sku),
     title: shape.title,
     author: createTextInputSchema(shape.author),
     publisher: createTextInputSchema(shape.publisher),
@@ -76,6 +78,7 @@ export function buildNewProductValues(
   return {
     kind: code === undefined || isIsbn(code) ? 'book' : 'merchandise',
     code: code ?? '',
+    sku: '',
     title: '',
     author: '',
     publisher: '',
@@ -97,6 +100,7 @@ export function buildExistingProductValues(
   return {
     kind: product.kind,
     code: product.code,
+    sku: product.sku ?? '',
     title: product.title,
     author: product.author ?? '',
     publisher: product.publisher ?? '',

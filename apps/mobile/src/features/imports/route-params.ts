@@ -1,0 +1,4 @@
+export type ImportRouteParams = {
+  ProductImport: undefined;
+  SalesImport: undefined;
+};

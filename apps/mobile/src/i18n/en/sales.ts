@@ -1,0 +1,24 @@
+export const sales = {
+  title: 'Sell',
+  open: 'Sell or refund',
+  empty: 'Scan the first item',
+  emptyHint: 'This updates stock. Take payment at your till.',
+  clear: 'Clear',
+  total: 'Total with tax',
+  reservedWarning: 'Held for a customer',
+  stockWarning: 'More than in stock',
+  itemCount_one: '{{count, number}} item',
+  itemCount_other: '{{count, number}} items',
+  sale: {
+    label: 'Sale',
+    submit: 'Record sale · {{total}}',
+    done_one: 'Sold {{count, number}} item for {{total}}',
+    done_other: 'Sold {{count, number}} items for {{total}}',
+  },
+  refund: {
+    label: 'Refund',
+    submit: 'Record refund · {{total}}',
+    done_one: 'Refunded {{count, number}} item for {{total}}',
+    done_other: 'Refunded {{count, number}} items for {{total}}',
+  },
+};
