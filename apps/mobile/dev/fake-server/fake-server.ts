@@ -1,7 +1,7 @@
 import type { SubscriptionStatus } from '@spineout/logic';
 import { accountRoutes } from './account-routes';
 import { countRoutes } from './count-routes';
-import { createErrorResponse, type FakeRoute } from './fake-route';
+import type { FakeRoute } from './fake-route';
 import { FakeStore } from './fake-store';
 import { simulateFailure, type ForcedFailure } from './forced-failures';
 import { importRoutes } from './import-routes';

@@ -55,6 +55,8 @@ function createFormData({ byteCount, formDataValue }: PickedFile, options: objec
   }
   const formData = new FormData();
   formData.append('options', JSON.stringify(options));
-  formData.append('file', formDataValue);
+  // React Native's FormData also takes a file's uri, which the standard type does not declare.
+  const filePart = formDataValue as Blob;
+  formData.append('file', filePart);
   return formData;
 }

@@ -52,7 +52,7 @@ export function SalesImportScreen(): ReactNode {
       <ImportFlow
         kind="sales"
         fileImport={fileImport}
-        changeCount={report?.postedCount ?? 0}
+        changeCount={report ? report.postedCount + report.offsetCount : 0}
         previewContent={previewContent}
         resultContent={resultContent}
       />

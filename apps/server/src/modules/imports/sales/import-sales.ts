@@ -61,9 +61,6 @@ async function importSale(
     report.ignoredCount++;
     return;
   }
-  if (report.sampleRows.length < SAMPLE_ROW_COUNT) {
-    report.sampleRows.push({ rowNumber, kind, code, title, saleDate, qty });
-  }
 
   const assessment = ledger.assessSale(record);
   const day = calendar.getDayRange(saleDate);
@@ -76,6 +73,9 @@ async function importSale(
   }
 
   ledger.recordSale(record, assessment);
+  if (assessment.unpostedQty > 0 && report.sampleRows.length < SAMPLE_ROW_COUNT) {
+    report.sampleRows.push({ rowNumber, kind, code, title, saleDate, qty });
+  }
   if (assessment.newQty === 0) report.alreadyImportedCount++;
   else if (assessment.unpostedQty === 0) report.offsetCount++;
   else
