@@ -1,18 +1,23 @@
-import { DateTime } from 'luxon';
+import { DateTime, type TokenParser } from 'luxon';
 
 export const DATE_ORDERS = ['month_first', 'day_first', 'year_first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+const PARSER_OPTIONS = { zone: 'utc', locale: 'en-US' };
 // Luxon formats, for text whose separators have been replaced by spaces. `yy` accepts 4 digits.
-const FORMAT_BY_ORDER = { month_first: 'M d yy', day_first: 'd M yy', year_first: 'yy M d' };
-const UNAMBIGUOUS_FORMATS = [
+const PARSER_BY_ORDER = {
+  month_first: buildParser('M d yy'),
+  day_first: buildParser('d M yy'),
+  year_first: buildParser('yy M d'),
+};
+const UNAMBIGUOUS_PARSERS = [
   'yyyy M d',
   'yyyyMMdd',
   'd MMM yy',
   'd MMMM yy',
   'MMM d yy',
   'MMMM d yy',
-];
+].map(buildParser);
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*|\(.\)/i;
 const TIME_PATTERN =
   /^(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?([+-]\d\d(?::?\d\d)?)?$/i;
@@ -20,6 +25,10 @@ const SERIAL_NUMBER_PATTERN = /^[3-6]\d{4}([.,]\d+)?$/;
 const SERIAL_NUMBER_EPOCH = DateTime.utc(1899, 12, 30);
 const SECONDS_PER_DAY = 86_400;
 const MAX_PLAUSIBLE_AGE = { years: 2 };
+
+function buildParser(format: string): TokenParser {
+  return DateTime.buildFormatParser(format, PARSER_OPTIONS);
+}
 
 /** Splits a cell into its date and its time of day. Either may be empty. */
 export function splitDateCell(cell: string): { dateText: string; timeText: string } {
@@ -48,8 +57,8 @@ export function parseDate(dateText: string, order: DateOrder): string | null {
     .replace(/(?<=\d)(st|nd|rd|th)\b/, '')
     .replace(/[\s,./年月日-]+/g, ' ')
     .trim();
-  for (const format of [...UNAMBIGUOUS_FORMATS, FORMAT_BY_ORDER[order]]) {
-    const date = DateTime.fromFormat(text, format, { zone: 'utc', locale: 'en-US' });
+  for (const parser of [...UNAMBIGUOUS_PARSERS, PARSER_BY_ORDER[order]]) {
+    const date = DateTime.fromFormatParser(text, parser, PARSER_OPTIONS);
     if (date.isValid && date.year > 1970) return date.toISODate();
   }
   return null;

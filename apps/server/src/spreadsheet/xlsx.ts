@@ -15,7 +15,7 @@ import { extractTable, scoreHeaders } from './table-layout';
 
 const MAX_CELL_COUNT = 10_000_000;
 // The opening tag of a cell that has content, with its column letters and row number.
-const CELL_TAG_PATTERN = /<(?:\w+:)?c\s[^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
+const CELL_TAG_PATTERN = /<(?:\w+:)?c\s[^<>]{0,200}?\br="([A-Z]+)(\d+)"[^<>]{0,200}(?<!\/)>/g;
 // Spreadsheet programs keep 15 significant digits. Further digits are floating-point error.
 const SIGNIFICANT_DIGIT_COUNT = 15;
 

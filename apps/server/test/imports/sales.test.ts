@@ -46,6 +46,16 @@ it.each([
   expect(await getOnHand()).toBe(expected);
 });
 
+it('uses the new offset on the day that daylight saving time ends', async () => {
+  const { admin } = await startSalesStore({ timeZone: 'America/New_York' });
+
+  await importSales(admin, ['Date,SKU,Qty', '2029-11-04 10:00,B-1,1']);
+
+  expect(await pullRows(admin, 'stock_movements')).toMatchObject([
+    { occurredAt: '2029-11-04T15:00:00.000Z' },
+  ]);
+});
+
 it('lists a row that matches no product', async () => {
   const { admin } = await startSalesStore();
 

@@ -1,8 +1,8 @@
 import { auth, authErrors } from './auth';
 import { common, commonErrors, validation } from './common';
 import { countErrors, counts } from './counts';
-import { labels } from './labels';
 import { importErrors, imports } from './imports';
+import { labels } from './labels';
 import { orderErrors, orders } from './orders';
 import { productErrors, products } from './products';
 import { reorder } from './reorder';
@@ -20,8 +20,8 @@ export const en = {
   auth,
   common,
   counts,
-  labels,
   imports,
+  labels,
   orders,
   products,
   reorder,

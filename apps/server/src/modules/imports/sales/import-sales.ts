@@ -63,7 +63,7 @@ async function importSale(
   }
 
   const assessment = ledger.assessSale(record);
-  const day = calendar.getDayRange(saleDate);
+  const day = calendar.getDay(saleDate);
   const wasCountedThatDay =
     lastCountedAt !== null && lastCountedAt >= day.start && lastCountedAt <= day.end;
   // Without a time of day, it is unknown whether the count already reflects the sale.

@@ -54,9 +54,7 @@ export async function loadSalesLedger(
         sql`${importedSales.saleDate} = any(${sql.param(dates)})`,
       ),
     );
-  const previousDayEnd = new Date(
-    Date.parse(calendar.getDayRange(firstDate).start) - 1,
-  ).toISOString();
+  const previousDayEnd = new Date(Date.parse(calendar.getDay(firstDate).start) - 1).toISOString();
   const movements = await createRowReader(transaction, actor.storeId).readMovementsAfter(
     previousDayEnd,
   );

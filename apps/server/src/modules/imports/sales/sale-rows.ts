@@ -133,7 +133,7 @@ function resolveSaleTime(
 
   const soldAt = isoTime && calendar.getTimestamp(date, isoTime);
   if (!soldAt) throw new RowError('invalid_date', { field: 'time', value: timeText });
-  const { start, end } = calendar.getDayRange(date);
+  const { start, end } = calendar.getDay(date);
   return { saleDate: soldAt >= start && soldAt <= end ? date : calendar.getDate(soldAt), soldAt };
 }
 

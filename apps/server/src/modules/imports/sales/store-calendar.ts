@@ -1,8 +1,16 @@
-import { DateTime } from 'luxon';
+import { DateTime, FixedOffsetZone, type Zone } from 'luxon';
+
+interface CalendarDay {
+  /** The timestamps of the day's first and last millisecond. */
+  start: string;
+  end: string;
+  /** A fixed offset, which converts much faster, unless the offset changes during the day. */
+  zone: Zone;
+}
 
 /** Converts between timestamps and the calendar dates of one time zone. */
 export class StoreCalendar {
-  private readonly rangesByDate = new Map<string, DayRange>();
+  private readonly daysByDate = new Map<string, CalendarDay>();
 
   constructor(private readonly timeZone: string) {}
 
@@ -12,25 +20,19 @@ export class StoreCalendar {
 
   /** Returns null if `isoTime` is out of range. An offset in `isoTime` overrides the time zone. */
   getTimestamp(date: string, isoTime: string): string | null {
-    return DateTime.fromISO(`${date}T${isoTime}`, { zone: this.timeZone }).toUTC().toISO();
+    const { zone } = this.getDay(date);
+    return DateTime.fromISO(`${date}T${isoTime}`, { zone }).toUTC().toISO();
   }
 
-  getDayRange(date: string): DayRange {
-    let range = this.rangesByDate.get(date);
-    if (!range) {
-      const day = DateTime.fromISO(date, { zone: this.timeZone });
-      range = {
-        start: day.toJSDate().toISOString(),
-        end: day.endOf('day').toJSDate().toISOString(),
-      };
-      this.rangesByDate.set(date, range);
-    }
-    return range;
-  }
-}
+  getDay(date: string): CalendarDay {
+    const cachedDay = this.daysByDate.get(date);
+    if (cachedDay) return cachedDay;
 
-/** The first and the last millisecond of a day. */
-interface DayRange {
-  start: string;
-  end: string;
+    const start = DateTime.fromISO(date, { zone: this.timeZone });
+    const end = start.endOf('day');
+    const zone = start.offset === end.offset ? FixedOffsetZone.instance(start.offset) : start.zone;
+    const day = { start: start.toJSDate().toISOString(), end: end.toJSDate().toISOString(), zone };
+    this.daysByDate.set(date, day);
+    return day;
+  }
 }
