@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastOverlay } from '@/components';
-import { createI18n } from '@/i18n';
+import { LanguageProvider } from '@/i18n/LanguageProvider';
 import { SessionRouter } from '@/navigation/SessionRouter';
 import type { Services } from '@/platform/services';
 import { ServicesContext } from '@/platform/ServicesContext';
@@ -15,11 +14,10 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 
 export function App({ services }: { services: Services }): ReactNode {
   const [stores] = useState(() => createAppStores(services));
-  const [i18n] = useState(createI18n);
   return (
     <ServicesContext value={services}>
       <AppStoresContext value={stores}>
-        <I18nextProvider i18n={i18n}>
+        <LanguageProvider>
           <GestureHandlerRootView>
             <SafeAreaProvider>
               <KeyboardProvider>
@@ -38,7 +36,7 @@ export function App({ services }: { services: Services }): ReactNode {
               </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
-        </I18nextProvider>
+        </LanguageProvider>
       </AppStoresContext>
     </ServicesContext>
   );

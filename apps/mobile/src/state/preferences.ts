@@ -1,14 +1,20 @@
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LanguagePreference } from '@/i18n/languages';
 import type { SettingsStorage } from '@/platform/services';
 
 /** Settings of this phone, which are not synced. */
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
+  language: LanguagePreference;
   isScanSoundOn: boolean;
 }
 
-const DEFAULT_PREFERENCES: Preferences = { appearance: 'system', isScanSoundOn: true };
+const DEFAULT_PREFERENCES: Preferences = {
+  appearance: 'system',
+  language: 'system',
+  isScanSoundOn: true,
+};
 
 export function createPreferencesStore(storage: SettingsStorage): StoreApi<Preferences> {
   return createStore<Preferences>()(

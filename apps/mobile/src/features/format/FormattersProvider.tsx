@@ -11,15 +11,16 @@ const FormattersContext = createContext<Formatters | null>(null);
 
 /** Shares one set of formatters, because constructing an `Intl` format is slow. */
 export function FormattersProvider({ children }: PropsWithChildren): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { languageTag, decimalSeparator } = useServices().locale;
   const { currency } = useAccount().store;
   const formatters = useMemo(
     () => ({
+      // Amounts follow the device, like its keypad. Dates contain words, so they follow the texts.
       ...createNumberFormatters(languageTag, currency, decimalSeparator),
-      ...createDateFormatters(languageTag, t),
+      ...createDateFormatters(i18n.language, t),
     }),
-    [languageTag, currency, decimalSeparator, t],
+    [languageTag, currency, decimalSeparator, i18n.language, t],
   );
   return <FormattersContext value={formatters}>{children}</FormattersContext>;
 }

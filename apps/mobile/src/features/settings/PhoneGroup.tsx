@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { GroupRow, IconTile, PickerSheet, SwitchRow, TitledRowGroup, useSheet } from '@/components';
 import { SYNC_STATE_ICONS, useSyncState } from '@/features/sync-status/useSyncState';
 import { useAppStores, usePreferences } from '@/state/AppStoresContext';
+import { LanguageRow } from './LanguageRow';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -31,6 +32,7 @@ export function PhoneGroup(): ReactNode {
           leading={<IconTile icon={SunMoon} />}
           onPress={appearanceSheet.open}
         />
+        <LanguageRow />
         <SwitchRow
           title={t('settings.scanSound')}
           leading={<IconTile icon={Volume2} />}

@@ -16,16 +16,16 @@ export const settingsRowDescribers: RowDescribers = {
     describeRow: ({ t, formatters }, store) => ({
       subject: store.name,
       fields: {
-        name: { label: t('sync.storeFields.name') },
-        currency: { label: t('sync.storeFields.currency') },
-        timeZone: { label: t('sync.storeFields.timeZone') },
+        name: { label: t('settings.store.name') },
+        currency: { label: t('common.currency') },
+        timeZone: { label: t('settings.store.timeZone') },
         salesSource: {
           label: t('imports.settings.salesSource'),
           formatValue: (source) =>
             t(`imports.settings.salesSources.${source === 'files' ? 'files' : 'app'}`),
         },
         defaultTaxRate: {
-          label: t('sync.storeFields.defaultTaxRate'),
+          label: t('settings.store.defaultTaxRate'),
           formatValue: (rate) => formatters.formatRate(String(rate)),
         },
       },

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
@@ -21,6 +20,7 @@ export const MOVEMENT_ICONS: Record<MovementKind, IconSource> = {
   refund: Undo2,
   receipt: PackageCheck,
   pickup: UserCheck,
+  supplierReturn: PackageMinus,
   count: ClipboardCheck,
   alreadyCounted: ClipboardCheck,
   quantitySet: Pencil,
@@ -31,17 +31,17 @@ export const MOVEMENT_ICONS: Record<MovementKind, IconSource> = {
 export function MovementRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const { t } = useTranslation();
   const { formatCountDelta, formatRecentTime } = useFormatters();
-  const { title, icon } = describeMovement(t, entry);
+  const kind = getMovementKind(entry);
   const orderName =
     entry.orderNumber === null ? entry.customerLabel : formatOrderName(t, entry.orderNumber);
   return (
     <GroupRow
-      title={title}
+      title={t(`stock.movements.${kind}`)}
       subtitle={joinDetails(
         formatRecentTime(entry.occurredAt),
         orderName ?? entry.note ?? entry.memberName,
       )}
-      leading={<IconTile icon={icon} />}
+      leading={<IconTile icon={MOVEMENT_ICONS[kind]} />}
       trailing={
         <Text variant="amount" color={entry.delta > 0 ? 'success' : 'text'}>
           {formatCountDelta(entry.delta)}
@@ -49,13 +49,4 @@ export function MovementRow({ entry }: { entry: HistoryEntry }): ReactNode {
       }
     />
   );
-}
-
-function describeMovement(
-  t: TFunction,
-  { reason, ...entry }: HistoryEntry,
-): { title: string; icon: IconSource } {
-  if (reason === 'supplier_return') return { title: t('returns.movement'), icon: PackageMinus };
-  const kind = getMovementKind({ ...entry, reason });
-  return { title: t(`stock.movements.${kind}`), icon: MOVEMENT_ICONS[kind] };
 }

@@ -8,6 +8,7 @@ export type MovementKind =
   | 'refund'
   | 'receipt'
   | 'pickup'
+  | 'supplierReturn'
   | 'count'
   | 'alreadyCounted'
   | 'quantitySet'
@@ -59,14 +60,14 @@ export function getMovementKind({
   delta,
   isCorrection,
   isReversal,
-}: Pick<HistoryEntry, 'delta' | 'isCorrection' | 'isReversal'> & {
-  reason: Exclude<HistoryEntry['reason'], 'supplier_return'>;
-}): MovementKind {
+}: Pick<HistoryEntry, 'reason' | 'delta' | 'isCorrection' | 'isReversal'>): MovementKind {
   switch (reason) {
     case 'receive':
       return 'receipt';
     case 'customer_pickup':
       return 'pickup';
+    case 'supplier_return':
+      return 'supplierReturn';
     case 'count_adjust':
       return isReversal ? 'alreadyCounted' : 'count';
     case 'sale_adjust':

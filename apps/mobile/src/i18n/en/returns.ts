@@ -17,7 +17,6 @@ export const returns = {
   steps: { draft: 'Draft', confirmed: 'Returned', credited: 'Credited' },
   startedOn: 'Started {{date}}',
   confirmedOn: 'Returned {{date}}',
-  movement: 'Returned to supplier',
   noLines: 'Nothing on this return yet',
   scanned: '{{title}} · {{qty, number}} on this return',
   receivedOn: 'Received {{date}}',

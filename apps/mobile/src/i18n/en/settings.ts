@@ -20,6 +20,8 @@ export const settings = {
   syncStatus: 'Sync status',
   appearance: 'Appearance',
   appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  systemLanguage: 'Automatic',
   scanSound: 'Scan sound',
   password: {
     title: 'Change password',

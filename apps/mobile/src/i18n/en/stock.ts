@@ -45,6 +45,7 @@ export const stock = {
     refund: 'Refunded',
     receipt: 'Received',
     pickup: 'Collected',
+    supplierReturn: 'Returned to supplier',
     count: 'Count',
     alreadyCounted: 'Already in the count',
     quantitySet: 'Quantity set',

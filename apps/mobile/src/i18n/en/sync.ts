@@ -69,10 +69,4 @@ export const sync = {
     restored: 'Value restored',
     isRestored: 'The replaced value is in use again.',
   },
-  storeFields: {
-    name: 'Store name',
-    currency: 'Currency',
-    defaultTaxRate: 'Default tax rate',
-    timeZone: 'Time zone',
-  },
 };

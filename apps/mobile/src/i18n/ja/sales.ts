@@ -1,0 +1,21 @@
+export const sales = {
+  title: '販売',
+  open: '販売・返金',
+  empty: '最初の商品をスキャン',
+  emptyHint: '在庫を更新します。お会計はレジで行ってください。',
+  clear: 'クリア',
+  total: '合計（税込）',
+  reservedWarning: '取り置き中',
+  stockWarning: '在庫数を超えています',
+  itemCount_other: '{{count, number}}点',
+  sale: {
+    label: '販売',
+    submit: '販売を記録 {{total}}',
+    done_other: '{{count, number}}点（{{total}}）を販売しました',
+  },
+  refund: {
+    label: '返金',
+    submit: '返金を記録 {{total}}',
+    done_other: '{{count, number}}点（{{total}}）を返金しました',
+  },
+};

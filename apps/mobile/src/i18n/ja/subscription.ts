@@ -1,0 +1,40 @@
+export const subscription = {
+  title: 'ご契約',
+  statuses: { active: '契約中', grace: '要更新', inactive: '終了' },
+  headings: {
+    active: 'ご契約は有効です',
+    grace: '更新の時期です',
+    inactive: 'ご契約が終了しました',
+  },
+  messages: {
+    admin: {
+      active: '更新は、アプリの外の店舗アカウントで行います。',
+      grace: '今はすべての機能を使えます。引き続き使うには、店舗アカウントで更新してください。',
+      inactive: 'データは削除されていません。変更を行うには、店舗アカウントで更新してください。',
+    },
+    staff: {
+      active: '更新は管理者が行います。',
+      grace: '今はすべての機能を使えます。管理者にお問い合わせください。',
+      inactive:
+        'データは削除されていませんが、変更には更新が必要です。管理者にお問い合わせください。',
+    },
+  },
+  store: '店舗',
+  status: '状態',
+  endDate: '終了日',
+  graceEndDate: '猶予期限',
+  unsentChanges_other:
+    '{{count, number}}件の変更がこの端末に保存されており、更新後に送信されます。',
+  howToRenew: '更新方法',
+  openStoreAccount: '店舗アカウントを開く',
+  checkAgain: '再確認',
+  afterRenewal: '更新が済んだら、「再確認」をタップしてください。',
+  confirmedActive: '確認しました。ご契約は有効です。',
+  notRenewed: '確認しました。まだ更新されていません。',
+  viewSavedData: '保存データを見る',
+  banners: {
+    grace: '{{date}}までにご契約を更新してください。',
+    inactive: '閲覧のみ：ご契約が終了しています。',
+    action: '詳細',
+  },
+};

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeServer } from '../../dev/fake-server';
+import { createFakeServices } from '../fakes/fake-services';
+import { pressButton, pressControl, renderApp } from '../support/render-app';
+
+describe('language', () => {
+  it('follows the device language', async () => {
+    const server = createFakeServer();
+    const locale = {
+      languageTag: 'ja-JP',
+      timeZone: 'Asia/Tokyo',
+      currency: 'JPY',
+      decimalSeparator: '.',
+    };
+
+    await renderApp({ server, services: createFakeServices({ fetch: server.fetch, locale }) });
+
+    expect(screen.getByRole('heading', { name: '在庫' })).toBeOnTheScreen();
+  });
+
+  it('follows the choice in Settings', async () => {
+    await renderApp();
+    await pressControl('tab', 'Settings');
+
+    await pressButton('Language');
+    await pressControl('radio', '日本語');
+
+    expect(screen.getByRole('heading', { name: '設定' })).toBeOnTheScreen();
+  });
+});
