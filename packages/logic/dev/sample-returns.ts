@@ -16,8 +16,11 @@ export function buildReturnLineInsert(
   return { table: 'return_lines', op: 'insert', payload };
 }
 
-export function buildReturnConfirmation(returnId: string, expectedQty: number): Mutation {
-  return { table: 'return_confirmations', op: 'insert', payload: { returnId, expectedQty } };
+export function buildReturnConfirmation(
+  returnId: string,
+  expectedLines: { id: string; qty: number }[],
+): Mutation {
+  return { table: 'return_confirmations', op: 'insert', payload: { returnId, expectedLines } };
 }
 
 export function buildReturnStatusUpdate(id: string, status: SupplierReturnStatus): Mutation {

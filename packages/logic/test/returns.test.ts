@@ -16,8 +16,10 @@ async function createReturnStore() {
   const insert = buildReturnInsert(store.supplierId);
   const returnId = insert.payload.id;
   await store.applyMutation(insert);
-  await store.applyMutation(buildReturnLineInsert(returnId, store.productId));
-  return { store, returnId, confirmation: buildReturnConfirmation(returnId, 2) };
+  const lineInsert = buildReturnLineInsert(returnId, store.productId);
+  await store.applyMutation(lineInsert);
+  const line = lineInsert.payload;
+  return { store, returnId, line, confirmation: buildReturnConfirmation(returnId, [line]) };
 }
 
 it('reduces onHand once for two confirmations', async () => {
@@ -37,18 +39,28 @@ it('rejects a confirmation that includes a reserved copy', async () => {
 });
 
 it('checks the sum of two lines for one product against the available copies', async () => {
-  const { store, returnId } = await createReturnStore();
-  await store.applyMutation(buildReturnLineInsert(returnId, store.productId, { qty: 4 }));
+  const { store, returnId, line } = await createReturnStore();
+  const lineInsert = buildReturnLineInsert(returnId, store.productId, { qty: 4 });
+  await store.applyMutation(lineInsert);
+  const confirmation = buildReturnConfirmation(returnId, [line, lineInsert.payload]);
 
-  expect(await store.getOutcome(buildReturnConfirmation(returnId, 6))).toBe(
-    'return_exceeds_available',
-  );
+  expect(await store.getOutcome(confirmation)).toBe('return_exceeds_available');
 });
 
-it('rejects a confirmation whose expectedQty differs', async () => {
-  const { store, returnId } = await createReturnStore();
+it("rejects a confirmation if a line's qty differs", async () => {
+  const { store, returnId, line } = await createReturnStore();
+  const confirmation = buildReturnConfirmation(returnId, [{ id: line.id, qty: 1 }]);
 
-  expect(await store.getOutcome(buildReturnConfirmation(returnId, 1))).toBe('return_changed');
+  expect(await store.getOutcome(confirmation)).toBe('return_changed');
+});
+
+it('rejects a confirmation if another product replaced a line with the same qty', async () => {
+  const { store, returnId, line, confirmation } = await createReturnStore();
+  const otherProduct = await store.createProduct({ onHand: 5 });
+  await store.applyMutation({ table: 'return_lines', op: 'delete', payload: { id: line.id } });
+  await store.applyMutation(buildReturnLineInsert(returnId, otherProduct.id));
+
+  expect(await store.getOutcome(confirmation)).toBe('return_changed');
 });
 
 it('keeps a later stock level when an earlier confirmation syncs', async () => {

@@ -68,13 +68,14 @@ function seedReturn(
 ): Promise<void> {
   const insert = buildReturnInsert(supplierId);
   const returnId = insert.payload.id;
-  const mutations: Mutation[] = [insert];
-  for (const { id, costPrice } of titles.map(getDemoProduct)) {
-    mutations.push(buildReturnLineInsert(returnId, id, { qty: RETURNED_QTY, unitCost: costPrice }));
-  }
-  if (status !== 'draft') {
-    mutations.push(buildReturnConfirmation(returnId, titles.length * RETURNED_QTY));
-  }
+  const lineInserts = titles
+    .map(getDemoProduct)
+    .map(({ id, costPrice }) =>
+      buildReturnLineInsert(returnId, id, { qty: RETURNED_QTY, unitCost: costPrice }),
+    );
+  const lines = lineInserts.map(({ payload }) => payload);
+  const mutations: Mutation[] = [insert, ...lineInserts];
+  if (status !== 'draft') mutations.push(buildReturnConfirmation(returnId, lines));
   if (status === 'credited') mutations.push(buildReturnStatusUpdate(returnId, status));
   const createdAt = addDays(store.now, -daysAgo);
   return applyMutations(store, { actor: store.admin, createdAt }, mutations);

@@ -5,9 +5,11 @@ import { createReturnLine } from '../support/returns';
 
 it('reduces onHand once for two concurrent confirmations', async () => {
   const { admin } = await startTestStore();
-  const { returnId, productId } = await createReturnLine(admin);
+  const { id, qty, returnId, productId } = await createReturnLine(admin);
   const pushConfirmation = () =>
-    pushItems(admin, [buildItem('return_confirmations', 'insert', { returnId, expectedQty: 2 })]);
+    pushItems(admin, [
+      buildItem('return_confirmations', 'insert', { returnId, expectedLines: [{ id, qty }] }),
+    ]);
 
   await Promise.all([pushConfirmation(), pushConfirmation()]);
 

@@ -8,7 +8,7 @@ import { MutationError } from '../mutations/mutation-error';
 import { calculateAvailableQty } from '../orders/customer-orders/rules';
 import { isReflectedInStockLevel, postStockMovement } from '../stock/stock-ledger';
 import { requireDraftReturn } from './line-handlers';
-import type { ReturnLine } from './tables';
+import { returnLineSchema, type ReturnLine } from './tables';
 
 /** Takes a return's copies out of stock. Confirming it again changes nothing. */
 export const insertReturnConfirmation = defineHandler({
@@ -16,10 +16,13 @@ export const insertReturnConfirmation = defineHandler({
   op: 'insert',
   payloadSchema: z.object({
     returnId: idSchema,
-    expectedQty: z.int().min(1).describe('The sum of `qty` that the administrator saw.'),
+    expectedLines: z
+      .array(returnLineSchema.pick({ id: true, qty: true }))
+      .min(1)
+      .describe('The lines that the administrator saw.'),
   }),
 
-  async apply(context, { returnId, expectedQty }) {
+  async apply(context, { returnId, expectedLines }) {
     requireAdmin(context, 'confirming a supplier return');
     const { unitOfWork, createdAt } = context;
     const supplierReturn = await requireRow(context, 'supplier_returns', returnId);
@@ -27,11 +30,12 @@ export const insertReturnConfirmation = defineHandler({
     await requireDraftReturn(context, returnId);
 
     const lines = await unitOfWork.findRows('return_lines', 'returnId', returnId);
-    const qty = lines.reduce((sum, line) => sum + line.qty, 0);
-    if (qty !== expectedQty) {
+    const expectedQtyById = new Map(expectedLines.map(({ id, qty }) => [id, qty]));
+    const hasChangedLine = lines.some(({ id, qty }) => expectedQtyById.get(id) !== qty);
+    if (hasChangedLine || lines.length !== expectedLines.length) {
       throw new MutationError(
         'return_changed',
-        `expectedQty is ${expectedQty}, but the lines total ${qty}`,
+        `expectedLines differ from the lines of return ${returnId}`,
       );
     }
 

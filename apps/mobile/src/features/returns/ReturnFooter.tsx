@@ -9,7 +9,7 @@ import { sumBy } from '@/features/orders/quantities';
 import { useAccount } from '@/features/session/AccountContext';
 import { useSession } from '@/features/session/SessionContext';
 import { useShowToast } from '@/state/AppStoresContext';
-import { buildReturnUpdate } from './return-mutations';
+import { buildReturnConfirmation, buildReturnUpdate } from './return-mutations';
 import type { ReturnDetail } from './return-queries';
 import { ShareReturnSheet } from './ShareReturnSheet';
 
@@ -61,11 +61,8 @@ function ConfirmReturnButton({ supplierReturn, canConfirm }: ReturnFooterProps):
   const { formatMoney } = useFormatters();
   const sheet = useSheet();
   const { id: returnId, supplier, lines } = supplierReturn;
-  const expectedQty = sumBy(lines, (line) => line.qty);
   const confirm = useAction(async () => {
-    await executeMutations([
-      { table: 'return_confirmations', op: 'insert', payload: { returnId, expectedQty } },
-    ]);
+    await executeMutations([buildReturnConfirmation(returnId, lines)]);
     sheet.close();
   }, 'inline');
 
@@ -74,7 +71,7 @@ function ConfirmReturnButton({ supplierReturn, canConfirm }: ReturnFooterProps):
       <Button label={t('returns.confirm')} isDisabled={!canConfirm} onPress={sheet.open} />
       <ConfirmSheet
         {...sheet.props}
-        title={t('returns.confirmTitle', { count: expectedQty })}
+        title={t('returns.confirmTitle', { count: sumBy(lines, (line) => line.qty) })}
         message={t('returns.confirmMessage', {
           credit: formatMoney(calculateReturnCredit(lines)),
           supplier: supplier.name,

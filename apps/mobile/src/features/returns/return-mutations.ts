@@ -36,6 +36,11 @@ export function buildReturnUpdate(
   };
 }
 
+export function buildReturnConfirmation(returnId: string, lines: readonly ReturnLine[]): Mutation {
+  const expectedLines = lines.map(({ id, qty }) => ({ id, qty }));
+  return { table: 'return_confirmations', op: 'insert', payload: { returnId, expectedLines } };
+}
+
 export function buildReturnLineUpdate(
   line: ReturnLine,
   values: Partial<Pick<ReturnLine, 'qty' | 'unitCost'>>,

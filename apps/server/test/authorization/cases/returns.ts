@@ -54,7 +54,7 @@ export const handlerCases: HandlerCase[] = [
     'return_confirmations',
     'insert',
     createReturnLine,
-    ({ returnId }) => ({ returnId, expectedQty: 2 }),
+    ({ id, qty, returnId }) => ({ returnId, expectedLines: [{ id, qty }] }),
     { staff: 'forbidden' },
   ),
 ];
