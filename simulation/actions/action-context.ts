@@ -113,16 +113,17 @@ export async function executeBuiltMutations(
  * Syncs and then sends a request, as the app does for an operation that needs a connection. The
  * request is sometimes sent twice, as it is after a lost response.
  */
-export async function runOnlineOperation(
+export async function runOnlineOperation<Result>(
   context: ActionContext,
-  sendRequest: (api: ApiClient) => Promise<unknown>,
-): Promise<void> {
+  sendRequest: (api: ApiClient) => Promise<Result>,
+): Promise<Result> {
   const { random, backend, phone, link } = context;
   requirePrecondition(link.condition === 'normal' && (await runReliableCycle(context, context)));
+  const api = createDirectClient(random.pickItem(backend.serverUrls), phone.account.token);
   try {
-    for (const serverUrl of backend.serverUrls.slice(random.pickInteger(0, 1))) {
-      await sendRequest(createDirectClient(serverUrl, phone.account.token));
-    }
+    const result = await sendRequest(api);
+    if (random.pickBoolean()) await sendRequest(api);
+    return result;
   } catch (error) {
     const isRefused = error instanceof ApiError && [403, 404, 409].includes(error.status ?? 0);
     throw isRefused ? new UnavailableActionError() : error;

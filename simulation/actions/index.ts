@@ -3,6 +3,7 @@ import { countEvent, type Simulation } from '../support/simulation';
 import { UnavailableActionError } from './action-context';
 import { countActions } from './counts';
 import { customerOrderActions } from './customer-orders';
+import { importActions } from './imports';
 import { productActions } from './products';
 import { purchaseOrderActions } from './purchase-orders';
 import { receiptActions } from './receipts';
@@ -20,6 +21,7 @@ const ACTIONS = [
   ...receiptActions,
   ...customerOrderActions,
   ...supplierReturnActions,
+  ...importActions,
   ...syncPanelActions,
 ];
 

@@ -1,14 +1,19 @@
-import {
-  buildFieldUpdate,
-  type OutboxItem,
-  type ReturnLine,
-  type SupplierReturn,
-} from '@spineout/logic';
+import type { OutboxItem, SupplierReturn } from '@spineout/logic';
 import { v7 as uuidV7 } from 'uuid';
-import { sumBy } from '@/features/orders/quantities';
+import {
+  buildReturnAddition,
+  buildReturnConfirmation,
+  buildReturnInsert,
+  buildReturnLineRemoval,
+  buildReturnLineUpdate,
+  buildReturnUpdate,
+} from '@/features/returns/return-mutations';
+import { findReturn, type ReturnDetail } from '@/features/returns/return-queries';
 import type { WeightedOptions } from '../support/random';
 import {
+  executeBuiltMutations,
   executeMutation,
+  pickCandidate,
   pickRow,
   pickSupplier,
   requireCopies,
@@ -20,9 +25,11 @@ import {
 
 const IS_DRAFT = "status = 'draft'";
 
-async function pickDraftLine(context: ActionContext): Promise<ReturnLine> {
+async function pickDraftReturn(context: ActionContext): Promise<ReturnDetail> {
   const { id } = await pickRow(context, 'supplier_returns', IS_DRAFT);
-  return pickRow(context, 'return_lines', 'returnId = ?', [id]);
+  const draft = await context.phone.database.read((executor) => findReturn(executor, id));
+  requirePrecondition(draft);
+  return draft;
 }
 
 async function updateReturn(
@@ -30,8 +37,8 @@ async function updateReturn(
   condition: string,
   values: Partial<Pick<SupplierReturn, 'reference' | 'status'>>,
 ): Promise<void> {
-  const payload = buildFieldUpdate(await pickRow(context, 'supplier_returns', condition), values);
-  await executeMutation(context, { table: 'supplier_returns', op: 'update', payload });
+  const supplierReturn = await pickRow(context, 'supplier_returns', condition);
+  await executeMutation(context, buildReturnUpdate(supplierReturn, values));
 }
 
 function findFirstConfirmation(
@@ -45,43 +52,32 @@ function findFirstConfirmation(
 
 const draftReturn: Action = async (context) => {
   await requireFewerRows(context, 1, 'supplier_returns', IS_DRAFT);
-  const payload = { id: uuidV7(), supplierId: (await pickSupplier(context)).id };
-  await executeMutation(context, { table: 'supplier_returns', op: 'insert', payload });
+  await executeMutation(context, buildReturnInsert(uuidV7(), (await pickSupplier(context)).id));
 };
 
 const addReturnLine: Action = async (context) => {
-  const { id: returnId } = await pickRow(context, 'supplier_returns', IS_DRAFT);
-  const { id: productId } = await pickRow(
-    context,
-    'products',
-    'NOT archived AND onHand > reserved',
-  );
-  const payload = { id: uuidV7(), returnId, productId, qty: 1, unitCost: 400 };
-  await executeMutation(context, { table: 'return_lines', op: 'insert', payload });
+  const draft = await pickDraftReturn(context);
+  const product = await pickRow(context, 'products', 'NOT archived AND onHand > reserved');
+  await executeBuiltMutations(context, (executor) => buildReturnAddition(executor, draft, product));
 };
 
 const editReturnLine: Action = async (context) => {
   const { random } = context;
+  const line = pickCandidate(context, (await pickDraftReturn(context)).lines);
   const values = { qty: random.pickInteger(1, 2), unitCost: random.pickInteger(100, 900) };
-  const payload = buildFieldUpdate(await pickDraftLine(context), values);
-  await executeMutation(context, { table: 'return_lines', op: 'update', payload });
+  await executeMutation(context, buildReturnLineUpdate(line, values));
 };
 
 const removeReturnLine: Action = async (context) => {
-  const { id } = await pickDraftLine(context);
-  await executeMutation(context, { table: 'return_lines', op: 'delete', payload: { id } });
+  const line = pickCandidate(context, (await pickDraftReturn(context)).lines);
+  await executeMutation(context, buildReturnLineRemoval(line).removal);
 };
 
 const confirmReturn: Action = async (context) => {
-  const { id: returnId } = await pickRow(context, 'supplier_returns', IS_DRAFT);
-  const lines = await context.phone.selectRows('return_lines', 'WHERE returnId = ?', [returnId]);
+  const { id: returnId, lines } = await pickDraftReturn(context);
   requirePrecondition(lines.length > 0);
   requireCopies(context, lines);
-  const item = await executeMutation(context, {
-    table: 'return_confirmations',
-    op: 'insert',
-    payload: { returnId, expectedQty: sumBy(lines, (line) => line.qty) },
-  });
+  const item = await executeMutation(context, buildReturnConfirmation(returnId, lines));
   // A second phone's confirmation of the same return is accepted, but records nothing.
   const isRecorded = (): boolean => findFirstConfirmation(context, returnId) === item;
   for (const { productId, qty } of lines) {

@@ -26,7 +26,8 @@ export async function checkPhysicalStock(
     if (!product || !observation) continue;
 
     const expectedOnHand = shelf.qty + calculateHumanError(shelf, observation);
-    expect(product.onHand, `onHand of ${productId}, against its shelf`).toBe(expectedOnHand);
+    const message = `onHand of ${productId}, against its shelf since ${observation.startTime}`;
+    expect(product.onHand, message).toBe(expectedOnHand);
     if (countObservations.includes(observation))
       countEvent(simulation, 'check.countLineAgainstShelf');
   }
