@@ -51,7 +51,11 @@ it.each([
   ['ONIX 2.1 in ISO-8859-1', iconv.encode(ONIX_21, 'latin1'), 'feed.xml'],
   ['ONIX 3.0 short tags in UTF-16', iconv.encode(ONIX_30_SHORT, 'utf-16'), 'feed.xml'],
   ['a short spreadsheet', CSV_HEADER + CSV_LINE, 'feed.csv'],
-  ['a long spreadsheet', CSV_HEADER + ',Untitled,,\n'.repeat(300) + CSV_LINE, 'feed.csv'],
+  [
+    'a spreadsheet whose first megabyte is ASCII',
+    CSV_HEADER + `,${'a'.repeat(400)},,\n`.repeat(3000) + CSV_LINE,
+    'feed.csv',
+  ],
   ['a gzipped Open Library dump', gzipSync(EDITION_LINE + AUTHOR_LINE), 'dump.txt.gz'],
 ])('imports a book from %s', async (_name, content, fileName) => {
   const server = await startTestServer();

@@ -194,6 +194,15 @@ it('shortens a list of authors above 500 characters', async () => {
   expect(report).toMatchObject({ createdCount: 1, shortenedAuthorCount: 1 });
 });
 
+it('reports a row that is not valid in the encoding', async () => {
+  const { admin } = await startTestStore();
+  const content = Buffer.from('Title\nBrontë\n', 'latin1');
+
+  const { body } = await uploadFile(admin, '/imports/products', content, { encoding: 'UTF-8' });
+
+  expect(body.rowErrors).toMatchObject([{ rowNumber: 2, errorCode: 'undecodable_text' }]);
+});
+
 it('uses the columns in options.mapping', async () => {
   const { admin } = await startTestStore();
 

@@ -27,11 +27,17 @@ export async function readFeed(
   if (prefix.startsWith('/type/')) return readOpenLibraryFeed(openFile(path).setEncoding('utf8'));
 
   const encoding =
-    requestedEncoding ?? XML_ENCODING_PATTERN.exec(prefix)?.[1] ?? detectEncoding(sample);
+    requestedEncoding ?? XML_ENCODING_PATTERN.exec(prefix)?.[1] ?? detectSampleEncoding(sample);
   const sampleText = iconv.decode(sample, encoding);
   const text = pipeStream(openFile(path), iconv.decodeStream(encoding));
   const isXml = sampleText.trimStart().startsWith('<');
   return isXml ? readOnixFeed(text) : readCsvFeed(text, sampleText, encoding);
+}
+
+/** Text beyond an ASCII `sample` need not be ASCII, so it is read as the superset UTF-8. */
+function detectSampleEncoding(sample: Buffer): string {
+  const encoding = detectEncoding(sample);
+  return encoding === 'ASCII' ? 'UTF-8' : encoding;
 }
 
 function openFile(path: string): Readable {
