@@ -13,6 +13,8 @@ export type SharedItem = { type: 'text'; text: string } | ({ type: 'file' } & Sh
 /** The simulated hardware. The controls and the stand-ins communicate through it. */
 export interface DeviceState {
   isOnline: boolean;
+  /** Overrides the `locale` URL parameter. */
+  languageTag: string | null;
   cameraPermission: CameraPermission;
   cameraSource: CameraSource;
   activeCameraViewCount: number;
@@ -34,6 +36,7 @@ export type DeviceStore = StoreApi<DeviceState>;
 
 const INITIAL_STATE: DeviceState = {
   isOnline: true,
+  languageTag: null,
   cameraPermission: 'granted',
   cameraSource: 'simulated',
   activeCameraViewCount: 0,

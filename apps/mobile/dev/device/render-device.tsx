@@ -1,5 +1,6 @@
 import type { Root } from 'react-dom/client';
 import { App } from '@/App';
+import { getDeviceLocale } from '../services/locale';
 import { createPreviewServices } from '../services/preview-services';
 import { connectFakeServer } from './connect-fake-server';
 import { createDeviceControls } from './device-controls';
@@ -16,14 +17,21 @@ export function renderDevice(root: Root): void {
   const services = createPreviewServices(options, store, serverFetch);
 
   document.documentElement.dataset.platform = options.platform;
-  document.documentElement.lang = options.locale;
   window.deviceControls = createDeviceControls(store);
   window.frameElement?.dispatchEvent(new Event('deviceready'));
 
-  root.render(
-    <>
-      <App services={services} />
-      <SystemBars />
-    </>,
-  );
+  function renderApp(languageTag: string): void {
+    document.documentElement.lang = languageTag;
+    root.render(
+      <>
+        <App services={{ ...services, locale: getDeviceLocale(languageTag) }} />
+        <SystemBars />
+      </>,
+    );
+  }
+
+  renderApp(options.locale);
+  store.subscribe(({ languageTag }, previousState) => {
+    if (languageTag !== previousState.languageTag) renderApp(languageTag ?? options.locale);
+  });
 }

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type { CameraPermission } from '@/platform/camera';
 import type {} from '../../../dev/device/device-controls';
 import type { CameraSource } from '../../../dev/device/device-store';
+import type { ForcedFailure } from '../../../dev/fake-server';
 
 export interface Credentials {
   email: string;
@@ -60,6 +61,15 @@ export function createDevice(page: Page) {
     async setCameraSource(source: CameraSource) {
       const controls = await getControls();
       await controls.evaluate(({ setCameraSource }, value) => setCameraSource(value), source);
+    },
+    async setLanguageTag(languageTag: string | null) {
+      const controls = await getControls();
+      await controls.evaluate(({ store }, state) => store.setState(state), { languageTag });
+    },
+    /** Applies to a device that was opened with `server: 'fake'`. */
+    async setForcedFailure(forcedFailure: ForcedFailure | null) {
+      const controls = await getControls();
+      await controls.evaluate(({ store }, state) => store.setState(state), { forcedFailure });
     },
     async getSharedItems() {
       return (await getState()).sharedItems;

@@ -1,12 +1,10 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
+import { createDevice } from '../../e2e/support/device';
 import { expect, test as endToEndTest } from '../../e2e/support/fixtures';
+import { DEFAULT_VIEWPORT, getVariants, type Variant } from './variants';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../../../screenshots');
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
 
 export const DEMO_ADMIN = { email: 'admin@spineout.example', password: 'spineout-demo' };
 export const DEMO_STAFF = { email: 'staff@spineout.example', password: 'spineout-demo' };
@@ -25,23 +23,44 @@ export const test = endToEndTest.extend({
   },
 });
 
-/** Waits for `visibleText`, then saves the screen at both sizes in both color schemes. */
+/** Waits for `visibleText`, then saves the screen in each variant. */
 export async function captureScreen(page: Page, name: string, visibleText: string | RegExp) {
   await expect(page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible();
   // A phone has no hover state.
   await page.mouse.move(0, 0);
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await waitForRender(page);
-      const variant = `${test.info().project.name}-${colorScheme}-${viewport.width}`;
-      await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`),
-        animations: 'disabled',
-      });
-    }
+  for (const variant of getVariants(test.info().project.name)) {
+    await captureVariant(page, name, variant);
   }
+  await page.setViewportSize(DEFAULT_VIEWPORT);
+  await waitForRender(page);
+}
+
+async function captureVariant(page: Page, name: string, variant: Variant) {
+  const { viewport, colorScheme, languageTag, fontScale } = variant;
+  const { setLanguageTag } = createDevice(page);
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  if (languageTag) await setLanguageTag(languageTag);
+  const styleTag = fontScale && (await page.addStyleTag({ content: buildFontScaleCss(fontScale) }));
+  await waitForRender(page);
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`),
+    animations: 'disabled',
+  });
+  if (styleTag) await styleTag.evaluate((element: Element) => element.remove());
+  if (languageTag) await setLanguageTag(null);
+}
+
+/**
+ * react-native-web has no font scale. Decoration and the iOS tab bar are excluded, as on a phone,
+ * where they set `allowFontScaling={false}`.
+ */
+function buildFontScaleCss(fontScale: number) {
+  return `
+    [dir='auto']:not(input, textarea, [aria-hidden='true'] *, [role='tab']:has(svg) *) {
+      zoom: ${fontScale};
+    }
+    input, textarea { font-size: ${16 * fontScale}px !important; }`;
 }
 
 /** A size or scheme change takes a media event, a React render and a list layout to settle. */
