@@ -2,7 +2,6 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { createApiClient, getResponseData } from '@/api/api-client';
 import type { ApiError } from '@/api/api-error';
-import { getDatabaseFileName } from '@/database/open-database';
 import type { Services } from '@/platform/services';
 import {
   clearCredentials,
@@ -11,6 +10,7 @@ import {
   type Credentials,
 } from './credentials';
 import { openSession, type Session } from './session';
+import { deleteStoreCopies, registerStoreCopy } from './store-copies';
 
 export type SignOutReason = 'requested' | 'expired' | 'storeDeleted';
 
@@ -20,7 +20,7 @@ export type SessionState =
   | { status: 'signedIn'; session: Session }
   | { status: 'failed'; error: unknown };
 
-/** Starts and ends sessions. Only the `store_deleted` response deletes a member's database. */
+/** Starts and ends sessions. Only the `store_deleted` response deletes a database. */
 export class SessionManager {
   readonly store = createStore<SessionState>(() => ({ status: 'loading' }));
   private readonly transitionMutex = new Mutex();
@@ -41,6 +41,7 @@ export class SessionManager {
   async startSession(token: string): Promise<void> {
     const api = createApiClient(this.services, { token });
     const { member, email } = await getResponseData(api.GET('/me'));
+    await registerStoreCopy(this.services.settingsStorage, member.id, member.storeId);
     await saveCredentials(this.services, { token, memberId: member.id, email });
     await this.restoreSession();
   }
@@ -83,9 +84,7 @@ export class SessionManager {
       this.store.setState({ status: 'signedOut', reason, email }, true);
       await clearCredentials(this.services);
       await session.database.close();
-      if (reason === 'storeDeleted') {
-        await this.services.databaseDriver.deleteDatabase(getDatabaseFileName(session.memberId));
-      }
+      if (reason === 'storeDeleted') await deleteStoreCopies(this.services, session.memberId);
     });
   }
 

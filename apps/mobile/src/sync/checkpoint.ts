@@ -33,3 +33,7 @@ export function saveCheckpoint(
 ): Promise<void> {
   return storage.setItem(getCheckpointKey(databaseId), JSON.stringify(checkpoint));
 }
+
+export function deleteCheckpoint(storage: SettingsStorage, databaseId: string): Promise<void> {
+  return storage.removeItem(getCheckpointKey(databaseId));
+}

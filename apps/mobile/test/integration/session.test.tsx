@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getDatabaseFileName } from '@/database/open-database';
+import { registerStoreCopy } from '@/state/store-copies';
+import { DEFAULT_SYNC_INTERVAL_MS } from '@/sync/sync-scheduler';
 import {
   createErrorResponse,
   createFakeServer,
@@ -14,7 +16,7 @@ import {
   setOnline,
   signIn,
 } from '../support/account-actions';
-import { pressButton, renderApp } from '../support/render-app';
+import { advanceTime, pressButton, renderApp } from '../support/render-app';
 
 function getHeading(name) {
   return screen.getByRole('heading', { name });
@@ -191,5 +193,42 @@ describe('store_deleted response', () => {
     const { deleteDatabase } = await receiveStoreDeleted();
 
     expect(deleteDatabase.mock.calls).toEqual([[getDatabaseFileName(MEMBER_IDS.admin)]]);
+  });
+
+  async function receiveStoreDeletedAfterStaffSession(staffStoreId?: string) {
+    const { server, services } = await renderApp({ role: null });
+    await signIn('staff');
+    await openSettings('Sign out', 'Sign out');
+    if (staffStoreId)
+      await registerStoreCopy(services.settingsStorage, MEMBER_IDS.staff, staffStoreId);
+    await signIn('admin');
+    const deleteDatabase = jest.spyOn(services.databaseDriver, 'deleteDatabase');
+    server.setFailure('storeDeleted');
+    await advanceTime(DEFAULT_SYNC_INTERVAL_MS);
+    return { deleteDatabase };
+  }
+
+  it('deletes the database of another member of the store', async () => {
+    const { deleteDatabase } = await receiveStoreDeletedAfterStaffSession();
+
+    expect(deleteDatabase).toHaveBeenCalledWith(getDatabaseFileName(MEMBER_IDS.staff));
+  });
+
+  it('keeps the database of a member of another store', async () => {
+    const { deleteDatabase } = await receiveStoreDeletedAfterStaffSession('other-store-id');
+
+    expect(deleteDatabase.mock.calls).toEqual([[getDatabaseFileName(MEMBER_IDS.admin)]]);
+  });
+
+  it('deletes the checkpoint', async () => {
+    const { server, services } = await renderApp({ role: null });
+    const setItem = jest.spyOn(services.settingsStorage, 'setItem');
+    await signIn('admin');
+    const [checkpointKey] = setItem.mock.calls.find(([key]) => key.startsWith('sync-checkpoint'));
+
+    server.setFailure('storeDeleted');
+    await advanceTime(DEFAULT_SYNC_INTERVAL_MS);
+
+    expect(await services.settingsStorage.getItem(checkpointKey)).toBeNull();
   });
 });
