@@ -12,14 +12,19 @@ import { StackNavigator } from './StackNavigator';
 /** Chooses between the sign-in screens and the signed-in app. */
 export function SessionRouter(): ReactNode {
   const { splashScreen } = useServices();
-  const { sessionManager } = useAppStores();
+  const { sessionManager, preferencesStore } = useAppStores();
   const state = useStore(sessionManager.store);
   const isLoading = state.status === 'loading';
 
   useEffect(() => {
-    if (isLoading) void sessionManager.restoreSession();
+    async function restoreState(): Promise<void> {
+      // Preferences load first, so that no screen appears in the wrong scheme or language.
+      await preferencesStore.persist.rehydrate();
+      await sessionManager.restoreSession();
+    }
+    if (isLoading) void restoreState();
     else void splashScreen.hide();
-  }, [isLoading, sessionManager, splashScreen]);
+  }, [isLoading, preferencesStore, sessionManager, splashScreen]);
 
   switch (state.status) {
     case 'loading':

@@ -1,14 +1,14 @@
 import { createContext, useContext } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import type { Services } from '@/platform/services';
-import { createPreferencesStore, type Preferences } from './preferences';
+import { createPreferencesStore, type Preferences, type PreferencesStore } from './preferences';
 import { SessionManager } from './session-manager';
 import { createToastStore, type Toast, type ToastState } from './toast';
 
 /** The state of one running app, which outlives its sessions. */
 export interface AppStores {
   sessionManager: SessionManager;
-  preferencesStore: StoreApi<Preferences>;
+  preferencesStore: PreferencesStore;
   toastStore: StoreApi<ToastState>;
 }
 

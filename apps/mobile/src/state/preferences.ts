@@ -1,5 +1,5 @@
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore, type Mutate, type StoreApi } from 'zustand/vanilla';
 import type { LanguagePreference } from '@/i18n/languages';
 import type { SettingsStorage } from '@/platform/services';
 
@@ -16,10 +16,14 @@ const DEFAULT_PREFERENCES: Preferences = {
   isScanSoundOn: true,
 };
 
-export function createPreferencesStore(storage: SettingsStorage): StoreApi<Preferences> {
+export type PreferencesStore = Mutate<StoreApi<Preferences>, [['zustand/persist', unknown]]>;
+
+/** The store holds the defaults until `persist.rehydrate` has loaded the saved values. */
+export function createPreferencesStore(storage: SettingsStorage): PreferencesStore {
   return createStore<Preferences>()(
     persist(() => DEFAULT_PREFERENCES, {
       name: 'preferences',
+      skipHydration: true,
       storage: createJSONStorage(() => storage),
     }),
   );

@@ -27,4 +27,15 @@ describe('language', () => {
 
     expect(screen.getByRole('heading', { name: '設定' })).toBeOnTheScreen();
   });
+
+  it('shows no screen until the saved preference has loaded', async () => {
+    const services = createFakeServices();
+    const { getItem } = services.settingsStorage;
+    services.settingsStorage.getItem = (key) =>
+      key === 'preferences' ? new Promise(() => undefined) : getItem(key);
+
+    await renderApp({ role: null, services });
+
+    expect(screen.queryByRole('button', { name: 'Sign in' })).toBeNull();
+  });
 });
