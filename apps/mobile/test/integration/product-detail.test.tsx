@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildStockedProduct,
   fillField,
@@ -34,6 +34,15 @@ describe('Product detail', () => {
 
     const [sale, reversal] = server.store.database.listRows('stock_movements').slice(-2);
     expect(reversal).toMatchObject({ delta: 1, occurredAt: sale.occurredAt });
+  });
+
+  it('records each of two rapid presses of Sell one', async () => {
+    await openProduct();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Sell one' }));
+    await pressButton('Sell one');
+
+    expect(screen.getByTestId('on-hand')).toHaveTextContent('1');
   });
 
   it('sets the quantity', async () => {

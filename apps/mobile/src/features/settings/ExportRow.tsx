@@ -53,7 +53,7 @@ export function ExportRow(): ReactNode {
         title={t('imports.exports.title')}
         subtitle={shareExport.isBusy ? t('imports.exports.preparing') : null}
         leading={<IconTile icon={Share} />}
-        onPress={menu.open}
+        onPress={shareExport.isBusy ? undefined : menu.open}
       />
       <MenuSheet
         {...menu.props}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, ConfirmSheet, Text, useSheet } from '@/components';
 import { useAction } from '@/features/errors/useAction';
+import { useErrorToast } from '@/features/errors/useErrorToast';
 import { OrderProductButton } from '@/features/orders/OrderProductButton';
 import { buildArchivedUpdate } from '@/features/products/product-mutations';
 import { useAccount } from '@/features/session/AccountContext';
@@ -20,15 +21,18 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
   const adjustSheet = useSheet();
   const recordMovements = useRecordMovements();
   const restore = useAction(() => executeMutations([buildArchivedUpdate(product.id, false)]));
+  const showError = useErrorToast();
   const reservedSheet = useSheet();
   const isFullyReserved = product.reserved > 0 && calculateAvailableQty(product) <= 0;
-  const sellOne = useAction(() => {
+
+  // Each press is a sale, even while a sync delays the previous write, so this avoids useAction.
+  function sellOne(): void {
     reservedSheet.close();
-    return recordMovements(
+    recordMovements(
       [{ productId: product.id, delta: -1, reason: 'sale_adjust' }],
       t('stock.soldOne'),
-    );
-  });
+    ).catch(showError);
+  }
 
   if (product.archived && isAdmin) {
     return <Button icon={ArchiveRestore} label={t('products.restore')} onPress={restore.run} />;
@@ -53,7 +57,7 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
       {canSell && (
         <Button
           label={t('stock.sellOne')}
-          onPress={isFullyReserved ? reservedSheet.open : sellOne.run}
+          onPress={isFullyReserved ? reservedSheet.open : sellOne}
         />
       )}
       <ConfirmSheet
@@ -61,7 +65,7 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
         title={t('orders.product.sellReservedTitle')}
         message={t('orders.product.sellReservedMessage')}
         confirmLabel={t('orders.product.sellReserved')}
-        onConfirm={sellOne.run}
+        onConfirm={sellOne}
       />
       <AdjustStockSheet {...adjustSheet.props} product={product} />
     </ButtonRow>

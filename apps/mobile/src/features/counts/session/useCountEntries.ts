@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useSession } from '@/features/session/SessionContext';
 import { buildIncrement } from '../count-mutations';
 
@@ -23,12 +23,14 @@ export interface CountEntries {
 /** Records this phone's entries in a count, and undoes them newest first. */
 export function useCountEntries(countId: string): CountEntries {
   const { executeMutations } = useSession();
-  const [entries, setEntries] = useState<CountEntry[]>([]);
+  // A ref, so that two presses of Undo before the next render take different entries.
+  const entriesRef = useRef<CountEntry[]>([]);
+  const [canUndo, setCanUndo] = useState(false);
   const [lastAction, setLastAction] = useState<LastAction | null>(null);
 
   return {
     lastAction,
-    canUndo: entries.length > 0,
+    canUndo,
 
     async addEntry(productId, increment, kind) {
       const items = await executeMutations([buildIncrement({ countId, productId, increment })]);
@@ -37,15 +39,16 @@ export function useCountEntries(countId: string): CountEntries {
         increment,
         occurredAt: item.createdAt,
       }));
-      setEntries((previousEntries) => previousEntries.concat(newEntries));
+      entriesRef.current.push(...newEntries);
+      setCanUndo(true);
       setLastAction({ productId, kind });
     },
 
     async undoEntry() {
-      const entry = entries.at(-1);
-      if (!entry) return;
       // The entry leaves the stack first, so that one which a recount has reset cannot block it.
-      setEntries((previousEntries) => previousEntries.filter((other) => other !== entry));
+      const entry = entriesRef.current.pop();
+      if (!entry) return;
+      setCanUndo(entriesRef.current.length > 0);
       await executeMutations([
         buildIncrement({ ...entry, countId, increment: -entry.increment, entryDelta: -1 }),
       ]);
