@@ -63,8 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.control,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radii.button,
   },
   primary: { flexGrow: 3, backgroundColor: colors.accent },
@@ -76,5 +75,5 @@ const useStyles = createThemedStyles((colors) => ({
   destructive: { backgroundColor: colors.errorFill },
   disabled: { backgroundColor: colors.track },
   label: { flexShrink: 1 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, columnGap: 10 },
 }));

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type ColorName } from '@/theme';
+import { spacing, useIsShortWindow, type ColorName } from '@/theme';
 import type { IconSource } from './Icon';
 import { IconTile } from './IconTile';
 import { VStack } from './Stack';
@@ -21,9 +21,10 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactNode {
+  const isShortWindow = useIsShortWindow();
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} size="large" color={iconColor} />
+    <View style={[styles.container, isShortWindow && styles.compact]}>
+      <IconTile icon={icon} size={isShortWindow ? 'medium' : 'large'} color={iconColor} />
       <VStack gap="sm" style={styles.column}>
         <Text role="heading" variant="figure" align="center">
           {title}
@@ -51,5 +52,6 @@ const styles = StyleSheet.create({
     gap: spacing.gutter,
     padding: spacing.gutter,
   },
+  compact: { gap: spacing.md, paddingVertical: spacing.sm },
   column: { width: '100%', maxWidth: 290 },
 });

@@ -10,7 +10,9 @@ interface FilterChipProps {
   /** A formatted number, shown after the label. */
   count?: string;
   icon?: IconSource;
-  isSelected: boolean;
+  /** `button` is for a chip that opens a sheet or enters text. */
+  role?: 'checkbox' | 'button';
+  isSelected?: boolean;
   onPress: () => void;
 }
 
@@ -18,7 +20,8 @@ export function FilterChip({
   label,
   count,
   icon,
-  isSelected,
+  role = 'checkbox',
+  isSelected = false,
   onPress,
 }: FilterChipProps): ReactNode {
   const styles = useStyles();
@@ -26,8 +29,8 @@ export function FilterChip({
   const detailColor = isSelected ? 'onAccent' : 'textSecondary';
   return (
     <Pressable
-      role="checkbox"
-      aria-checked={isSelected}
+      role={role}
+      aria-checked={role === 'checkbox' ? isSelected : undefined}
       onPress={onPress}
       style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
     >
@@ -68,11 +71,16 @@ export function FilterChipRow({ children }: PropsWithChildren): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
   pressed: { opacity: 0.7 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     minHeight: sizes.chip,
     paddingHorizontal: 14,

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type ColorName } from '@/theme';
 import { Icon } from './Icon';
-import { VStack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,21 +30,23 @@ export function GroupRow({
   const content = (
     <>
       {leading}
-      <VStack isFlexible>
-        <Text variant="rowTitle" color={titleColor}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="secondary" color="textSecondary">
-            {subtitle}
+      <View style={styles.texts}>
+        <View style={subtitle ? styles.titleWithSubtitle : styles.title}>
+          <Text variant="rowTitle" color={titleColor}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="secondary" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text color="textSecondary" numberOfLines={2} style={styles.value}>
+            {value}
           </Text>
         )}
-      </VStack>
-      {value !== undefined && (
-        <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      </View>
       {trailing}
     </>
   );
@@ -67,7 +68,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  value: { maxWidth: '50%' },
+  // A value that does not fit beside the title wraps below it.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  titleWithSubtitle: { flexGrow: 1, flexBasis: '50%' },
+  value: { flexShrink: 1 },
 });
 
 /** The layout of a row in a `RowGroup`, for rows with custom content. */

@@ -9,6 +9,7 @@ import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import type { TextAction } from './TextButton';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 export const TONE_ICONS: Record<StatusTone, IconSource> = {
   success: CircleCheck,
@@ -28,6 +29,7 @@ interface NoticeProps {
 /** A filled banner. */
 export function Notice({ tone, message, icon = TONE_ICONS[tone], action }: NoticeProps): ReactNode {
   const colors = useColors();
+  useAnnouncement(tone === 'error' ? message : undefined);
   const style = [styles.notice, { backgroundColor: colors[`${tone}Fill`] }];
   const content = (
     <>
@@ -52,7 +54,7 @@ export function Notice({ tone, message, icon = TONE_ICONS[tone], action }: Notic
     );
   }
   return (
-    <View accessible role="alert" aria-live="polite" style={style}>
+    <View accessible role="alert" style={style}>
       {content}
     </View>
   );

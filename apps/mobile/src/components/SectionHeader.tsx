@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { sizes } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import { HStack } from './Stack';
 import { Text } from './Text';
 import { TextButton, type TextAction } from './TextButton';
@@ -30,5 +30,5 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode 
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget, marginTop: -4, marginBottom: -4 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.md },
 });

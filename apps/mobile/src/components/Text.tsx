@@ -19,6 +19,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // This strategy avoids a last line of one word or one Japanese character.
+      lineBreakStrategyIOS="standard"
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -6,7 +6,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServices } from '@/platform/ServicesContext';
-import { sizes, spacing } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
@@ -33,7 +33,13 @@ export function TopBar({ title, dismissal = 'back', children }: TopBarProps): Re
       />
       <VStack isFlexible>
         {title !== undefined && (
-          <Text role="heading" variant="barTitle" align="center" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="barTitle"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

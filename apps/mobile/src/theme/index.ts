@@ -3,3 +3,4 @@ export * from './cover-palettes';
 export * from './metrics';
 export * from './theme';
 export * from './typography';
+export * from './useIsShortWindow';

@@ -82,7 +82,7 @@ describe('Stock list', () => {
   it('filters by location regardless of case', async () => {
     await renderStock();
 
-    await pressControl('checkbox', 'Location');
+    await pressButton('Location');
     await pressControl('radio', 'Window');
 
     expect(getListedTitles()).toEqual(['Dracula', 'Tote bag']);

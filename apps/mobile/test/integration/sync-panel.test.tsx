@@ -17,11 +17,11 @@ async function openPanelAfter(changeProduct) {
   await pressButton('Back');
   await pressButton('Sync: Offline');
 
-  async function reconnect() {
+  async function restoreConnection() {
     act(() => services.networkMonitor.setOnline(true));
     await advanceTime();
   }
-  return { server, product, reconnect };
+  return { server, product, restoreConnection };
 }
 
 function sellOne() {
@@ -35,15 +35,15 @@ async function moveToWindow() {
 }
 
 async function openPanelWithRejectedSale() {
-  const { server, product, reconnect } = await openPanelAfter(sellOne);
+  const { server, product, restoreConnection } = await openPanelAfter(sellOne);
   await server.store.applyMutations([
     { table: 'products', op: 'delete', payload: { id: product.id } },
   ]);
-  await reconnect();
+  await restoreConnection();
 }
 
 async function openPanelWithReplacedEdit() {
-  const { server, product, reconnect } = await openPanelAfter(moveToWindow);
+  const { server, product, restoreConnection } = await openPanelAfter(moveToWindow);
   await server.store.applyMutations([
     {
       table: 'products',
@@ -51,7 +51,7 @@ async function openPanelWithReplacedEdit() {
       payload: { id: product.id, changes: { location: 'Classics' } },
     },
   ]);
-  await reconnect();
+  await restoreConnection();
   return { server, product };
 }
 
@@ -63,19 +63,19 @@ describe('Sync panel', () => {
   });
 
   it('flags a change after 5 server errors', async () => {
-    const { server, reconnect } = await openPanelAfter(sellOne);
+    const { server, restoreConnection } = await openPanelAfter(sellOne);
     server.setFailure('serverError');
 
-    await reconnect();
+    await restoreConnection();
     await advanceTime(31_000);
 
     expect(screen.getByText('1 change couldn’t be sent')).toBeOnTheScreen();
   });
 
   it('sends a flagged change on Retry', async () => {
-    const { server, reconnect } = await openPanelAfter(sellOne);
+    const { server, restoreConnection } = await openPanelAfter(sellOne);
     server.setFailure('serverError');
-    await reconnect();
+    await restoreConnection();
     await advanceTime(31_000);
     server.setFailure(null);
 

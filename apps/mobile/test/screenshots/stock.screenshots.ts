@@ -9,7 +9,7 @@ test('stock list', async ({ openDevice }) => {
   await pressButton(page, 'Sort by');
   await captureScreen(page, 'stock-sort', 'Recently added');
   await pressButton(page, 'Close');
-  await page.getByRole('checkbox', { name: 'Location' }).click();
+  await pressButton(page, 'Location');
   await captureScreen(page, 'stock-locations', 'All locations');
   await pressButton(page, 'Close');
   await page.getByRole('checkbox', { name: 'Low stock' }).click();

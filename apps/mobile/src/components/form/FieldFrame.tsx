@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { createThemedStyles, radii, sizes } from '@/theme';
 import { HStack, VStack } from '../Stack';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -23,6 +24,7 @@ export function FieldFrame({
 }: FieldFrameProps): ReactNode {
   const styles = useStyles();
   const hasError = errorMessage !== undefined;
+  useAnnouncement(hasError ? `${label}, ${errorMessage}` : undefined);
   return (
     <VStack style={styles.field}>
       <Text aria-hidden variant="label">
@@ -32,7 +34,7 @@ export function FieldFrame({
         {children}
       </HStack>
       {hasError && (
-        <Text role="alert" aria-live="polite" variant="secondary" color="error">
+        <Text role="alert" variant="secondary" color="error">
           {errorMessage}
         </Text>
       )}

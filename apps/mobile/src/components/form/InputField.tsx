@@ -41,6 +41,7 @@ export function InputField({
     <FieldFrame label={label} hint={hint} errorMessage={errorMessage} isFocused={isFocused}>
       <ThemedTextInput
         aria-label={label}
+        accessibilityHint={errorMessage ?? hint}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useColors } from '@/theme';
 import { GroupRow } from '../GroupRow';
-import { Touchable } from '../Touchable';
 
 interface SwitchRowProps {
   title: string;
@@ -12,19 +11,18 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the control, so its switch only shows the state. */
+/** The whole row is the touch target. Screen readers and keyboards use its native switch. */
 export function SwitchRow({ title, leading, isOn, onChange }: SwitchRowProps): ReactNode {
   const colors = useColors();
-  const indicator = (
-    <View aria-hidden style={styles.indicator}>
-      <Switch value={isOn} color={colors.accent} />
-    </View>
-  );
   return (
-    <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
-      <GroupRow title={title} leading={leading} trailing={indicator} />
-    </Touchable>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)}>
+      <GroupRow
+        title={title}
+        leading={leading}
+        trailing={
+          <Switch aria-label={title} value={isOn} color={colors.accent} onValueChange={onChange} />
+        }
+      />
+    </Pressable>
   );
 }
-
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });

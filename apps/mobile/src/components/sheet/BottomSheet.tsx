@@ -14,7 +14,7 @@ import { useAndroidBackButton } from './useAndroidBackButton';
 export function BottomSheet(props: SheetPanelProps): ReactNode {
   const { isOpen, onClose } = props;
   const { toastStore } = useAppStores();
-  useSheetRegistration(isOpen);
+  const sheetId = useSheetRegistration(isOpen);
   useAndroidBackButton(isOpen, onClose);
 
   // The props of the last open render stay on screen during the exit animation.
@@ -39,7 +39,7 @@ export function BottomSheet(props: SheetPanelProps): ReactNode {
   if (!visibleProps) return null;
   return (
     <Portal>
-      <SheetPanel key={opening.count} {...visibleProps} isOpen={isOpen} />
+      <SheetPanel key={opening.count} {...visibleProps} isOpen={isOpen} sheetId={sheetId} />
     </Portal>
   );
 }

@@ -31,10 +31,8 @@ export function ConfirmSheet({
   ...sheetProps
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
-  return (
-    <BottomSheet {...sheetProps}>
-      <Text color="textSecondary">{message}</Text>
-      {children}
+  const footer = (
+    <>
       {!!errorMessage && <Notice tone="error" message={errorMessage} />}
       <Button
         label={confirmLabel}
@@ -47,6 +45,12 @@ export function ConfirmSheet({
         variant="secondary"
         onPress={sheetProps.onClose}
       />
+    </>
+  );
+  return (
+    <BottomSheet {...sheetProps} footer={footer}>
+      <Text color="textSecondary">{message}</Text>
+      {children}
     </BottomSheet>
   );
 }

@@ -3,6 +3,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useId,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -10,35 +11,46 @@ import {
 import { Portal } from 'react-native-paper';
 import { VStack } from '../Stack';
 
-const OpenSheetCountContext = createContext(0);
-const RegisterSheetContext = createContext<(() => () => void) | null>(null);
+/** In opening order, so the last id belongs to the top sheet. */
+const OpenSheetIdsContext = createContext<string[]>([]);
+const RegisterSheetContext = createContext<((sheetId: string) => () => void) | null>(null);
 
 /** Hosts one screen's sheets, and hides that screen from screen readers while one is open. */
 export function SheetHost({ children }: PropsWithChildren): ReactNode {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
-  const registerSheet = useCallback(() => {
-    setOpenSheetCount((count) => count + 1);
-    return () => setOpenSheetCount((count) => count - 1);
+  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
+  const registerSheet = useCallback((sheetId: string) => {
+    setOpenSheetIds((ids) => [...ids, sheetId]);
+    return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, []);
 
   return (
     <RegisterSheetContext value={registerSheet}>
-      <OpenSheetCountContext value={openSheetCount}>
+      <OpenSheetIdsContext value={openSheetIds}>
         <Portal.Host>
-          <VStack isFlexible collapsable={false} aria-hidden={openSheetCount > 0}>
+          <VStack isFlexible collapsable={false} aria-hidden={openSheetIds.length > 0}>
             {children}
           </VStack>
         </Portal.Host>
-      </OpenSheetCountContext>
+      </OpenSheetIdsContext>
     </RegisterSheetContext>
   );
 }
 
-export function useSheetRegistration(isOpen: boolean): void {
+/** Returns the sheet's id, which is registered with the host while `isOpen`. */
+export function useSheetRegistration(isOpen: boolean): string {
+  const sheetId = useId();
   const registerSheet = useContext(RegisterSheetContext);
-  useEffect(() => (isOpen ? registerSheet?.() : undefined), [isOpen, registerSheet]);
+  useEffect(
+    () => (isOpen ? registerSheet?.(sheetId) : undefined),
+    [isOpen, registerSheet, sheetId],
+  );
+  return sheetId;
 }
 
 export function useIsSheetOpen(): boolean {
-  return useContext(OpenSheetCountContext) > 0;
+  return useContext(OpenSheetIdsContext).length > 0;
+}
+
+export function useIsTopSheet(sheetId: string): boolean {
+  return useContext(OpenSheetIdsContext).at(-1) === sheetId;
 }

@@ -16,6 +16,8 @@ import { createThemedStyles, durationsMs, radii, sizes, spacing } from '@/theme'
 import { IconButton } from '../IconButton';
 import { HStack } from '../Stack';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
+import { useIsTopSheet } from './SheetHost';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -28,6 +30,8 @@ export interface SheetPanelProps extends SheetProps, PropsWithChildren {
   title: string;
   /** `list` gives the sheet its full height and no scroll view, for a virtualized list. */
   layout?: 'content' | 'list';
+  /** Stays visible below content that scrolls. */
+  footer?: ReactNode;
 }
 
 export function SheetPanel({
@@ -35,14 +39,18 @@ export function SheetPanel({
   onClose,
   title,
   layout = 'content',
+  footer,
+  sheetId,
   children,
-}: SheetPanelProps): ReactNode {
+}: SheetPanelProps & { sheetId: string }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const openFraction = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const isTopSheet = useIsTopSheet(sheetId);
+  useAnnouncement(title);
 
   useEffect(() => {
     const config = isOpen
@@ -66,7 +74,7 @@ export function SheetPanel({
   }));
 
   return (
-    <View aria-hidden={!isOpen} style={[styles.overlay, !isOpen && styles.inert]}>
+    <View aria-hidden={!isTopSheet} style={[styles.overlay, !isOpen && styles.inert]}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -110,11 +118,12 @@ export function SheetPanel({
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, !!footer && styles.contentAboveFooter]}
             >
               {children}
             </ScrollView>
           )}
+          {!!footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -151,4 +160,11 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+  contentAboveFooter: { paddingBottom: spacing.xs },
 }));

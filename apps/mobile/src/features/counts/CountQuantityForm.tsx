@@ -1,9 +1,9 @@
 import { MAX_STOCK_QTY } from '@spineout/logic';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { Button, Notice } from '@/components';
 import { useAction } from '@/features/errors/useAction';
 import { QuantityInput } from '@/features/forms/QuantityInput';
+import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useInputSchemas } from '@/features/forms/useInputSchemas';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
 
@@ -40,8 +40,7 @@ export function CountQuantityForm({
         enterKeyHint="done"
         onSubmitEditing={() => submit.run()}
       />
-      {submit.errorMessage !== null && <Notice tone="error" message={submit.errorMessage} />}
-      <Button label={submitLabel} isBusy={submit.isBusy} onPress={submit.run} />
+      <SubmitButton label={submitLabel} action={submit} />
     </>
   );
 }

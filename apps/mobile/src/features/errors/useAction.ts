@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShowToast } from '@/state/AppStoresContext';
 import { getErrorMessage } from './error-message';
+import { useErrorToast } from './useErrorToast';
 
 export interface Action<Arguments extends unknown[]> {
   /** Ignores calls while an earlier one is running, which protects against double taps. */
@@ -17,22 +17,21 @@ export function useAction<Arguments extends unknown[]>(
   errorDisplay: 'toast' | 'inline' = 'toast',
 ): Action<Arguments> {
   const { t } = useTranslation();
-  const showToast = useShowToast();
+  const showError = useErrorToast();
   const isRunningRef = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [lastError, setLastError] = useState<unknown>(null);
 
   async function runExclusively(actionArguments: Arguments): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsBusy(true);
-    setErrorMessage(null);
+    setLastError(null);
     try {
       await perform(...actionArguments);
     } catch (error) {
-      const message = getErrorMessage(t, error);
-      setErrorMessage(message);
-      if (errorDisplay === 'toast') showToast({ tone: 'error', message });
+      setLastError(error);
+      if (errorDisplay === 'toast') showError(error);
     } finally {
       isRunningRef.current = false;
       setIsBusy(false);
@@ -42,6 +41,6 @@ export function useAction<Arguments extends unknown[]>(
   return {
     run: (...actionArguments) => void runExclusively(actionArguments),
     isBusy,
-    errorMessage,
+    errorMessage: lastError === null ? null : getErrorMessage(t, lastError),
   };
 }

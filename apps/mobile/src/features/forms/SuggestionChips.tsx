@@ -24,7 +24,7 @@ export function SuggestionChips({ suggestions, text, onSelect }: SuggestionChips
   return (
     <FilterChipRow>
       {matches.map((match) => (
-        <FilterChip key={match} label={match} isSelected={false} onPress={() => onSelect(match)} />
+        <FilterChip key={match} label={match} role="button" onPress={() => onSelect(match)} />
       ))}
     </FilterChipRow>
   );

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerRow, RowGroup } from '@/components';
-import { DateField } from '@/components/form/DateField';
+import { DateField, PickerRow, RowGroup } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import type { SalesOptions, SalesReport } from './import-api';
 

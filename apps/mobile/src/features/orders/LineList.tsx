@@ -8,11 +8,11 @@ import {
   RowGroup,
   RowGroupCell,
   SectionHeader,
-  type TextAction,
+  SwipeToRemove,
   useListContentStyle,
   VStack,
+  type TextAction,
 } from '@/components';
-import { SwipeToRemove } from '@/components/SwipeToRemove';
 import { spacing } from '@/theme';
 
 const MAX_SHORT_LIST_LENGTH = 5;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, VStack } from '@/components';
-import { StatusSteps } from '@/components/StatusSteps';
+import { StatusSteps, Text, VStack } from '@/components';
 import type { ColorName } from '@/theme';
 
 interface OrderHeadingProps {

@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, ButtonRow, FieldRow, FormInput, Notice, Text } from '@/components';
+import { BottomSheet, Button, ButtonRow, FormInput, Notice, Text } from '@/components';
 import { joinDetails } from '@/features/format/join-details';
-import { useAccount } from '@/features/session/AccountContext';
+import { PriceRow } from './form/PriceFields';
 import { useBookPrefill } from './form/useBookPrefill';
 import { useProductForm } from './form/useProductForm';
 
@@ -36,7 +36,6 @@ function QuickCreateForm({
   onCreated,
 }: QuickCreateSheetProps & { code: string }): ReactNode {
   const { t } = useTranslation();
-  const { currency } = useAccount().store;
   const { form, save } = useProductForm({
     initialCode: code,
     initialLocation: location,
@@ -67,23 +66,7 @@ function QuickCreateForm({
         label={t('products.fields.author')}
         autoCapitalize="words"
       />
-      <FieldRow>
-        <FormInput
-          form={form}
-          name="retailPrice"
-          nextName="costPrice"
-          label={t('products.fields.retailPrice')}
-          unit={currency}
-          inputMode="decimal"
-        />
-        <FormInput
-          form={form}
-          name="costPrice"
-          label={t('products.fields.costPrice')}
-          unit={currency}
-          inputMode="decimal"
-        />
-      </FieldRow>
+      <PriceRow form={form} />
       {codeErrorMessage !== undefined && <Notice tone="error" message={codeErrorMessage} />}
       <ButtonRow>
         <Button variant="secondary" label={t('common.skip')} onPress={onClose} />

@@ -64,7 +64,7 @@ export function CodeEntryForm({
           ISBN_10_BODY_PATTERN.test(text) && (
             <FilterChip
               label={t('scanning.appendX')}
-              isSelected={false}
+              role="button"
               onPress={() => changeText(`${text}X`)}
             />
           )

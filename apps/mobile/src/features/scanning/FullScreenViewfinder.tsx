@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, ButtonRow, Page, Text, TopBar } from '@/components';
-import { createThemedStyles, radii, SHORT_WINDOW_HEIGHT, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, useIsShortWindow } from '@/theme';
 import { CameraPreview } from './CameraPreview';
 import { HardwareScannerInput } from './HardwareScannerInput';
 import { TorchButton } from './TorchButton';
@@ -33,7 +33,8 @@ export function FullScreenViewfinder({
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const frameWidth = Math.min(300, window.width * 0.72);
-  const hasRoomForFrame = !children || window.height >= SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
+  const hasRoomForFrame = !children || !isShortWindow;
 
   return (
     <Page>

@@ -1,8 +1,11 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { useServices } from '@/platform/ServicesContext';
 import { KeystrokeBuffer } from './keystroke-buffer';
 
 const REFOCUS_INTERVAL_MS = 250;
+// These types bypass a Japanese input method, which would consume Enter to confirm its composition.
+const KEYBOARD_TYPES = { ios: 'ascii-capable', android: 'visible-password' } as const;
 
 interface HardwareScannerInputProps {
   onScan: (text: string) => void;
@@ -18,6 +21,7 @@ export function HardwareScannerInput({
   onScan,
   shouldReclaimFocus = true,
 }: HardwareScannerInputProps): ReactNode {
+  const { platform } = useServices();
   const inputRef = useRef<TextInput>(null);
   const [buffer] = useState(() => new KeystrokeBuffer());
 
@@ -37,6 +41,7 @@ export function HardwareScannerInput({
       autoComplete="off"
       autoCorrect={false}
       caretHidden
+      keyboardType={KEYBOARD_TYPES[platform]}
       showSoftInputOnFocus={false}
       submitBehavior="submit"
       blurOnSubmit={false}

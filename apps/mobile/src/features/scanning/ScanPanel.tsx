@@ -7,9 +7,9 @@ import {
   ColorSchemeContext,
   createThemedStyles,
   radii,
-  SHORT_WINDOW_HEIGHT,
   sizes,
   spacing,
+  useIsShortWindow,
 } from '@/theme';
 import { CameraPreview } from './CameraPreview';
 import { TorchButton } from './TorchButton';
@@ -36,7 +36,7 @@ function ScanPanelContent({ scanInput, children }: ScanPanelProps): ReactNode {
   const window = useWindowDimensions();
   const remedy = useCameraRemedy(scanInput.camera);
   const { state } = scanInput.camera;
-  const minHeight = window.height < SHORT_WINDOW_HEIGHT ? 116 : 160;
+  const minHeight = useIsShortWindow() ? 116 : 160;
 
   return (
     <View style={[styles.panel, { minHeight }]}>

@@ -1,16 +1,17 @@
 import { isLowStock, type Product } from '@spineout/logic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { HStack, Pill, ProductCover, Text, VStack } from '@/components';
 import { joinDetails } from '@/features/format/join-details';
-import { SHORT_WINDOW_HEIGHT, spacing } from '@/theme';
+import { spacing, useIsShortWindow, type TextVariant } from '@/theme';
 
 const LONG_TITLE_LENGTH = 40;
+const VERY_LONG_TITLE_LENGTH = 80;
 
 export function ProductHero({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const imprint = joinDetails(product.publisher, product.category);
   return (
     <HStack gap="lg" style={styles.hero}>
@@ -23,11 +24,7 @@ export function ProductHero({ product }: { product: Product }): ReactNode {
           )}
           {product.archived && <Pill label={t('stock.filters.archived')} />}
         </HStack>
-        <Text
-          role="heading"
-          selectable
-          variant={product.title.length > LONG_TITLE_LENGTH ? 'smallFigure' : 'detailTitle'}
-        >
+        <Text role="heading" selectable variant={getTitleVariant(product.title)}>
           {product.title}
         </Text>
         {product.author !== null && <Text>{product.author}</Text>}
@@ -42,6 +39,12 @@ export function ProductHero({ product }: { product: Product }): ReactNode {
       </VStack>
     </HStack>
   );
+}
+
+/** A long title is smaller, so that the stock stays on screen. */
+function getTitleVariant(title: string): TextVariant {
+  if (title.length > VERY_LONG_TITLE_LENGTH) return 'rowTitle';
+  return title.length > LONG_TITLE_LENGTH ? 'smallFigure' : 'detailTitle';
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { Product } from '@spineout/logic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card, Text, VStack } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { getOnHandColor } from '@/features/products/product-display';
@@ -16,10 +16,12 @@ export function StockCard({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
   const { formatCount, formatDate } = useFormatters();
   const { location, lastCountedAt, reorderLevel } = product;
+  const { fontScale } = useWindowDimensions();
   const onHandText = formatCount(product.onHand);
   const locationWords = location?.split(' ') ?? [];
   const hasLongLocation =
-    locationWords.length > 2 || locationWords.some((word) => word.length > MAX_FIGURE_WORD_LENGTH);
+    locationWords.length > 2 ||
+    locationWords.some((word) => word.length * fontScale > MAX_FIGURE_WORD_LENGTH);
 
   return (
     <Card style={styles.card}>
@@ -30,7 +32,9 @@ export function StockCard({ product }: { product: Product }): ReactNode {
         <View style={styles.value}>
           <Text
             testID="on-hand"
-            variant={onHandText.length > MAX_MAIN_FIGURE_LENGTH ? 'figure' : 'mainFigure'}
+            variant={
+              onHandText.length * fontScale > MAX_MAIN_FIGURE_LENGTH ? 'figure' : 'mainFigure'
+            }
             color={getOnHandColor(product)}
           >
             {onHandText}
@@ -66,7 +70,7 @@ export function StockCard({ product }: { product: Product }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexDirection: 'row', gap: spacing.lg },
+  card: { flexDirection: 'row', gap: spacing.md },
   value: { flexGrow: 1, minHeight: textStyles.mainFigure.lineHeight, justifyContent: 'center' },
   divider: { width: sizes.border, backgroundColor: colors.border },
 }));

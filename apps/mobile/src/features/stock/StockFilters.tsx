@@ -55,6 +55,13 @@ export function StockFilters({ search, onChange }: StockFiltersProps): ReactNode
         }
       />
       <FilterChipRow>
+        <FilterChip
+          role="button"
+          icon={MapPin}
+          label={selectedLocation?.location ?? t('products.fields.location')}
+          isSelected={search.locationKey !== null}
+          onPress={locationSheet.open}
+        />
         {filters.map((filter) => (
           <FilterChip
             key={filter}
@@ -64,12 +71,6 @@ export function StockFilters({ search, onChange }: StockFiltersProps): ReactNode
             onPress={() => onChange({ ...search, filter })}
           />
         ))}
-        <FilterChip
-          icon={MapPin}
-          label={selectedLocation?.location ?? t('products.fields.location')}
-          isSelected={search.locationKey !== null}
-          onPress={locationSheet.open}
-        />
       </FilterChipRow>
 
       <PickerSheet

@@ -4,7 +4,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   GroupRow,
   IconTile,
@@ -18,7 +18,7 @@ import {
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { useAccount } from '@/features/session/AccountContext';
 import { useSyncState } from '@/features/sync-status/useSyncState';
-import { SHORT_WINDOW_HEIGHT, type StatusTone } from '@/theme';
+import { useIsShortWindow, type StatusTone } from '@/theme';
 
 const STATUS_STYLES: Record<SubscriptionStatus, { icon: IconSource; tone: StatusTone }> = {
   active: { icon: BadgeCheck, tone: 'success' },
@@ -32,7 +32,7 @@ export function SubscriptionSummary(): ReactNode {
   const { formatDate } = useFormatters();
   const { member, store, subscriptionStatus: status, isReadOnly } = useAccount();
   const { pendingCount } = useSyncState();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const { icon, tone } = STATUS_STYLES[status];
 
   return (

@@ -5,6 +5,7 @@ import { SectionHeader, Text, VStack } from '@/components';
 import { getErrorCodeMessage } from '@/features/errors/error-message';
 import { useAction } from '@/features/errors/useAction';
 import { joinDetails } from '@/features/format/join-details';
+import { useAccount } from '@/features/session/AccountContext';
 import { useSession } from '@/features/session/SessionContext';
 import { useShowToast } from '@/state/AppStoresContext';
 import { MAX_PUSH_ATTEMPTS } from '@/sync/outbox';
@@ -26,6 +27,7 @@ export function AttentionSection({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { executeMutations, syncScheduler } = useSession();
+  const { isReadOnly } = useAccount();
   const showToast = useShowToast();
   const applyRemedy = useAction(async (group: OutboxGroup, remedy: Remedy) => {
     if ('navigationAction' in remedy) {
@@ -59,10 +61,12 @@ export function AttentionSection({
               group.rejectedReason ?? getErrorCodeMessage(t, group.errorCode ?? 'unexpected')
             }
             actions={[
-              ...(group.remedies ?? []).map((remedy) => ({
-                label: remedy.label,
-                onPress: () => applyRemedy.run(group, remedy),
-              })),
+              ...(group.remedies ?? [])
+                .filter((remedy) => !isReadOnly || 'navigationAction' in remedy)
+                .map((remedy) => ({
+                  label: remedy.label,
+                  onPress: () => applyRemedy.run(group, remedy),
+                })),
               { label: t('sync.discard'), onPress: () => onDiscard(group) },
             ]}
           />

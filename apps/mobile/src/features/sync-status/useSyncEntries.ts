@@ -13,10 +13,10 @@ interface SyncEntries {
 }
 
 export function useSyncEntries(): UseQueryResult<SyncEntries> {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const formatters = useFormatters();
   return useLocalQuery({
-    queryKey: ['syncEntries'],
+    queryKey: ['syncEntries', i18n.language],
     tables: ['outbox_items', ...TABLE_NAMES],
     read: async (executor) => {
       const context = { executor, t, formatters };

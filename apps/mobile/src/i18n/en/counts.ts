@@ -65,7 +65,7 @@ export const counts = {
       search: 'Nothing in this list matches your search.',
     },
     entryKinds: { scan: 'Just scanned', quantity: 'Quantity set', undo: 'Undone' },
-    setHint: 'Tap or hold to set the number',
+    setHint: 'Tap to set the number',
     oneMore: 'One more',
     setQuantity: 'Set quantity',
     lastEntryLabel: 'Set quantity: {{title}}, {{qty}} counted',
@@ -163,9 +163,9 @@ export const counts = {
     label: 'Apply',
     title: 'Apply this count?',
     message_one:
-      'Stock changes for {{count, number}} title, {{amount}} at cost. This can’t be undone.',
+      'Net at cost: {{amount}}. Stock changes for {{count, number}} title, and this can’t be undone.',
     message_other:
-      'Stock changes for {{count, number}} titles, {{amount}} at cost. This can’t be undone.',
+      'Net at cost: {{amount}}. Stock changes for {{count, number}} titles, and this can’t be undone.',
     noChangeMessage: 'No stock figure changes, and the count is finished. This can’t be undone.',
     confirm: 'Apply to stock',
     done: 'Count applied',

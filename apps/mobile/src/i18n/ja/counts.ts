@@ -15,7 +15,7 @@ export const counts = {
   moveHere: '{{location}}に移動',
   moveHereHint: 'この棚卸の結果が在庫数になります。',
   empty: {
-    title: '実施中の棚卸はありません',
+    title: '実施中の棚卸なし',
     admin: '棚ひとつでも、店全体でも。営業しながら、電波がなくても棚卸できます。',
     staff: '管理者が棚卸を開始すると、ここに表示されます。',
   },
@@ -121,7 +121,7 @@ export const counts = {
     staffMessage: '差異の確認と在庫への反映は、管理者のみ行えます。',
     appliedTitle: '在庫を更新しました',
     appliedMessage: 'この棚卸の差異は管理者のみ確認できます。',
-    discardedTitle: 'この棚卸は破棄されました',
+    discardedTitle: '破棄された棚卸です',
     discardedMessage: '在庫は変更されていません。',
   },
   members: {
@@ -152,7 +152,7 @@ export const counts = {
   },
   apply: {
     label: '反映',
-    title: 'この棚卸を反映しますか？',
+    title: '棚卸を反映しますか？',
     message_other: '{{count, number}}点の在庫が変わります（原価 {{amount}}）。元には戻せません。',
     noChangeMessage: '在庫数は変わらず、棚卸が終了します。元には戻せません。',
     confirm: '在庫に反映',

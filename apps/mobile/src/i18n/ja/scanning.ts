@@ -26,7 +26,7 @@ export const scanning = {
       message: 'バーコードは端末内で読み取ります。画像の保存や送信は行いません。',
     },
     denied: {
-      title: 'カメラが許可されていません',
+      title: 'カメラの許可が必要です',
       message: '端末の設定でカメラを許可するか、下にコードを入力してください。',
     },
     noDevice: {

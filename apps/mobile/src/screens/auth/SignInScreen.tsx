@@ -2,7 +2,7 @@ import { emailSchema, passwordSchema } from '@spineout/logic';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 import {
@@ -21,16 +21,17 @@ import {
 import { EMAIL_INPUT_PROPS } from '@/features/auth/input-props';
 import { useStartSession } from '@/features/auth/useStartSession';
 import { useAction } from '@/features/errors/useAction';
+import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { useAppStores } from '@/state/AppStoresContext';
-import { SHORT_WINDOW_HEIGHT, spacing } from '@/theme';
+import { spacing, useIsShortWindow } from '@/theme';
 
 const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const sessionState = useStore(useAppStores().sessionManager.store);
   const { reason, email } =
     sessionState.status === 'signedOut' ? sessionState : { reason: null, email: '' };
@@ -72,8 +73,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           onSubmitEditing={() => signIn.run()}
         />
         <VStack gap="md" style={styles.actions}>
-          {signIn.errorMessage !== null && <Notice tone="error" message={signIn.errorMessage} />}
-          <Button label={t('auth.signIn')} isBusy={signIn.isBusy} onPress={signIn.run} />
+          <SubmitButton label={t('auth.signIn')} action={signIn} />
           <Button
             label={t('auth.haveCode')}
             variant="secondary"

@@ -2,8 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Product } from '@spineout/logic';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar } from 'react-native';
+import { AccessibilityInfo, StatusBar } from 'react-native';
 import { Button, useSheet } from '@/components';
+import { useFormatters } from '@/features/format/FormattersProvider';
+import { joinDetails } from '@/features/format/join-details';
 import { ArchivedProductSheet } from '@/features/products/ArchivedProductSheet';
 import { findProductByCode } from '@/features/products/product-queries';
 import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
@@ -20,6 +22,7 @@ import { ColorSchemeContext } from '@/theme';
 export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactNode {
   const { t } = useTranslation();
   const { database } = useSession();
+  const { formatCount } = useFormatters();
   const isFocused = useIsFocused();
   const codeSheet = useSheet();
   const searchSheet = useSheet();
@@ -36,6 +39,10 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactNode
   const cameraState = scanInput.camera.state;
 
   function openProduct(product: Product): void {
+    const onHandText = t('stock.onHandCount', { qty: formatCount(product.onHand) });
+    AccessibilityInfo.announceForAccessibility(
+      joinDetails(product.title, onHandText, product.location),
+    );
     navigation.navigate('ProductDetail', { productId: product.id });
   }
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { HStack, Page, PageScrollView, TextButton, useSheet, VStack, Wordmark } from '@/components';
 import { SignOutSheet } from '@/features/auth/SignOutSheet';
 import { RenewalActions } from '@/features/subscription/RenewalActions';
 import { SubscriptionSummary } from '@/features/subscription/SubscriptionSummary';
-import { SHORT_WINDOW_HEIGHT, spacing } from '@/theme';
+import { spacing, useIsShortWindow } from '@/theme';
 
 export function SubscriptionNoticeScreen({
   onViewSavedData,
@@ -13,7 +13,7 @@ export function SubscriptionNoticeScreen({
   onViewSavedData: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const signOutSheet = useSheet();
   return (
     <Page>

@@ -7,9 +7,7 @@ import { v7 as uuidV7 } from 'uuid';
 import { z } from 'zod';
 import {
   BottomSheet,
-  Button,
   FormInput,
-  Notice,
   PickerField,
   PickerSheet,
   Text,
@@ -18,6 +16,7 @@ import {
   type SheetProps,
 } from '@/components';
 import { useAction } from '@/features/errors/useAction';
+import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
 import { useLocations, useProductCounts } from '@/features/products/product-hooks';
 import { useSession } from '@/features/session/SessionContext';
@@ -82,8 +81,7 @@ function StartCountForm({ onStarted }: { onStarted: (countId: string) => void })
         selectTextOnFocus
         onSubmitEditing={() => start.run()}
       />
-      {start.errorMessage !== null && <Notice tone="error" message={start.errorMessage} />}
-      <Button label={t('counts.start.submit')} isBusy={start.isBusy} onPress={start.run} />
+      <SubmitButton label={t('counts.start.submit')} action={start} />
       <PickerSheet
         {...scopeSheet.props}
         title={t('counts.start.scope')}

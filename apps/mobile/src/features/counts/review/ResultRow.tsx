@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ProductCover, Text, Touchable, VStack } from '@/components';
+import { useWindowDimensions, View } from 'react-native';
+import { groupRowStyle, ProductCover, Text, Touchable, VStack } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
-import { spacing } from '@/theme';
 import { getVarianceColor } from '../count-display';
 import type { ResultEntry } from './result-entries';
 import { listResultNotes } from './result-notes';
@@ -48,23 +47,13 @@ export function ResultRow({ entry, onPress }: ResultRowProps): ReactNode {
 
   if (!onPress)
     return (
-      <View accessible style={styles.row}>
+      <View accessible style={groupRowStyle}>
         {content}
       </View>
     );
   return (
-    <Touchable onPress={() => onPress(entry)} style={styles.row}>
+    <Touchable onPress={() => onPress(entry)} style={groupRowStyle}>
       {content}
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
-});

@@ -6,29 +6,11 @@ import type { ProductForm } from './product-form-schema';
 
 export function PriceFields({ form }: { form: ProductForm }): ReactNode {
   const { t } = useTranslation();
-  const { currency } = useAccount().store;
   return (
     <>
       <VStack>
         <SectionHeader title={t('products.form.pricesSection')} />
-        <FieldRow>
-          <FormInput
-            form={form}
-            name="retailPrice"
-            nextName="costPrice"
-            label={t('products.fields.retailPrice')}
-            unit={currency}
-            inputMode="decimal"
-          />
-          <FormInput
-            form={form}
-            name="costPrice"
-            nextName="taxRate"
-            label={t('products.fields.costPrice')}
-            unit={currency}
-            inputMode="decimal"
-          />
-        </FieldRow>
+        <PriceRow form={form} nextName="taxRate" />
       </VStack>
       <FormInput
         form={form}
@@ -39,5 +21,36 @@ export function PriceFields({ form }: { form: ProductForm }): ReactNode {
         inputMode="decimal"
       />
     </>
+  );
+}
+
+export function PriceRow({
+  form,
+  nextName,
+}: {
+  form: ProductForm;
+  nextName?: 'taxRate';
+}): ReactNode {
+  const { t } = useTranslation();
+  const { currency } = useAccount().store;
+  return (
+    <FieldRow>
+      <FormInput
+        form={form}
+        name="retailPrice"
+        nextName="costPrice"
+        label={t('products.fields.retailPrice')}
+        unit={currency}
+        inputMode="decimal"
+      />
+      <FormInput
+        form={form}
+        name="costPrice"
+        nextName={nextName}
+        label={t('products.fields.costPrice')}
+        unit={currency}
+        inputMode="decimal"
+      />
+    </FieldRow>
   );
 }

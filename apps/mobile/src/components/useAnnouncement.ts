@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Makes a screen reader speak `message` when it changes. iOS ignores `aria-live`. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}

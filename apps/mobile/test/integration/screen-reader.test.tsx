@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { pressButtons, signIn } from '../support/account-actions';
+import { openCount } from '../support/count-fixtures';
+import {
+  buildStockedProduct,
+  pressButton,
+  pressControl,
+  renderApp,
+  scanCode,
+} from '../support/render-app';
+
+function getLastAnnouncement() {
+  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.lastCall?.[0];
+}
+
+describe('announcements', () => {
+  it('include the stock and location of a scanned product', async () => {
+    const { code, mutations } = buildStockedProduct({ title: 'Emma', onHand: 3, location: 'A1' });
+    const { services } = await renderApp({ mutations });
+    await pressButton('Scan');
+
+    await scanCode(services, code);
+
+    expect(getLastAnnouncement()).toBe('Emma · 3 on hand · A1');
+  });
+
+  it('include the title that a count has scanned', async () => {
+    const { services, dracula } = await openCount();
+
+    await scanCode(services, dracula.code);
+
+    expect(getLastAnnouncement()).toBe('Dracula');
+  });
+
+  it('include an unknown code in a count', async () => {
+    const { services } = await openCount();
+
+    await scanCode(services, '9780306406157');
+
+    expect(getLastAnnouncement()).toBe('Not in your stock yet');
+  });
+
+  it("include a field's error with its label", async () => {
+    await renderApp();
+
+    await pressButtons('Add product', 'Save product');
+
+    expect(getLastAnnouncement()).toBe('Title, Fill in this field.');
+  });
+
+  it('include a failed request', async () => {
+    const { server } = await renderApp({ role: null });
+    server.setFailure('unreachable');
+
+    await signIn('admin');
+
+    expect(getLastAnnouncement()).toMatch(/^Connection needed/);
+  });
+});
+
+it('hides a sheet that another sheet covers', async () => {
+  await renderApp();
+  await pressControl('tab', 'Counts');
+
+  await pressButtons('New count', /^What to count/);
+
+  expect(screen.queryByRole('button', { name: 'Start counting' })).toBeNull();
+});
