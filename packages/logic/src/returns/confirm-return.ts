@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../entities/fields';
+import { MAX_PAYLOAD_LINE_COUNT } from '../limits';
 import { defineHandler } from '../mutations/define-handler';
 import { deriveId } from '../mutations/derive-id';
 import { requireAdmin, requireRow } from '../mutations/guards';
@@ -19,6 +20,7 @@ export const insertReturnConfirmation = defineHandler({
     expectedLines: z
       .array(returnLineSchema.pick({ id: true, qty: true }))
       .min(1)
+      .max(MAX_PAYLOAD_LINE_COUNT)
       .describe('The lines that the administrator saw.'),
   }),
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, lineQtySchema, timestampSchema } from '../../entities/fields';
+import { MAX_PAYLOAD_LINE_COUNT } from '../../limits';
 import { defineHandler } from '../../mutations/define-handler';
 import { deriveId } from '../../mutations/derive-id';
 import { requireRow } from '../../mutations/guards';
@@ -13,7 +14,10 @@ import { requireActiveOrder } from './status';
 
 const payloadSchema = z.object({
   orderId: idSchema,
-  lines: z.array(z.object({ customerOrderLineId: idSchema, qty: lineQtySchema })).min(1),
+  lines: z
+    .array(z.object({ customerOrderLineId: idSchema, qty: lineQtySchema }))
+    .min(1)
+    .max(MAX_PAYLOAD_LINE_COUNT),
   occurredAt: timestampSchema.optional(),
 });
 

@@ -6,6 +6,7 @@ import {
   priceSchema,
   timestampSchema,
 } from '../../entities/fields';
+import { MAX_PAYLOAD_LINE_COUNT } from '../../limits';
 
 const lineSchema = z.object({
   productId: idSchema,
@@ -23,7 +24,7 @@ export const receiptPayloadSchema = z.object({
   /** Used only if `poId` is null. */
   supplierId: idSchema.nullable().default(null),
   invoiceNumber: nullableTextSchema.default(null),
-  lines: z.array(lineSchema).min(1),
+  lines: z.array(lineSchema).min(1).max(MAX_PAYLOAD_LINE_COUNT),
   /** Confirms quantities above `qtyOrdered`, and products that are not on the order. */
   allowOverReceipt: z.boolean().default(false),
   occurredAt: timestampSchema.optional(),
