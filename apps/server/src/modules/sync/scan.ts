@@ -1,6 +1,7 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
 import { buildSelectList, buildStoreCondition } from '../../database/row-reader';
+import { stores } from '../../database/schema';
 import { SCANNED_TABLES, type ScannedTable, type ScanPosition } from './cursor';
 import { historyConditions } from './history';
 
@@ -60,19 +61,26 @@ export async function countScanRows(snapshot: QueryExecutor, scan: Scan): Promis
 
 /** Finds the tables with rows in one query, because most pulls return rows of few tables. */
 async function listRemainingTables(snapshot: QueryExecutor, scan: Scan): Promise<ScannedTable[]> {
-  const firstTableIndex = scan.position ? SCANNED_TABLES.indexOf(scan.position.table) : 0;
-  const tables = SCANNED_TABLES.slice(firstTableIndex);
-
-  const subqueries = tables.flatMap((table) => {
-    const name = sql.identifier(table);
+  const minVersionFields: Record<string, SQL> = {};
+  for (const table of SCANNED_TABLES) {
     const condition = buildScanCondition(scan, table);
-    // Unlike exists, min is answered from the sync index instead of by a sequential scan.
-    return condition
-      ? sql`(select min(sync_version) from ${name} where ${condition}) as ${name}`
-      : [];
-  });
-  const { rows } = await snapshot.execute(sql`select ${sql.join(subqueries, sql`, `)}`);
-  return tables.filter((table) => rows[0]?.[table]);
+    if (!condition) continue;
+    // Unlike exists, min is answered from the sync index instead of by a sequential scan. The
+    // literal 0 lets a cached plan use that partial index.
+    minVersionFields[table] = sql`(
+      select min(sync_version) from ${sql.identifier(table)}
+      where ${condition} and sync_version > 0)`;
+  }
+
+  // Planning takes far longer than execution, so the statement is prepared.
+  const [minVersions] = await snapshot
+    .select(minVersionFields)
+    .from(stores)
+    .where(eq(stores.id, scan.storeId))
+    .prepare(`list_${scan.subset}_tables`)
+    .execute();
+  const firstTableIndex = scan.position ? SCANNED_TABLES.indexOf(scan.position.table) : 0;
+  return SCANNED_TABLES.slice(firstTableIndex).filter((table) => minVersions?.[table]);
 }
 
 async function selectRows(
