@@ -4,6 +4,7 @@ import { calculateRetryDelayMs } from './retry-delay';
 import type { CycleResult, SyncEngine } from './sync-engine';
 
 export const DEFAULT_SYNC_INTERVAL_MS = 30_000;
+export const COUNT_SYNC_INTERVAL_MS = 5_000;
 const WRITE_DEBOUNCE_MS = 400;
 
 /** Starts sync cycles after writes, on reconnection, on a timer and after failures. */
@@ -13,6 +14,7 @@ export class SyncScheduler {
   private unsubscribeNetwork: (() => void) | null = null;
   private isStarted = false;
   private hasUnsentWrite = false;
+  private hasLastCyclePushed = false;
   private serverErrorCount = 0;
   private otherErrorCount = 0;
 
@@ -38,6 +40,7 @@ export class SyncScheduler {
   /** Runs a cycle regardless of any backoff, for the foreground event and the user's Retry. */
   async syncNow(): Promise<CycleResult> {
     clearTimeout(this.timer);
+    this.hasLastCyclePushed = this.hasUnsentWrite;
     this.hasUnsentWrite = false;
     const result = await this.engine.runCycle();
     this.scheduleCycle(this.recordResult(result));
@@ -48,13 +51,13 @@ export class SyncScheduler {
   notifyWrite(): void {
     if (this.hasUnsentWrite) return;
     this.hasUnsentWrite = true;
-    if (!this.isBackingOff()) this.scheduleCycle(WRITE_DEBOUNCE_MS);
+    if (!this.isBackingOff() && this.isPushDue()) this.scheduleCycle(WRITE_DEBOUNCE_MS);
   }
 
   setIntervalMs(intervalMs: number): void {
     const isShorter = intervalMs < this.intervalMs;
     this.intervalMs = intervalMs;
-    if (isShorter && !this.isBackingOff()) this.scheduleCycle(0);
+    if ((isShorter || this.isPushDue()) && !this.isBackingOff()) this.scheduleCycle(0);
   }
 
   /** Updates the failure counts and returns the delay until the next cycle. */
@@ -67,7 +70,13 @@ export class SyncScheduler {
     this.serverErrorCount = 0;
     this.otherErrorCount = 0;
     if (hasMore) return 0;
-    return this.hasUnsentWrite ? WRITE_DEBOUNCE_MS : this.intervalMs;
+    return this.isPushDue() ? WRITE_DEBOUNCE_MS : this.intervalMs;
+  }
+
+  /** In a count, only the first scan after a pause is pushed at once. The timer sends the rest. */
+  private isPushDue(): boolean {
+    const isScanning = this.hasLastCyclePushed && this.intervalMs === COUNT_SYNC_INTERVAL_MS;
+    return this.hasUnsentWrite && !isScanning;
   }
 
   private isBackingOff(): boolean {

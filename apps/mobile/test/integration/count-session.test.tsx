@@ -71,6 +71,7 @@ describe('Count session', () => {
 
     fireEvent.press(screen.getByRole('button', { name: 'One more' }));
     await pressButton('One more');
+    await advanceTime(5_000);
 
     expect(getServerLine(emma).counted).toBe(3);
   });

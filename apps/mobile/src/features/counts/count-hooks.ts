@@ -5,7 +5,7 @@ import { useCallback } from 'react';
 import { selectRowById } from '@/database/row-reader';
 import { useSession } from '@/features/session/SessionContext';
 import { useLocalQuery } from '@/features/session/useLocalQuery';
-import { DEFAULT_SYNC_INTERVAL_MS } from '@/sync/sync-scheduler';
+import { COUNT_SYNC_INTERVAL_MS, DEFAULT_SYNC_INTERVAL_MS } from '@/sync/sync-scheduler';
 import {
   listFinishedCounts,
   listUnfinishedCounts,
@@ -13,7 +13,6 @@ import {
   type CountProgress,
 } from './count-queries';
 
-const COUNT_SYNC_INTERVAL_MS = 5_000;
 const EMPTY_PROGRESS: CountProgress = { lineCount: 0, countedLineCount: 0 };
 
 export function useCounts(): UseQueryResult<{ unfinished: Count[]; finished: Count[] }> {

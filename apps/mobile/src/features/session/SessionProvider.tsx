@@ -29,7 +29,8 @@ export function SessionProvider({ session, children }: SessionProviderProps): Re
   useEffect(() => {
     syncScheduler.start();
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void syncScheduler.syncNow();
+      // The background event sends the writes that wait for a timer, before the app is suspended.
+      if (appState === 'active' || appState === 'background') void syncScheduler.syncNow();
     });
     return () => {
       subscription.remove();

@@ -24,6 +24,16 @@ async function startScheduler(error = null) {
   return { scheduler, networkMonitor, cycleTimesMs };
 }
 
+/** Opens a count and scans at time 0, then advances to 1,000 ms. */
+async function startCountWithOneScan() {
+  const { scheduler, cycleTimesMs } = await startScheduler();
+  scheduler.setIntervalMs(5_000);
+  await jest.advanceTimersByTimeAsync(0);
+  scheduler.notifyWrite();
+  await jest.advanceTimersByTimeAsync(1_000);
+  return { scheduler, cycleTimesMs };
+}
+
 describe('SyncScheduler', () => {
   afterEach(() => Math.random.mockRestore());
 
@@ -44,6 +54,25 @@ describe('SyncScheduler', () => {
     await jest.advanceTimersByTimeAsync(1000);
 
     expect(cycleTimesMs).toEqual([0, 400]);
+  });
+
+  it('sends the first scan of a count after 400 ms and the next with the 5 s timer', async () => {
+    const { scheduler, cycleTimesMs } = await startCountWithOneScan();
+
+    scheduler.notifyWrite();
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(cycleTimesMs).toEqual([0, 0, 400, 5_400]);
+  });
+
+  it('sends an unsent scan when the count session closes', async () => {
+    const { scheduler, cycleTimesMs } = await startCountWithOneScan();
+    scheduler.notifyWrite();
+
+    scheduler.setIntervalMs(30_000);
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(cycleTimesMs).toEqual([0, 0, 400, 1_000]);
   });
 
   it('syncs on reconnection, and not while offline', async () => {
