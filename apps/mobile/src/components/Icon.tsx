@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors, type ColorName } from '@/theme';
 
@@ -12,11 +12,15 @@ interface IconProps {
 }
 
 /** A decorative icon. The control that contains it provides the accessible name. */
-export function Icon({ source: Glyph, size = 20, color = 'text' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  source: Glyph,
+  size = 20,
+  color = 'text',
+}: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} strokeWidth={1.9} />
     </View>
   );
-}
+});

@@ -21,5 +21,21 @@ export function createI18n(languageTag = 'en'): i18n {
     // React Native renders strings as text, so HTML escaping would corrupt titles.
     interpolation: { escapeValue: false },
   });
+  instance.services.formatter?.add('number', formatNumber);
   return instance;
+}
+
+const numberFormatsByKey = new Map<string, Intl.NumberFormat>();
+
+/** The key of i18next's own cache includes a text's other values, so it grows with every scan. */
+function formatNumber(
+  value: number,
+  languageTag: string | undefined,
+  { maximumFractionDigits }: Intl.NumberFormatOptions,
+): string {
+  const key = `${languageTag}/${maximumFractionDigits}`;
+  const numberFormat =
+    numberFormatsByKey.get(key) ?? new Intl.NumberFormat(languageTag, { maximumFractionDigits });
+  numberFormatsByKey.set(key, numberFormat);
+  return numberFormat.format(value);
 }

@@ -7,6 +7,7 @@ import { ProductScanPanel } from '@/features/scanning/ProductScanPanel';
 import { useAccount } from '@/features/session/AccountContext';
 import { spacing } from '@/theme';
 import { useCountSyncInterval } from '../count-hooks';
+import { LastEntryButtons } from './LastEntryButtons';
 import { LastEntryPanel } from './LastEntryPanel';
 import type { SessionLine, SessionSegment } from './session-queries';
 import { SessionLineList } from './SessionLineList';
@@ -74,9 +75,10 @@ export function CountSession({
         <LastEntryPanel
           count={count}
           lastAction={entries.lastAction}
-          entries={entries}
           onSetQuantity={setSelectedLine}
-        />
+        >
+          <LastEntryButtons productId={entries.lastAction.productId} entries={entries} />
+        </LastEntryPanel>
       )}
       <SetQuantitySheet
         count={count}

@@ -9,6 +9,9 @@ import { EmptyLineList } from './EmptyLineList';
 import { searchSessionLines, type SessionLine, type SessionSegment } from './session-queries';
 import { SessionLineRow } from './SessionLineRow';
 
+// Each scan moves every mounted row, so fewer rows than FlashList's default stay mounted.
+const DRAW_DISTANCE = 100;
+
 interface SessionLineListProps {
   count: Count;
   segment: SessionSegment;
@@ -45,6 +48,7 @@ export const SessionLineList = memo(function SessionLineList({
           renderItem={renderItem}
           ItemSeparatorComponent={PageRowSeparator}
           contentContainerStyle={{ paddingBottom: insets.bottom }}
+          drawDistance={DRAW_DISTANCE}
           onEndReached={loadMore}
           onEndReachedThreshold={2}
           keyboardShouldPersistTaps="handled"
