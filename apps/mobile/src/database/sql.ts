@@ -7,6 +7,11 @@ const PARAMETERS_PER_INSERT = 2_000;
 /** Follows a column name, and takes a JSON array as its one parameter. */
 export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
 
+/** Returns the GLOB pattern for any text that contains `term`. GLOB is faster than `instr`. */
+export function buildSubstringPattern(term: string): string {
+  return `*${term.replace(/[*?[]/g, '[$&]')}*`;
+}
+
 /** Runs a query whose result columns the caller declares as `Result`. */
 export async function selectAll<Result>(
   executor: SqlExecutor,
@@ -42,9 +47,8 @@ export async function insertValues(
   for (let start = 0; start < valueRows.length; start += chunkSize) {
     const chunk = valueRows.slice(start, start + chunkSize);
     const placeholders = chunk.map(() => rowPlaceholder).join();
-    await executor.execute(
-      `${insertClause} VALUES ${placeholders} ${conflictClause}`,
-      chunk.flat(),
-    );
+    // concat is several times faster than flat.
+    const parameters = ([] as SqlValue[]).concat(...chunk);
+    await executor.execute(`${insertClause} VALUES ${placeholders} ${conflictClause}`, parameters);
   }
 }

@@ -20,6 +20,8 @@ export interface CountLineResult {
   resultingOnHand: number;
 }
 
+export type LineVariance = Pick<CountLineResult, 'variance' | 'unitCost'>;
+
 /** Amounts are at cost, in minor units. `missingAmount` is 0 or negative. */
 export const varianceTotalsSchema = z.object({
   adjustedLineCount: z.int(),
@@ -67,7 +69,7 @@ export function hasLineResult(line: CountLine): line is CountLine & CountLineRes
   return line.outcome !== null;
 }
 
-export function calculateVarianceTotals(results: readonly CountLineResult[]): VarianceTotals {
+export function calculateVarianceTotals(results: readonly LineVariance[]): VarianceTotals {
   const totals = { adjustedLineCount: 0, missingAmount: 0, extraAmount: 0, netAmount: 0 };
   for (const { variance, unitCost } of results) {
     if (variance === 0) continue;

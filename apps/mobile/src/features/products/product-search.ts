@@ -1,6 +1,6 @@
 import { splitSearchTerms, type Product } from '@spineout/logic';
 import type { SqlExecutor } from '@/database/local-database';
-import { selectAll, selectOne } from '@/database/sql';
+import { buildSubstringPattern, selectAll, selectOne } from '@/database/sql';
 
 const FILTER_CONDITIONS = {
   all: 'NOT archived',
@@ -51,8 +51,9 @@ export function searchProducts(
   limit: number,
 ): Promise<ProductSummary[]> {
   const terms = splitSearchTerms(text);
-  const conditions = [...terms.map(() => 'instr(searchText, ?)'), FILTER_CONDITIONS[filter]];
-  const parameters = [...terms];
+  // The unary plus stops SQLite from compiling the statement again for each pattern.
+  const conditions = [...terms.map(() => '+searchText GLOB ?'), FILTER_CONDITIONS[filter]];
+  const parameters = terms.map(buildSubstringPattern);
   if (locationKey !== null) {
     conditions.push('locationKey = ?');
     parameters.push(locationKey);

@@ -1,9 +1,8 @@
-import { hasLineResult, type CountLine, type CountLineResult } from '@spineout/logic';
+import type { LineVariance } from '@spineout/logic';
 import { subMonths } from 'date-fns/subMonths';
 import type { SqlExecutor } from '@/database/local-database';
-import { selectRows } from '@/database/row-reader';
-import { IN_JSON_ARRAY, selectAll } from '@/database/sql';
-import type { LineProduct } from '@/features/orders/line-product';
+import { selectAll } from '@/database/sql';
+import { LINE_PRODUCT_COLUMNS, type LineProduct } from '@/features/orders/line-product';
 
 export const COUNT_REPORT_MONTH_COUNT = 12;
 
@@ -16,7 +15,7 @@ export interface AppliedCount {
 
 export interface CountDifferences extends AppliedCount {
   /** The lines with a variance, at the cost that applying the count froze. */
-  lines: (CountLine & CountLineResult & { product: LineProduct | undefined })[];
+  lines: (LineVariance & LineProduct)[];
 }
 
 export function listAppliedCounts(executor: SqlExecutor, today: Date): Promise<AppliedCount[]> {
@@ -34,18 +33,13 @@ export async function listCountDifferences(
 ): Promise<CountDifferences[]> {
   const counts: CountDifferences[] = [];
   for (const count of await listAppliedCounts(executor, today)) {
-    const rows = await selectRows(executor, 'count_lines', 'WHERE countId = ? AND variance <> 0', [
-      count.id,
-    ]);
-    const products = await selectAll<LineProduct & { id: string }>(
+    const lines = await selectAll<LineVariance & LineProduct>(
       executor,
-      `SELECT id, kind, code, title FROM products WHERE id ${IN_JSON_ARRAY}`,
-      [JSON.stringify(rows.map((row) => row.productId))],
+      `SELECT variance, unitCost, ${LINE_PRODUCT_COLUMNS}
+       FROM count_lines AS line JOIN products AS product ON product.id = productId
+       WHERE countId = ? AND variance <> 0`,
+      [count.id],
     );
-    const productsById = new Map(products.map((product) => [product.id, product]));
-    const lines = rows
-      .filter(hasLineResult)
-      .map((line) => ({ ...line, product: productsById.get(line.productId) }));
     counts.push({ ...count, lines });
   }
   return counts;

@@ -89,11 +89,11 @@ export function formatCountDifferencesCsv(
     t('common.currency'),
   ];
   const rows = counts.flatMap(({ name, appliedAt, lines }) =>
-    lines.map(({ product, variance, unitCost }) => [
+    lines.map(({ code, title, variance, unitCost }) => [
       name,
       formatCsvDate(appliedAt),
-      product?.code ?? null,
-      product?.title ?? null,
+      code,
+      title,
       variance,
       formatCsvAmount(unitCost, currency),
       formatCsvAmount(variance * unitCost, currency),
