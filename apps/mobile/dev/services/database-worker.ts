@@ -1,11 +1,12 @@
-import initializeSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import initializeSqlite, { type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 import type { SqlRow, SqlValue } from '@/platform/database-driver';
+import { WasmConnection } from './database-connection';
 
 // The database, its journal or WAL, and temporary files.
 const POOL_SLOTS_PER_DATABASE = 4;
 
-const databasesByFileName = new Map<string, Database>();
+const databasesByFileName = new Map<string, WasmConnection>();
 let pool: SAHPoolUtil;
 
 /** Resolves once the lock is acquired. The browser releases it when this worker terminates. */
@@ -18,7 +19,7 @@ function acquireLock(name: string): Promise<void> {
   });
 }
 
-function getDatabase(fileName: string): Database {
+function getDatabase(fileName: string): WasmConnection {
   const database = databasesByFileName.get(fileName);
   if (!database) throw new Error(`Database ${fileName} is not open`);
   return database;
@@ -39,12 +40,11 @@ const workerApi = {
     const database = new pool.OpfsSAHPoolDb(`/${fileName}`);
     // This file system has no shared memory, so WAL requires exclusive locking.
     database.exec('PRAGMA locking_mode = EXCLUSIVE');
-    databasesByFileName.set(fileName, database);
+    databasesByFileName.set(fileName, new WasmConnection(database));
   },
 
   executeStatement(fileName: string, sql: string, parameters: SqlValue[]): SqlRow[] {
-    const bindings = parameters.length > 0 ? parameters : undefined;
-    return getDatabase(fileName).selectObjects(sql, bindings) as SqlRow[];
+    return getDatabase(fileName).execute(sql, parameters);
   },
 
   closeDatabase(fileName: string): void {

@@ -1,6 +1,7 @@
 import type { TableName } from '@spineout/logic';
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import type { DatabaseConnection } from '@/platform/database-driver';
+import { ChangeNotifier, type ChangeListener } from './change-notifier';
 
 /** A synced table, or a table that exists only on the phone. */
 export type LocalTableName = TableName | 'outbox_items' | 'receipt_scans';
@@ -12,12 +13,18 @@ export interface Transaction extends SqlExecutor {
   markChanged: (table: LocalTableName) => void;
 }
 
-type ChangeListener = (changedTables: ReadonlySet<LocalTableName>) => void;
+const MAX_CONCURRENT_READ_COUNT = 8;
+const READ_WEIGHT = 1;
+const EXCLUSIVE_WEIGHT = MAX_CONCURRENT_READ_COUNT;
+const HIGH_PRIORITY = 1;
 
-/** Serializes all access to one SQLite connection. Operations must not call the network. */
+/**
+ * Guards one SQLite connection: reads overlap, so that SQLite's thread works while React renders,
+ * and a write runs alone. Operations must not call the network.
+ */
 export class LocalDatabase {
-  private readonly mutex = new Mutex();
-  private readonly listeners = new Set<ChangeListener>();
+  private readonly semaphore = new Semaphore(MAX_CONCURRENT_READ_COUNT);
+  private readonly notifier = new ChangeNotifier();
 
   constructor(
     private readonly connection: DatabaseConnection,
@@ -26,7 +33,16 @@ export class LocalDatabase {
   ) {}
 
   read<Result>(operation: (executor: SqlExecutor) => Promise<Result>): Promise<Result> {
-    return this.mutex.runExclusive(() => operation(this.connection));
+    return this.semaphore.runExclusive(() => operation(this.connection), READ_WEIGHT);
+  }
+
+  /** Like `read`, but runs before the queued operations, so the screen follows a burst of writes. */
+  readWithPriority<Result>(operation: (executor: SqlExecutor) => Promise<Result>): Promise<Result> {
+    return this.semaphore.runExclusive(
+      () => operation(this.connection),
+      READ_WEIGHT,
+      HIGH_PRIORITY,
+    );
   }
 
   /** Runs `operation` in one transaction and resolves after the commit. */
@@ -36,22 +52,25 @@ export class LocalDatabase {
       execute: (sql, parameters) => this.connection.execute(sql, parameters),
       markChanged: (table) => changedTables.add(table),
     };
-    const result = await this.mutex.runExclusive(() =>
-      runInTransaction(this.connection, () => operation(transaction)),
-    );
-    if (changedTables.size > 0) {
-      for (const listener of this.listeners) listener(changedTables);
+    this.notifier.startWrite();
+    try {
+      const result = await this.semaphore.runExclusive(
+        () => runInTransaction(this.connection, () => operation(transaction)),
+        EXCLUSIVE_WEIGHT,
+      );
+      this.notifier.addChangedTables(changedTables);
+      return result;
+    } finally {
+      this.notifier.finishWrite();
     }
-    return result;
   }
 
   subscribe(listener: ChangeListener): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.notifier.subscribe(listener);
   }
 
   close(): Promise<void> {
-    return this.mutex.runExclusive(() => this.connection.close());
+    return this.semaphore.runExclusive(() => this.connection.close(), EXCLUSIVE_WEIGHT);
   }
 }
 

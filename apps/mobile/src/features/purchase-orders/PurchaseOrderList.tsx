@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { calculatePurchaseTotals } from '@spineout/logic';
 import Package from 'lucide-react-native/icons/package';
 import { type ReactNode, useState } from 'react';
@@ -36,7 +36,6 @@ export function PurchaseOrderList(): ReactNode {
     queryKey: ['purchaseOrders', search],
     tables: PURCHASE_ORDER_TABLES,
     // The totals need every line, which is too slow to reread behind each scan in the editor.
-    isSubscribed: useIsFocused(),
     read: (executor, limit) => searchPurchaseOrders(executor, search, limit),
   });
 

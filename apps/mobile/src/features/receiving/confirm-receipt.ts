@@ -55,8 +55,8 @@ export async function confirmReceipt(
 
   const previousIds = await database.read(listReadyOrderIds);
   await executeMutations([mutation]);
-  await deleteDraftScans(database, draft.orderId);
   const readyIds = await database.read(listReadyOrderIds);
+  await deleteDraftScans(database, draft.orderId);
   return readyIds.filter((id) => !previousIds.includes(id));
 }
 

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { startOfToday } from 'date-fns/startOfToday';
 import type { LocalTableName, SqlExecutor } from '@/database/local-database';
@@ -10,7 +9,7 @@ interface DatedQueryOptions<Data> {
   read: (executor: SqlExecutor, today: Date) => Promise<Data>;
 }
 
-/** Reads an aggregate that depends on today's date. It pauses while its screen is covered. */
+/** Reads an aggregate that depends on today's date. */
 export function useDatedQuery<Data>({
   queryKey,
   tables,
@@ -22,6 +21,5 @@ export function useDatedQuery<Data>({
     tables,
     read: (executor) => read(executor, today),
     keepsPreviousData: true,
-    isSubscribed: useIsFocused(),
   });
 }

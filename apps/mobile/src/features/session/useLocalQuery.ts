@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import type { LocalTableName, SqlExecutor } from '@/database/local-database';
 import { useSession } from './SessionContext';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -21,28 +22,30 @@ interface LocalQueryOptions<Data> {
   read: (executor: SqlExecutor) => Promise<Data>;
   /** Shows the previous result while a changed `queryKey` loads. */
   keepsPreviousData?: boolean;
-  /** While false, a commit only marks the result as stale. Defaults to true. */
-  isSubscribed?: boolean;
 }
 
-/** Reads from the phone's database and stays current. */
+/**
+ * Reads from the phone's database and stays current. While the screen is covered, a commit only
+ * marks the result as stale, and the query runs when the screen regains the focus.
+ */
 export function useLocalQuery<Data>({
   queryKey,
   tables,
   read,
   keepsPreviousData,
-  isSubscribed = true,
 }: LocalQueryOptions<Data>): UseQueryResult<Data> {
   const { database } = useSession();
+  const isFocused = useIsScreenFocused();
   return useQuery({
     queryKey,
     meta: { tables },
     staleTime: Infinity,
-    subscribed: isSubscribed,
+    enabled: isFocused,
+    notifyOnChangeProps: isFocused ? undefined : [],
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     queryFn: ({ signal }) =>
-      database.read((executor) => {
-        // During a burst of writes, only the last queued read does any work.
+      database.readWithPriority((executor) => {
+        // Of the reads that wait for a long write, only the last does any work.
         if (signal.aborted) throw new Error('query was superseded before it started');
         return read(executor);
       }),

@@ -9,7 +9,6 @@ interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   tables: readonly LocalTableName[];
   read: (executor: SqlExecutor, limit: number) => Promise<Item[]>;
-  isSubscribed?: boolean;
 }
 
 export interface PagedQuery<Item> {
@@ -23,7 +22,6 @@ export function usePagedLocalQuery<Item>({
   queryKey,
   tables,
   read,
-  isSubscribed,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   const keyHash = hashKey(queryKey);
   const [paging, setPaging] = useState({ keyHash, limit: INITIAL_ROW_LIMIT });
@@ -33,7 +31,6 @@ export function usePagedLocalQuery<Item>({
     tables,
     read: (executor) => read(executor, limit),
     keepsPreviousData: true,
-    isSubscribed,
   });
 
   return {

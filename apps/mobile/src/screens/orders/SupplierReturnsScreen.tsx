@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { calculateReturnCredit, type Supplier } from '@spineout/logic';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -44,7 +43,6 @@ export function SupplierReturnsScreen({ navigation }: ScreenProps<'SupplierRetur
     queryKey: ['supplierReturns'],
     tables: RETURN_QUERY_TABLES,
     read: listReturns,
-    isSubscribed: useIsFocused(),
   });
   const createReturn = useAction(async (supplier: Supplier) => {
     const returnId = uuidV7();
