@@ -45,7 +45,10 @@ function createFileDriver(directory: string): DatabaseDriver {
   };
 }
 
-function createConnection(database: Database.Database, onClose?: () => void): DatabaseConnection {
+export function createConnection(
+  database: Database.Database,
+  onClose?: () => void,
+): DatabaseConnection {
   const statementsBySql = new Map<string, Database.Statement>();
   let isOpen = true;
   return {

@@ -51,5 +51,5 @@ export function createApiSession(token: string) {
     return rows;
   }
 
-  return { sendRequest, pushItems, pullRows };
+  return { token, sendRequest, pushItems, pullRows };
 }
