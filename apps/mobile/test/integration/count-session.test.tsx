@@ -85,6 +85,18 @@ describe('Count session', () => {
     expect(screen.getByRole('tab', { name: 'Not counted 2' })).toBeOnTheScreen();
   });
 
+  it('undoes one entry for each of two rapid presses of Undo', async () => {
+    const { services, emma, getServerLine } = await openCount();
+    await scanCode(services, emma.code);
+    await pressButton('One more');
+    await pressButton('One more');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+    await pressButton('Undo');
+
+    expect(getServerLine(emma).counted).toBe(1);
+  });
+
   it('sets the quantity after a long press', async () => {
     const { emma, getServerLine } = await openCount({ countedQtys: { emma: 2 } });
 

@@ -3,10 +3,9 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components';
-import { getErrorMessage } from '@/features/errors/error-message';
 import { useAction } from '@/features/errors/useAction';
+import { useErrorToast } from '@/features/errors/useErrorToast';
 import { useServices } from '@/platform/ServicesContext';
-import { useShowToast } from '@/state/AppStoresContext';
 import type { CountEntries } from './useCountEntries';
 
 interface LastEntryButtonsProps {
@@ -14,18 +13,16 @@ interface LastEntryButtonsProps {
   entries: CountEntries;
 }
 
+/** Both buttons accept a press while the previous one is being saved, which useAction would drop. */
 export function LastEntryButtons({ productId, entries }: LastEntryButtonsProps): ReactNode {
   const { t } = useTranslation();
   const { scanFeedback } = useServices();
-  const showToast = useShowToast();
-  const undo = useAction(entries.undoEntry);
+  const showError = useErrorToast();
 
-  // Unlike useAction, this accepts a press while the previous one is still being saved.
   function addOneMore(): void {
-    entries.addEntry(productId, 1, 'scan').then(
-      () => scanFeedback.playHaptic('success'),
-      (error: unknown) => showToast({ tone: 'error', message: getErrorMessage(t, error) }),
-    );
+    entries
+      .addEntry(productId, 1, 'scan')
+      .then(() => scanFeedback.playHaptic('success'), showError);
   }
 
   return (
@@ -35,7 +32,7 @@ export function LastEntryButtons({ productId, entries }: LastEntryButtonsProps):
         icon={Undo2}
         label={t('common.undo')}
         isDisabled={!entries.canUndo}
-        onPress={undo.run}
+        onPress={() => void entries.undoEntry().catch(showError)}
       />
       <Button icon={Plus} label={t('counts.session.oneMore')} onPress={addOneMore} />
     </ButtonRow>
