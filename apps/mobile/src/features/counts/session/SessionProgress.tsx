@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { HStack, Icon, ProgressTrack, Text, VStack } from '@/components';
 import { SYNC_STATE_ICONS, useSyncState } from '@/features/sync-status/useSyncState';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import { useCountProgress } from '../count-hooks';
 
 export const SessionProgress = memo(function SessionProgress({
@@ -41,7 +41,7 @@ function SyncIndicator(): ReactNode {
     <Pressable
       role="button"
       aria-label={t('sync.buttonLabel', { state })}
-      hitSlop={spacing.lg}
+
       onPress={() => navigation.navigate('SyncStatus')}
       style={({ pressed }) => [styles.indicator, pressed && styles.pressed]}
     >
@@ -55,6 +55,13 @@ function SyncIndicator(): ReactNode {
 
 const styles = StyleSheet.create({
   captions: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
-  indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  indicator: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    // The negative margin keeps a full touch target in a row of captions.
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.md,
+  },
   pressed: { opacity: 0.6 },
 });

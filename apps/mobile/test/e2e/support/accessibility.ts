@@ -1,0 +1,40 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+const MIN_TARGET_SIZE = 44;
+
+/** Returns axe's serious and critical violations in both color schemes, one line per element. */
+export async function findAxeViolations(page: Page) {
+  const violations: string[] = [];
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    const results = await new AxeBuilder({ page })
+      // This input takes the focus to receive a scanner's keystrokes, and is not a control.
+      .exclude('[data-testid="hardware-scanner-input"]')
+      // The default mode opens a second page for each run, to support iframes.
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
+    for (const { id, impact, nodes } of results.violations) {
+      if (impact !== 'serious' && impact !== 'critical') continue;
+      violations.push(...nodes.map((node) => `${colorScheme} ${id}: ${node.html}`));
+    }
+  }
+  return violations;
+}
+
+/** Returns the controls that are narrower or lower than `MIN_TARGET_SIZE`. */
+export function findSmallTargets(page: Page) {
+  return page
+    .getByRole('button')
+    .or(page.getByRole('tab'))
+    .or(page.getByRole('checkbox'))
+    .or(page.getByRole('radio'))
+    .evaluateAll(
+      (elements: HTMLElement[], minSize) =>
+        elements
+          .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
+          .map((element) => `target-size: ${element.ariaLabel ?? element.textContent}`),
+      MIN_TARGET_SIZE,
+    );
+}
