@@ -1,3 +1,4 @@
+import { buildProductInsert } from '@spineout/logic/dev/sample-rows';
 import { pressButton } from '../e2e/support/actions';
 import { captureScreen, DEMO_ADMIN, test } from './support/fixtures';
 
@@ -26,4 +27,18 @@ test('scanner without a camera', async ({ openDevice }) => {
   await captureScreen(page, 'scanner-denied', 'Camera access is off');
   await setCameraSource('none');
   await captureScreen(page, 'scanner-no-camera', 'No camera found');
+});
+
+test('archived code', async ({ openDevice, store }) => {
+  const insert = buildProductInsert();
+  const { id, code } = insert.payload;
+  await store.pushItems([
+    insert,
+    { table: 'products', op: 'update', payload: { id, changes: { archived: true } } },
+  ]);
+  const { page, signIn, scanCode } = await openDevice();
+  await signIn(store.admin);
+  await pressButton(page, 'Scan');
+  await scanCode(code);
+  await captureScreen(page, 'scanner-archived', /^Restore$/);
 });

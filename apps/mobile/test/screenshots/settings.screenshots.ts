@@ -93,6 +93,11 @@ test('subscription notice of an administrator', async ({ openDevice, store }) =>
   await pressSheetButton(page, 'Close');
   await pressButton(page, 'View saved data');
   await captureScreen(page, 'subscription-read-only', 'Middlemarch');
+  await pressButton(page, /^Middlemarch/);
+  await captureScreen(page, 'product-read-only', 'Retail');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Counts');
+  await captureScreen(page, 'counts-read-only', 'No count in progress');
 });
 
 test('subscription notice of a staff member', async ({ openDevice, store }) => {

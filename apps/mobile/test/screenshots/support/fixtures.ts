@@ -6,9 +6,6 @@ import { DEFAULT_VIEWPORT, getVariants, type Variant } from './variants';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../../../screenshots');
 
-export const DEMO_ADMIN = { email: 'admin@spineout.example', password: 'spineout-demo' };
-export const DEMO_STAFF = { email: 'staff@spineout.example', password: 'spineout-demo' };
-
 /** Opens devices in the style of the Playwright project, without animation. */
 export const test = endToEndTest.extend({
   openDevice: async ({ openDevice }, use, { project }) => {
@@ -24,8 +21,10 @@ export const test = endToEndTest.extend({
 });
 
 /** Waits for `visibleText`, then saves the screen in each variant. */
-export async function captureScreen(page: Page, name: string, visibleText: string | RegExp) {
-  await expect(page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible();
+export async function captureScreen(page: Page, name: string, visibleText?: string | RegExp) {
+  if (visibleText) {
+    await expect(page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible();
+  }
   // A phone has no hover state.
   await page.mouse.move(0, 0);
   for (const variant of getVariants(test.info().project.name)) {
@@ -70,4 +69,5 @@ function waitForRender(page: Page) {
   });
 }
 
+export { DEMO_ADMIN, DEMO_STAFF } from '../../e2e/support/demo-store';
 export { expect };
