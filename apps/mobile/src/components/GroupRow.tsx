@@ -83,3 +83,6 @@ const styles = StyleSheet.create({
 
 /** The layout of a row in a `RowGroup`, for rows with custom content. */
 export const groupRowStyle = styles.row;
+
+/** The layout of a row that spans the page. */
+export const pageRowStyle = { ...styles.row, paddingHorizontal: spacing.gutter };

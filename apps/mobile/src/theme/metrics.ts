@@ -21,6 +21,3 @@ export const sizes = {
 } as const;
 
 export const durationsMs = { sheetEnter: 260, sheetExit: 220, toast: 180 } as const;
-
-/** Below this window height, screens shrink or omit their decoration. */
-export const SHORT_WINDOW_HEIGHT = 700;

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { SHORT_WINDOW_HEIGHT } from './metrics';
+
+const SHORT_WINDOW_HEIGHT = 700;
 
 /** In a short window, screens shrink or omit their decoration. */
 export function useIsShortWindow(): boolean {

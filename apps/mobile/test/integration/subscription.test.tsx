@@ -9,10 +9,15 @@ import { advanceTime, buildStockedProduct, pressButton } from '../support/render
 
 const INACTIVE = { subscriptionStatus: 'inactive' };
 
-it('replaces the tabs with the notice while inactive', async () => {
+it('shows the notice while inactive', async () => {
   await renderAppWithStore(INACTIVE);
 
   expect(screen.getByRole('heading', { name: 'Your subscription has ended' })).toBeOnTheScreen();
+});
+
+it('shows no tab with the notice', async () => {
+  await renderAppWithStore(INACTIVE);
+
   expect(screen.queryAllByRole('tab')).toEqual([]);
 });
 
@@ -24,10 +29,15 @@ it("shows an administrator the server's renewal instructions", async () => {
   expect(screen.getByText('Renew from the Billing page of your store account.')).toBeOnTheScreen();
 });
 
-it('shows staff "Ask your administrator." instead of renewal instructions', async () => {
+it('shows staff "Ask your administrator."', async () => {
   await renderAppWithStore(INACTIVE, { role: 'staff' });
 
   expect(screen.getByText(/Ask your administrator\./)).toBeOnTheScreen();
+});
+
+it('shows staff no renewal instructions', async () => {
+  await renderAppWithStore(INACTIVE, { role: 'staff' });
+
   expect(screen.queryByRole('button', { name: 'How to renew' })).toBeNull();
 });
 
@@ -39,15 +49,17 @@ it('reports an unchanged status after Check again', async () => {
   expect(screen.getByText(/hasn’t been renewed yet/)).toBeOnTheScreen();
 });
 
-it('lists saved products under the read-only banner', async () => {
+it.each([
+  ['the banner', /^Read-only/],
+  ['saved products', /^Emma/],
+])('shows %s in read-only mode', async (_description, name) => {
   await renderAppWithStore(INACTIVE, {
     mutations: buildStockedProduct({ title: 'Emma' }).mutations,
   });
 
   await pressButton('View saved data');
 
-  expect(screen.getByRole('button', { name: /^Read-only/ })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Emma/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
 it('has no Scan button in read-only mode', async () => {

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { setOnline } from '../support/account-actions';
 import {
   advanceTime,
   buildStockedProduct,
@@ -11,17 +12,13 @@ import {
 async function openPanelAfter(changeProduct) {
   const product = buildStockedProduct({ title: 'Emma' });
   const { server, services } = await renderApp({ mutations: product.mutations });
-  act(() => services.networkMonitor.setOnline(false));
+  await setOnline(services, false);
   await pressButton(/^Emma/);
   await changeProduct();
   await pressButton('Back');
   await pressButton('Sync: Offline');
 
-  async function restoreConnection() {
-    act(() => services.networkMonitor.setOnline(true));
-    await advanceTime();
-  }
-  return { server, product, restoreConnection };
+  return { server, product, restoreConnection: () => setOnline(services, true) };
 }
 
 function sellOne() {

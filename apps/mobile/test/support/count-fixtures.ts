@@ -4,14 +4,8 @@ import {
   buildCountScan,
   buildCountStatusUpdate,
 } from '@spineout/logic/dev/sample-counts';
-import { act } from '@testing-library/react-native';
-import {
-  advanceTime,
-  buildStockedProduct,
-  pressButton,
-  pressControl,
-  renderApp,
-} from './render-app';
+import { setOnline } from './account-actions';
+import { buildStockedProduct, pressButton, pressControl, renderApp } from './render-app';
 
 /**
  * Opens a count of Classics, which holds 10 of Emma at cost 600 and 4 of Dracula at cost 500. Circe
@@ -53,9 +47,6 @@ export async function openCount({ role = 'admin', status = 'open', countedQtys =
     getServerCount: () => database.getRow('counts', countId),
     getServerLine: ({ id }) => database.getRow('count_lines', getCountLineId(countId, id)),
     getServerProduct: ({ id }) => database.getRow('products', id),
-    async setOnline(isOnline) {
-      act(() => services.networkMonitor.setOnline(isOnline));
-      await advanceTime();
-    },
+    setOnline: (isOnline) => setOnline(services, isOnline),
   };
 }

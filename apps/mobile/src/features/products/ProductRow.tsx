@@ -3,9 +3,17 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { HStack, Icon, Pill, ProductCover, Text, Touchable, VStack } from '@/components';
+import {
+  HStack,
+  Icon,
+  pageRowStyle,
+  Pill,
+  ProductCover,
+  Text,
+  Touchable,
+  VStack,
+} from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
-import { spacing } from '@/theme';
 import { getOnHandColor, getProductByline } from './product-display';
 import type { ProductSummary } from './product-search';
 
@@ -35,7 +43,7 @@ export const ProductRow = memo(function ProductRow({
     <Touchable
       aria-label={spokenParts.filter(Boolean).join(', ')}
       onPress={() => onPress(product.id)}
-      style={styles.row}
+      style={pageRowStyle}
     >
       <ProductCover product={product} />
       <VStack isFlexible>
@@ -77,13 +85,6 @@ export const ProductRow = memo(function ProductRow({
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: 10,
-  },
   stock: { alignItems: 'flex-end', maxWidth: '38%' },
   location: { maxWidth: '100%' },
   locationText: { flexShrink: 1 },

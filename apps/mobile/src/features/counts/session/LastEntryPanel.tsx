@@ -1,10 +1,9 @@
 import type { Count } from '@spineout/logic';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { VStack } from '@/components';
 import { useLocalQuery } from '@/features/session/useLocalQuery';
-import { createThemedStyles, radii, SHORT_WINDOW_HEIGHT, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing, useIsShortWindow } from '@/theme';
 import { LastEntrySummary } from './LastEntrySummary';
 import { findSessionLine, type SessionLine } from './session-queries';
 import type { LastAction } from './useCountEntries';
@@ -24,7 +23,7 @@ export function LastEntryPanel({
 }: LastEntryPanelProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const { data: line } = useLocalQuery({
     queryKey: ['sessionLine', count.id, productId],
     tables: ['count_lines', 'products'],

@@ -2,13 +2,11 @@ import { isInCountLocation, type Count } from '@spineout/logic';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { IconTile, ProductCover, Text, Touchable, VStack } from '@/components';
+import { IconTile, pageRowStyle, ProductCover, Text, Touchable, VStack } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
 import { getProductByline } from '@/features/products/product-display';
 import { useAccount } from '@/features/session/AccountContext';
-import { spacing } from '@/theme';
 import { formatMisplacement } from '../count-display';
 import type { SessionLine } from './session-queries';
 
@@ -49,7 +47,7 @@ export const SessionLineRow = memo(function SessionLineRow({
       isDisabled={isReadOnly}
       onPress={() => onPress(line)}
       onLongPress={() => onPress(line)}
-      style={styles.row}
+      style={pageRowStyle}
     >
       <ProductCover product={line} size="tiny" />
       <VStack isFlexible>
@@ -63,14 +61,4 @@ export const SessionLineRow = memo(function SessionLineRow({
       {isCounted ? <Text variant="figure">{qty}</Text> : <IconTile icon={Plus} />}
     </Touchable>
   );
-});
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: 10,
-  },
 });
