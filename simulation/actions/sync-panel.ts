@@ -19,7 +19,7 @@ async function buildRemedy(
     return receipt ? [receipt] : [];
   }
   if (item.table === 'customer_pickups' && errorCode !== 'already_collected') {
-    return buildPickupSales(executor, item);
+    return buildPickupSales(item);
   }
   if (item.table === 'count_lines') {
     const countIds = (await listUnfinishedCounts(executor)).map((count) => count.id);

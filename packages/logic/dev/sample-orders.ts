@@ -56,9 +56,9 @@ export function buildCustomerLineInsert(
 }
 
 export function buildPickupInsert(
-  line: { id: string; orderId: string },
+  { id, orderId, productId }: { id: string; orderId: string; productId: string },
   qty: number,
 ): Insert<'customer_pickups'> {
-  const payload = { orderId: line.orderId, lines: [{ customerOrderLineId: line.id, qty }] };
+  const payload = { orderId, lines: [{ customerOrderLineId: id, productId, qty }] };
   return { table: 'customer_pickups', op: 'insert', payload };
 }

@@ -96,12 +96,21 @@ describe('reservations', () => {
 });
 
 describe('pickups', () => {
-  it('decreases onHand once when two phones collect one order', async () => {
+  it('rejects the second pickup of one order', async () => {
     const store = await createOrderStore({ onHand: 3 });
     const line = await store.createCustomerLine();
     await store.applyMutation(buildPickupInsert(line, 1));
 
     expect(await store.getOutcome(buildPickupInsert(line, 1))).toBe('already_collected');
+  });
+
+  it('decreases onHand once when two phones collect one order', async () => {
+    const store = await createOrderStore({ onHand: 3 });
+    const line = await store.createCustomerLine();
+    await store.applyMutation(buildPickupInsert(line, 1));
+
+    await store.getOutcome(buildPickupInsert(line, 1));
+
     expect(store.getProduct()).toMatchObject({ onHand: 2, reserved: 0 });
   });
 

@@ -4,7 +4,7 @@ export const LANGUAGE_NAMES = { en: 'English', ja: '日本語' };
 export type Language = keyof typeof LANGUAGE_NAMES;
 export type LanguagePreference = Language | 'system';
 
-function getLanguage(languageTag: string): Language {
+export function getLanguage(languageTag: string): Language {
   return /^ja\b/.test(languageTag) ? 'ja' : 'en';
 }
 

@@ -77,18 +77,45 @@ it('asks before selling a reserved copy', async () => {
   expect(screen.getByText('Sell a reserved copy?')).toBeOnTheScreen();
 });
 
-it('explains a collection that another phone recorded first', async () => {
+describe('when another phone records the collection first', () => {
+  async function renderRepeatedPickup() {
+    const context = await renderCustomerOrder({ onHand: 3, customerQty: 1 });
+    await context.setOnline(false);
+    await pressButtons('Mark collected', 'Confirm collection', 'Back', /^Sync: /);
+    await context.server.store.applyMutations([buildPickupInsert(context.customerLine, 1)]);
+    await context.setOnline(true);
+    return context;
+  }
+
+  it('reduces onHand once', async () => {
+    const { listServerRows } = await renderRepeatedPickup();
+
+    expect(listServerRows('products')[0].onHand).toBe(2);
+  });
+
+  it('explains it in the sync panel', async () => {
+    await renderRepeatedPickup();
+
+    expect(
+      screen.getByText(/^Another phone already marked this order collected/),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('records a rejected pickup as a sale after another phone deleted its line', async () => {
   const { server, setOnline, customerLine, listServerRows } = await renderCustomerOrder({
     onHand: 3,
     customerQty: 1,
   });
   await setOnline(false);
   await pressButtons('Mark collected', 'Confirm collection', 'Back', /^Sync: /);
-
-  await server.store.applyMutations([buildPickupInsert(customerLine, 1)]);
+  await server.store.applyMutations([
+    { table: 'customer_order_lines', op: 'delete', payload: { id: customerLine.id } },
+  ]);
   await setOnline(true);
 
-  expect(screen.getByText(/^Another phone already marked this order collected/)).toBeOnTheScreen();
+  await pressButtons('Record as a sale');
+
   expect(listServerRows('products')[0].onHand).toBe(2);
 });
 

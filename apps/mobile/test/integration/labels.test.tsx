@@ -35,6 +35,15 @@ it('sends the chosen position as startIndex', async () => {
   expect(getRequestBody().startIndex).toBe(5);
 });
 
+it('sends the tax option as pricesIncludeTax', async () => {
+  const { getRequestBody } = await renderDeliveryLabels();
+
+  await pressControl('checkbox', 'Print prices with tax');
+  await pressButtons('Print or share PDF');
+
+  expect(getRequestBody().pricesIncludeTax).toBe(true);
+});
+
 it('shows "Connection needed" offline', async () => {
   const { setOnline } = await renderDeliveryLabels();
   await setOnline(false);

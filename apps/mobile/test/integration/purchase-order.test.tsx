@@ -1,17 +1,37 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButtons, renderOrders } from '../support/orders';
-import { advanceTime, scanCode } from '../support/render-app';
+import { advanceTime, fillField, pressControl, scanCode } from '../support/render-app';
 
-it('keeps every rapid stepper press and logs no conflict', async () => {
+async function pressStepperRapidly() {
   const { listServerRows } = await renderOrders();
   await pressButtons(/^Harbor/);
 
   const button = screen.getByRole('button', { name: 'One more: Emma' });
   for (let pressIndex = 0; pressIndex < 10; pressIndex++) fireEvent.press(button);
   await advanceTime();
+  return { listServerRows };
+}
+
+it('keeps every rapid stepper press', async () => {
+  const { listServerRows } = await pressStepperRapidly();
 
   expect(listServerRows('purchase_lines')).toMatchObject([{ qtyOrdered: 15 }]);
+});
+
+it('logs no conflict for rapid stepper presses', async () => {
+  const { listServerRows } = await pressStepperRapidly();
+
   expect(listServerRows('edit_conflicts')).toEqual([]);
+});
+
+it('saves the note for the supplier', async () => {
+  const { listServerRows } = await renderOrders();
+  await pressButtons(/^Harbor/, 'More actions', 'Note for the supplier');
+
+  await fillField('Note (optional)', 'No back orders');
+  await pressButtons('Save changes');
+
+  expect(listServerRows('purchase_orders')).toMatchObject([{ note: 'No back orders' }]);
 });
 
 it("proposes a scanned product's unit cost from the supplier's discount", async () => {
@@ -72,18 +92,35 @@ it("shares the server's PDF", async () => {
   expect(services.shareSheet.sharedFiles).toMatchObject([{ name: 'order-38.pdf' }]);
 });
 
-it('moves the outstanding copies of a closed order to a new draft', async () => {
+it('requests the PDF with the language and the paper size', async () => {
+  const { server } = await renderOrders({ status: 'approved' });
+
+  await pressButtons(/^Harbor/, 'Share', /^PDF/);
+
+  const request = server.requests.find(({ path }) => path === '/purchase-orders/{id}/pdf');
+  expect(request.query).toEqual({ language: 'en', paperSize: 'LETTER' });
+});
+
+async function closeShortDelivery() {
   const { listServerRows } = await renderOrders({ status: 'sent' });
   await pressButtons(/^Harbor/, 'More actions', 'Close short delivery', 'Close order');
+  await pressControl('radio', /^Harbor/);
+  return { listServerRows };
+}
 
-  fireEvent.press(screen.getByRole('radio', { name: /^Harbor/ }));
-  await advanceTime();
+it('shows the outstanding copies after a short delivery is closed', async () => {
+  await closeShortDelivery();
+
+  expect(screen.getByText('1 title · 5 copies')).toBeOnTheScreen();
+});
+
+it('creates a draft when a short delivery is closed', async () => {
+  const { listServerRows } = await closeShortDelivery();
 
   expect(listServerRows('purchase_orders')).toMatchObject([
     { status: 'closed' },
     { status: 'draft' },
   ]);
-  expect(screen.getByText('1 title · 5 copies')).toBeOnTheScreen();
 });
 
 it.each([

@@ -83,12 +83,17 @@ describe('when another phone receives the same delivery', () => {
     expect(screen.getByText(/while you were scanning/)).toBeOnTheScreen();
   });
 
-  it('explains the rejection and increases onHand once', async () => {
-    const { listServerRows } = await renderRejectedReceipt((line) => buildReceiptInsert(line, 5));
+  it('explains the rejection', async () => {
+    await renderRejectedReceipt((line) => buildReceiptInsert(line, 5));
 
     expect(
       screen.getByText(/^Another phone received copies of this order first/),
     ).toBeOnTheScreen();
+  });
+
+  it('increases onHand once', async () => {
+    const { listServerRows } = await renderRejectedReceipt((line) => buildReceiptInsert(line, 5));
+
     expect(listServerRows('products')[0].onHand).toBe(5);
   });
 

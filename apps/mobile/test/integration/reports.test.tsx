@@ -47,7 +47,8 @@ it.each([
   expect(services.shareSheet.sharedFiles[0].content).toContain(expectedRow);
 });
 
-it("exports an applied count's variance at cost", async () => {
+/** Stores a count in review in which 1 of Dracula's 4 copies was scanned. */
+async function createCountInReview() {
   const { mutations, dracula } = buildSalesHistory();
   const count = buildCountInsert();
   const countId = count.payload.id;
@@ -58,6 +59,11 @@ it("exports an applied count's variance at cost", async () => {
     buildCountScan(countId, dracula.id),
     buildCountStatusUpdate(countId, 'review'),
   ]);
+  return { server, countId };
+}
+
+it("exports an applied count's variance at cost", async () => {
+  const { server, countId } = await createCountInReview();
   await server.store.runOperation(MEMBER_IDS.admin, (context) =>
     applyCount(context, countId, { zeroUncounted: false }),
   );
@@ -66,4 +72,17 @@ it("exports an applied count's variance at cost", async () => {
   await pressButtons('Reports', /^Count differences/, 'Export as CSV');
 
   expect(services.shareSheet.sharedFiles[0].content).toContain('Dracula,-3,7.00,-21.00,USD');
+});
+
+it.each([
+  ['a counted line', 'Dracula,Shelf 2,4,1,-3,7.00,-21.00,USD'],
+  ['an uncounted line', 'Emma,Window,1,,0,5.00,0.00,USD'],
+])('exports %s from Count review', async (_description, expectedRow) => {
+  const { server } = await createCountInReview();
+  const { services } = await renderApp({ server });
+  await pressControl('tab', 'Counts');
+
+  await pressButtons(/review/i, 'Export as CSV');
+
+  expect(services.shareSheet.sharedFiles[0].content).toContain(expectedRow);
 });

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServer } from '../../dev/fake-server';
+import { pressButtons, renderOrders } from '../support/orders';
 import {
   buildStockedProduct,
+  fillField,
   pressButton,
   pressControl,
   renderApp,
@@ -71,6 +73,50 @@ it('warns when a quantity exceeds the stock', async () => {
   await pressButton('One more: Emma');
 
   expect(screen.getByText('More than in stock')).toBeOnTheScreen();
+});
+
+it('restores cleared items on Undo', async () => {
+  await renderSellMode();
+
+  await pressButtons('Clear', 'Undo');
+
+  expect(screen.getByTestId('order-total')).toHaveTextContent('$43.56');
+});
+
+describe('with a reserved copy', () => {
+  async function submitReservedCopy() {
+    const context = await renderOrders({ onHand: 1, customerQty: 1 });
+    await pressButtons('Scan', 'Sell or refund');
+    await scanCode(context.services, context.emma.code);
+    await pressButton(/^Record sale/);
+    return context;
+  }
+
+  it('keeps the stock until the sale is confirmed', async () => {
+    const { listServerRows } = await submitReservedCopy();
+
+    expect(listServerRows('products')[0].onHand).toBe(1);
+  });
+
+  it('records the sale after confirmation', async () => {
+    const { listServerRows } = await submitReservedCopy();
+
+    await pressButton('Sell anyway');
+
+    expect(listServerRows('products')[0].onHand).toBe(0);
+  });
+});
+
+it('adds a typed code when the camera permission is denied', async () => {
+  const emma = buildStockedProduct({ title: 'Emma', retailPrice: 1000, onHand: 1 });
+  const { services } = await renderApp({ mutations: emma.mutations });
+  services.camera.setStatus({ permission: 'denied' });
+  await pressButtons('Scan', 'Sell or refund', 'Type a code');
+
+  await fillField('ISBN or barcode number', emma.code);
+  await pressButton('Add');
+
+  expect(screen.getByTestId('order-total')).toHaveTextContent('$11.00');
 });
 
 it('asks before discarding scanned items', async () => {

@@ -86,13 +86,14 @@ export async function seedCustomerOrder(
   { daysAgo, dueInDays, qtyByTitle, ...fields }: DemoCustomerOrder,
 ): Promise<{
   orderId: string;
-  lines: { customerOrderLineId: string; title: string; qty: number }[];
+  lines: { customerOrderLineId: string; productId: string; title: string; qty: number }[];
 }> {
   const dueDate = addDays(store.now, dueInDays).slice(0, 10);
   const orderInsert = buildCustomerOrderInsert({ ...fields, dueDate });
   const orderId = orderInsert.payload.id;
   const lines = Object.entries(qtyByTitle).map(([title, qty]) => ({
     customerOrderLineId: uuidV7(),
+    productId: getDemoProduct(title).id,
     title,
     qty,
   }));

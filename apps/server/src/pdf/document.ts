@@ -1,15 +1,9 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { DEFAULT_FONTS, selectFont } from './fonts';
+import type { PaperSize } from './schemas';
 
 export type PdfDocument = PDFKit.PDFDocument;
-export type PaperSize = 'A4' | 'LETTER';
-
-// BIZ UDPGothic covers Latin and Japanese. PDFKit embeds only the glyphs that a document uses.
-const { resolve } = createRequire(import.meta.url);
-const FONT_PACKAGE = '@expo-google-fonts/biz-udpgothic';
-const REGULAR_FONT = resolve(`${FONT_PACKAGE}/400Regular/BIZUDPGothic_400Regular.ttf`);
-const BOLD_FONT = resolve(`${FONT_PACKAGE}/700Bold/BIZUDPGothic_700Bold.ttf`);
 
 export const PAGE_MARGIN = 48;
 const PRIMARY_COLOR = '#121216';
@@ -17,16 +11,39 @@ const SECONDARY_COLOR = '#4D4D56';
 const RULE_COLOR = '#D9D9DD';
 
 const TEXT_STYLES = {
-  title: { font: BOLD_FONT, size: 20, color: PRIMARY_COLOR },
-  strong: { font: BOLD_FONT, size: 10, color: PRIMARY_COLOR },
-  body: { font: REGULAR_FONT, size: 8, color: PRIMARY_COLOR },
-  caption: { font: BOLD_FONT, size: 7, color: SECONDARY_COLOR },
-};
+  title: { weight: 'bold', size: 20, color: PRIMARY_COLOR },
+  strong: { weight: 'bold', size: 10, color: PRIMARY_COLOR },
+  body: { weight: 'regular', size: 8, color: PRIMARY_COLOR },
+  caption: { weight: 'bold', size: 7, color: SECONDARY_COLOR },
+} as const;
 export type TextStyle = keyof typeof TEXT_STYLES;
 
-export function applyTextStyle(document: PdfDocument, style: TextStyle): PdfDocument {
-  const { font, size, color } = TEXT_STYLES[style];
-  return document.font(font).fontSize(size).fillColor(color).lineGap(3);
+interface TextOptions extends PDFKit.Mixins.TextOptions {
+  style: TextStyle;
+  /** The default position is the page margin, below the previous text. */
+  left?: number;
+  top?: number;
+}
+
+export function drawText(
+  document: PdfDocument,
+  text: string,
+  { style, left = PAGE_MARGIN, top = document.y, ...options }: TextOptions,
+): void {
+  applyTextStyle(document, text, style).text(text, left, top, options);
+}
+
+export function measureTextHeight(
+  document: PdfDocument,
+  text: string,
+  { style, ...options }: TextOptions,
+): number {
+  return applyTextStyle(document, text, style).heightOfString(text, options);
+}
+
+function applyTextStyle(document: PdfDocument, text: string, style: TextStyle): PdfDocument {
+  const { weight, size, color } = TEXT_STYLES[style];
+  return document.font(selectFont(text, weight)).fontSize(size).fillColor(color).lineGap(3);
 }
 
 export function getContentWidth(document: PdfDocument): number {
@@ -44,8 +61,9 @@ export function drawRule(document: PdfDocument, y: number): void {
 /** Draws a caption with `text` below it. Draws nothing if `text` is null. */
 export function drawField(document: PdfDocument, caption: string, text: string | null): void {
   if (text === null) return;
-  applyTextStyle(document, 'caption').text(caption, PAGE_MARGIN);
-  applyTextStyle(document, 'body').text(text).moveDown(0.8);
+  drawText(document, caption, { style: 'caption' });
+  drawText(document, text, { style: 'body' });
+  document.moveDown(0.8);
 }
 
 export function createDocument({
@@ -60,7 +78,7 @@ export function createDocument({
   return new PDFDocument({
     size: paperSize,
     margin,
-    font: REGULAR_FONT,
+    font: DEFAULT_FONTS.regular,
     bufferPages: true,
     info: { Title: title },
   });
@@ -77,7 +95,8 @@ export function renderPdf(
   drawContent: (document: PdfDocument) => void,
 ): Promise<Buffer> {
   const document = createDocument({ title, paperSize, margin: PAGE_MARGIN });
-  applyTextStyle(document, 'title').text(title).moveDown(0.6);
+  drawText(document, title, { style: 'title' });
+  document.moveDown(0.6);
   drawContent(document);
   drawFooters(document, title);
   return finishDocument(document);
@@ -90,7 +109,7 @@ function drawFooters(document: PdfDocument, title: string): void {
     // Text inside the bottom margin would otherwise start a new page.
     document.page.margins.bottom = 0;
     const text = `${title} · ${pageIndex + 1} / ${pageCount}`;
-    const y = document.page.height - PAGE_MARGIN * 0.7;
-    applyTextStyle(document, 'caption').text(text, PAGE_MARGIN, y, { align: 'right' });
+    const top = document.page.height - PAGE_MARGIN * 0.7;
+    drawText(document, text, { style: 'caption', top, align: 'right' });
   }
 }

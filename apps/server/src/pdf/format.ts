@@ -1,15 +1,32 @@
 import { getCurrencyDecimalPlaces } from '@spineout/logic';
+import type { DocumentLanguage } from './schemas';
 
 export function joinLines(...lines: (string | null)[]): string {
   return lines.filter((line) => line !== null).join('\n');
 }
 
-export function createAmountFormatter(currency: string): (amount: number) => string {
+export function createAmountFormatter(
+  currency: string,
+  language: DocumentLanguage,
+): (amount: number) => string {
   const decimalPlaces = getCurrencyDecimalPlaces(currency);
-  const numberFormat = new Intl.NumberFormat('en', {
+  const numberFormat = new Intl.NumberFormat(language, {
     style: 'currency',
     currency,
     minimumFractionDigits: decimalPlaces,
   });
   return (amount) => numberFormat.format(amount / 10 ** decimalPlaces);
+}
+
+export function createDateFormatter(
+  timeZone: string,
+  language: DocumentLanguage,
+): (timestamp: string) => string {
+  const dateFormat = new Intl.DateTimeFormat(language, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    timeZone,
+  });
+  return (timestamp) => dateFormat.format(new Date(timestamp));
 }

@@ -1,7 +1,8 @@
 import {
-  applyTextStyle,
   drawRule,
+  drawText,
   getContentWidth,
+  measureTextHeight,
   PAGE_MARGIN,
   type PdfDocument,
   type TextStyle,
@@ -27,17 +28,18 @@ export function drawTable(document: PdfDocument, columns: TableColumn[], rows: s
   }));
 
   function measureRow(cells: string[], style: TextStyle): number {
-    applyTextStyle(document, style);
-    const heights = cells.map((cell, index) => document.heightOfString(cell, cellOptions[index]));
+    const heights = cells.map((cell, index) =>
+      measureTextHeight(document, cell, { ...cellOptions[index], style }),
+    );
     return Math.max(...heights) + 2 * CELL_PADDING;
   }
 
   function drawRow(cells: string[], style: TextStyle, height = measureRow(cells, style)): void {
     const top = document.y;
     let left = PAGE_MARGIN;
-    applyTextStyle(document, style);
     for (const [index, options] of cellOptions.entries()) {
-      document.text(cells[index] ?? '', left, top + CELL_PADDING, { ...options, height });
+      const bounds = { left, top: top + CELL_PADDING, height };
+      drawText(document, cells[index] ?? '', { ...options, ...bounds, style });
       left += options.width + CELL_PADDING;
     }
     document.y = top + height;
@@ -63,9 +65,9 @@ export function drawSummary(document: PdfDocument, rows: [label: string, value: 
   const left = document.page.width - PAGE_MARGIN - SUMMARY_WIDTH;
   for (const [index, [label, value]] of rows.entries()) {
     const top = document.y;
-    applyTextStyle(document, index === rows.length - 1 ? 'strong' : 'body')
-      .text(label, left, top)
-      .text(value, left, top, { width: SUMMARY_WIDTH, align: 'right' });
+    const style = index === rows.length - 1 ? 'strong' : 'body';
+    drawText(document, label, { style, left, top });
+    drawText(document, value, { style, left, top, width: SUMMARY_WIDTH, align: 'right' });
     document.y = top + SUMMARY_ROW_HEIGHT;
   }
 }

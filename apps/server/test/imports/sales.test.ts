@@ -143,7 +143,7 @@ it('offsets a collection', async () => {
     }),
     buildItem('customer_pickups', 'insert', {
       orderId,
-      lines: [{ customerOrderLineId: lineId, qty: 1 }],
+      lines: [{ customerOrderLineId: lineId, productId, qty: 1 }],
     }),
   ]);
 

@@ -5,14 +5,16 @@ import { decodeBarcodes, readFirstPageText } from './decode-barcodes';
 
 const buildProduct = (overrides = {}) => buildProductInsert(overrides).payload;
 
-async function requestLabels(products, { sheetName = 'a4_21', startIndex = 0, qty = 1 } = {}) {
+async function requestLabels(products, { qty = 1, ...options }: Record<string, unknown> = {}) {
   const { admin } = await startTestStore();
   await applyItems(
     admin,
     products.map((product) => buildItem('products', 'insert', product)),
   );
   const lines = products.map(({ id }) => ({ productId: id, qty }));
-  return admin.client.post('/labels/pdf').send({ sheetName, startIndex, lines });
+  return admin.client
+    .post('/labels/pdf')
+    .send({ sheetName: 'a4_21', startIndex: 0, lines, ...options });
 }
 
 it.each([
@@ -60,6 +62,14 @@ it('prints the title and the price', async () => {
   ]);
 
   expect(await readFirstPageText(body)).toMatch(/岩波新書の歴史.*\$12\.50/);
+});
+
+it('adds the tax to the price if pricesIncludeTax is set', async () => {
+  const product = buildProduct({ retailPrice: 1250, taxRate: '0.1' });
+
+  const { body } = await requestLabels([product], { pricesIncludeTax: true });
+
+  expect(await readFirstPageText(body)).toContain('$13.75');
 });
 
 it.each([{ startIndex: 21 }, { qty: 2_001 }, { sheetName: 'a5' }])(

@@ -16,14 +16,18 @@ it('reduces onHand once for two concurrent confirmations', async () => {
   expect((await pullRow(admin, 'products', productId)).onHand).toBe(3);
 });
 
-it.each(['INV-204', 'Credit before tax $14.00'])(
-  'prints "%s" on the return note',
-  async (expectedText) => {
-    const { admin } = await startTestStore();
-    const { returnId } = await createReturnLine(admin);
+it.each([
+  ['en', 'INV-204'],
+  ['en', 'Credit before tax $14.00'],
+  ['ja', '返品伝票（下書き）'],
+])('for language %s, prints "%s" on the return note', async (language, expectedText) => {
+  const { admin } = await startTestStore();
+  const { returnId } = await createReturnLine(admin);
 
-    const { body } = await admin.client.get(`/supplier-returns/${returnId}/pdf`).expect(200);
+  const { body } = await admin.client
+    .get(`/supplier-returns/${returnId}/pdf`)
+    .query({ language })
+    .expect(200);
 
-    expect((await extractText(new Uint8Array(body))).text[0]).toContain(expectedText);
-  },
-);
+  expect((await extractText(new Uint8Array(body))).text[0]).toContain(expectedText);
+});

@@ -17,14 +17,7 @@ export interface ReorderInput {
 }
 
 export function calculateReorderQty(
-  {
-    reorderLevel,
-    soldQty,
-
-    uncoveredQty,
-    availableQty,
-    onOrderQty,
-  }: ReorderInput,
+  { reorderLevel, soldQty, uncoveredQty, availableQty, onOrderQty }: ReorderInput,
   leadDays: number,
 ): number {
   const coveredDays = leadDays + ORDER_INTERVAL_DAYS;

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { calculateOrderTotals, isCustomerOrderActive, type Product } from '@spineout/logic';
 import Phone from 'lucide-react-native/icons/phone';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, GroupRow, IconTile, PageFooter, RowGroup } from '@/components';
+import { GroupRow, IconTile, RowGroup } from '@/components';
 import { AddLineButtons } from '@/features/orders/AddLineButtons';
 import { LineList } from '@/features/orders/LineList';
 import { LineScanner, type ScanNotice } from '@/features/orders/LineScanner';
 import { sumBy } from '@/features/orders/quantities';
+import { StopScanningFooter } from '@/features/orders/StopScanningFooter';
 import { TotalsCard } from '@/features/orders/TotalsCard';
-import { useLineRemoval } from '@/features/orders/useLineRemoval';
-import { useAccount } from '@/features/session/AccountContext';
+import { useLineEditor } from '@/features/orders/useLineEditor';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
 import { buildCustomerAddition, buildCustomerLineRemoval } from './customer-order-mutations';
@@ -24,14 +24,10 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
-  const { isReadOnly } = useAccount();
-  const removeWithUndo = useLineRemoval();
-  const [isScannerOpen, setIsScannerOpen] = useState(false);
-  const [editedLine, setEditedLine] = useState<CustomerLineDetail | null>(null);
   const { lines } = order;
   const isActive = isCustomerOrderActive(order.status);
-  const isEditable = isActive && !isReadOnly;
-  const isScanning = isScannerOpen && isEditable;
+  const editor = useLineEditor(isActive, buildCustomerLineRemoval);
+  const { isEditable, isScanning, editedLine } = editor;
   const [contactTitle, ...contactDetails] = order.contactNote?.split('\n') ?? [];
 
   function addProduct(product: Product): Promise<void> {
@@ -49,16 +45,6 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
     };
   }
 
-  function removeLine(line: CustomerLineDetail): void {
-    setEditedLine(null);
-    removeWithUndo(buildCustomerLineRemoval(line));
-  }
-
-  function openLine(line: CustomerLineDetail): void {
-    if (isEditable) setEditedLine(line);
-    else navigation.navigate('ProductDetail', { productId: line.productId });
-  }
-
   function openDetails(): void {
     navigation.navigate('CustomerOrderEdit', { orderId: order.id });
   }
@@ -68,17 +54,15 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
       {isScanning && <LineScanner onProduct={addProduct} describeProduct={describeProduct} />}
       <LineList
         lines={isScanning ? [...lines].reverse() : lines}
-        renderLine={(line) => <CustomerLineRow line={line} onPress={() => openLine(line)} />}
-        onRemove={isEditable ? removeLine : undefined}
+        renderLine={(line) => <CustomerLineRow line={line} onPress={() => editor.openLine(line)} />}
+        onRemove={isEditable ? editor.removeLine : undefined}
         header={!isScanning && <CustomerOrderHeader order={order} />}
         sectionTitle={t('orders.customer.itemCount', { count: sumBy(lines, (line) => line.qty) })}
         emptyTitle={t('orders.lines.empty')}
         emptyHint={isEditable ? t('orders.lines.emptyHint') : undefined}
         controls={
           isEditable &&
-          !isScanning && (
-            <AddLineButtons onScan={() => setIsScannerOpen(true)} onProduct={addProduct} />
-          )
+          !isScanning && <AddLineButtons onScan={editor.startScanning} onProduct={addProduct} />
         }
         footer={
           <>
@@ -102,16 +86,12 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
           </>
         }
       />
-      {isScanning && (
-        <PageFooter>
-          <Button label={t('orders.lines.stopScanning')} onPress={() => setIsScannerOpen(false)} />
-        </PageFooter>
-      )}
+      {isScanning && <StopScanningFooter onPress={editor.stopScanning} />}
       {isEditable && !isScanning && lines.length > 0 && <CustomerOrderFooter order={order} />}
       <CustomerLineSheet
         line={editedLine}
-        onClose={() => setEditedLine(null)}
-        onRemove={removeLine}
+        onClose={editor.closeLine}
+        onRemove={editor.removeLine}
       />
     </>
   );

@@ -6,10 +6,9 @@ import type {
   ChangeDescription,
   DescriptionContext,
   ItemDescribers,
-  Remedy,
   RowDescribers,
 } from '@/features/sync-status/change-description';
-import { buildPickupSales, type PickupItem } from './customer-order-mutations';
+import { buildPickupSales } from './customer-order-mutations';
 
 async function describeCustomerOrder(
   { executor, t }: DescriptionContext,
@@ -32,14 +31,6 @@ async function describeLineChange(
 ): Promise<ChangeDescription> {
   const line = await selectRowById(context.executor, 'customer_order_lines', lineId);
   return { ...(await describeCustomerOrder(context, line?.orderId)), title };
-}
-
-async function buildSaleRemedies(
-  { executor, t }: DescriptionContext,
-  item: PickupItem,
-): Promise<Remedy[]> {
-  const mutations = await buildPickupSales(executor, item);
-  return mutations.length > 0 ? [{ label: t('orders.changes.recordAsSale'), mutations }] : [];
 }
 
 export const customerItemDescribers = {
@@ -89,7 +80,9 @@ export const customerItemDescribers = {
     async describeItems(context, [item], errorCode) {
       const order = await describeCustomerOrder(context, item.payload.orderId);
       const isUnrecorded = errorCode !== null && errorCode !== 'already_collected';
-      const saleRemedies = isUnrecorded ? await buildSaleRemedies(context, item) : [];
+      const saleRemedies = isUnrecorded
+        ? [{ label: context.t('orders.changes.recordAsSale'), mutations: buildPickupSales(item) }]
+        : [];
       return {
         ...order,
         title: context.t('orders.changes.collected'),

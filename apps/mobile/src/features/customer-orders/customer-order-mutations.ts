@@ -16,7 +16,7 @@ import type { LineRemoval } from '@/features/orders/useLineRemoval';
 import { findProductById } from '@/features/products/product-queries';
 import type { CustomerLineDetail, CustomerOrderDetail } from './customer-order-queries';
 
-export type PickupItem = Extract<OutboxItem, { table: 'customer_pickups' }>;
+type PickupItem = Extract<OutboxItem, { table: 'customer_pickups' }>;
 
 /** Adds one copy: to the product's line if the order has one, or else as a new line. */
 export async function buildCustomerAddition(
@@ -113,33 +113,19 @@ export function listCollectableLines({ lines }: CustomerOrderDetail): CustomerLi
 }
 
 export function buildPickup(order: CustomerOrderDetail): Mutation {
-  const lines = listCollectableLines(order).map(({ id, qty }) => ({
+  const lines = listCollectableLines(order).map(({ id, productId, qty }) => ({
     customerOrderLineId: id,
+    productId,
     qty,
   }));
   return { table: 'customer_pickups', op: 'insert', payload: { orderId: order.id, lines } };
 }
 
-/** The copies of a rejected pickup have left the store. Returns no sale if a line is unknown. */
-export async function buildPickupSales(
-  executor: SqlExecutor,
-  { payload, createdAt }: PickupItem,
-): Promise<Mutation[]> {
-  const mutations: Mutation[] = [];
-  for (const { customerOrderLineId, qty } of payload.lines) {
-    const line = await selectRowById(executor, 'customer_order_lines', customerOrderLineId);
-    if (!line) return [];
-    mutations.push({
-      table: 'stock_movements',
-      op: 'insert',
-      payload: {
-        id: uuidV7(),
-        productId: line.productId,
-        delta: -qty,
-        reason: 'sale_adjust',
-        occurredAt: createdAt,
-      },
-    });
-  }
-  return mutations;
+/** The copies of a rejected pickup have left the store, so each line becomes a sale. */
+export function buildPickupSales({ payload, createdAt }: PickupItem): Mutation[] {
+  return payload.lines.map(({ productId, qty }) => ({
+    table: 'stock_movements',
+    op: 'insert',
+    payload: { id: uuidV7(), productId, delta: -qty, reason: 'sale_adjust', occurredAt: createdAt },
+  }));
 }

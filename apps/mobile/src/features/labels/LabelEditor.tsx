@@ -3,33 +3,35 @@ import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getResponseData } from '@/api/api-client';
-import { Button, Notice, PageFooter, Stepper, Text } from '@/components';
-import { getPaperSize } from '@/features/documents/document-formats';
+import { Button, Notice, PageFooter, Text } from '@/components';
 import { useSharePdf } from '@/features/documents/share-hooks';
-import { useFormatters } from '@/features/format/FormattersProvider';
+import { useDocumentOptions } from '@/features/documents/useDocumentOptions';
 import { joinDetails } from '@/features/format/join-details';
 import { useUnsavedChangesGuard } from '@/features/forms/useUnsavedChangesGuard';
 import { AddLineButtons } from '@/features/orders/AddLineButtons';
 import { LineList } from '@/features/orders/LineList';
-import { LineRow } from '@/features/orders/LineRow';
 import { LineScanner, type ScanNotice } from '@/features/orders/LineScanner';
-import { sumBy } from '@/features/orders/quantities';
+import { addLineCopy, changeLineQty, sumBy } from '@/features/orders/quantities';
 import { useAccount } from '@/features/session/AccountContext';
-import { type LabelLine, type LabelProduct, stepLabelQty } from './label-lines';
+import type { LabelLine, LabelProduct } from './label-lines';
 import { type LabelLayout, LabelLayoutRows } from './LabelLayoutRows';
+import { LabelLineRow } from './LabelLineRow';
 
 const DEFAULT_SHEET_NAMES = { A4: 'a4_21', LETTER: 'letter_30' } as const;
+/** The currencies of the countries whose shelf prices exclude tax. */
+const NET_PRICE_CURRENCIES = ['USD', 'CAD'];
 
 export function LabelEditor({ initialLines }: { initialLines: LabelLine[] }): ReactNode {
   const { t } = useTranslation();
   const { currency } = useAccount().store;
-  const { formatCount, formatMoney } = useFormatters();
+  const { paperSize, language } = useDocumentOptions();
   const [editedLines, setEditedLines] = useState<LabelLine[] | null>(null);
   const [hasUnprintedEdits, setHasUnprintedEdits] = useState(false);
   const [isScanning, setIsScanning] = useState(false);
   const [layout, setLayout] = useState<LabelLayout>({
-    sheetName: DEFAULT_SHEET_NAMES[getPaperSize(currency)],
+    sheetName: DEFAULT_SHEET_NAMES[paperSize],
     startIndex: 0,
+    pricesIncludeTax: !NET_PRICE_CURRENCIES.includes(currency),
   });
   const guard = useUnsavedChangesGuard(hasUnprintedEdits);
   const lines = editedLines ?? initialLines;
@@ -40,7 +42,11 @@ export function LabelEditor({ initialLines }: { initialLines: LabelLine[] }): Re
   const isOverLimit = labelCount > MAX_LABEL_COUNT;
 
   const sharePdf = useSharePdf('labels.pdf', async (api) => {
-    const body = { ...layout, lines: lines.map(({ id, qty }) => ({ productId: id, qty })) };
+    const body = {
+      ...layout,
+      language,
+      lines: lines.map(({ id, qty }) => ({ productId: id, qty })),
+    };
     const content = await getResponseData(
       api.POST('/labels/pdf', { body, parseAs: 'arrayBuffer' }),
     );
@@ -48,13 +54,13 @@ export function LabelEditor({ initialLines }: { initialLines: LabelLine[] }): Re
     return content;
   });
 
-  function stepQty(product: LabelProduct, delta: number): void {
-    setEditedLines((current) => stepLabelQty(current ?? initialLines, product, delta));
+  function updateLines(update: (currentLines: LabelLine[]) => LabelLine[]): void {
+    setEditedLines((currentLines) => update(currentLines ?? initialLines));
     setHasUnprintedEdits(true);
   }
 
   function addProduct(product: LabelProduct): Promise<void> {
-    stepQty(product, 1);
+    updateLines((currentLines) => addLineCopy(currentLines, product));
     return Promise.resolve();
   }
 
@@ -73,20 +79,13 @@ export function LabelEditor({ initialLines }: { initialLines: LabelLine[] }): Re
       <LineList
         lines={lines}
         renderLine={(line) => (
-          <LineRow
-            product={line}
-            trailing={
-              <Stepper
-                subject={line.title}
-                valueText={formatCount(line.qty)}
-                onStep={(delta) => stepQty(line, delta)}
-              />
+          <LabelLineRow
+            line={line}
+            includesTax={layout.pricesIncludeTax}
+            onStep={(delta) =>
+              updateLines((currentLines) => changeLineQty(currentLines, line.id, delta))
             }
-          >
-            <Text variant="secondary" color={line.retailPrice === 0 ? 'warning' : 'textSecondary'}>
-              {line.retailPrice === 0 ? t('products.noPrice') : formatMoney(line.retailPrice)}
-            </Text>
-          </LineRow>
+          />
         )}
         header={!isScanning && <LabelLayoutRows layout={layout} onChange={setLayout} />}
         sectionTitle={joinDetails(

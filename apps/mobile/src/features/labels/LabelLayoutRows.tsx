@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BottomSheet,
+  CheckboxRow,
   GroupRow,
   IconTile,
   PickerSheet,
@@ -23,6 +24,7 @@ import { formatLabelPosition, StartPositionGrid } from './StartPositionGrid';
 export interface LabelLayout {
   sheetName: LabelSheetName;
   startIndex: number;
+  pricesIncludeTax: boolean;
 }
 
 interface LabelLayoutRowsProps {
@@ -64,13 +66,18 @@ export function LabelLayoutRows({ layout, onChange }: LabelLayoutRowsProps): Rea
           leading={<IconTile icon={LayoutGrid} />}
           onPress={positionPicker.open}
         />
+        <CheckboxRow
+          title={t('labels.pricesIncludeTax')}
+          isChecked={layout.pricesIncludeTax}
+          onPress={() => onChange({ ...layout, pricesIncludeTax: !layout.pricesIncludeTax })}
+        />
       </RowGroup>
       <PickerSheet
         {...sheetPicker.props}
         title={t('labels.sheet')}
         options={sheetOptions}
         value={layout.sheetName}
-        onChange={(sheetName) => onChange({ sheetName, startIndex: 0 })}
+        onChange={(sheetName) => onChange({ ...layout, sheetName, startIndex: 0 })}
       />
       <BottomSheet {...positionPicker.props} title={t('labels.start')}>
         <Text color="textSecondary">{t('labels.startHint')}</Text>

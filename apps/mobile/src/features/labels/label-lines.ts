@@ -5,7 +5,7 @@ import { LINE_PRODUCT_COLUMNS, type LineProduct } from '@/features/orders/line-p
 import { findProductById } from '@/features/products/product-queries';
 
 export type LabelSource = { productId: string } | { receiptId: string } | undefined;
-export type LabelProduct = LineProduct & Pick<Product, 'id' | 'retailPrice'>;
+export type LabelProduct = LineProduct & Pick<Product, 'id' | 'retailPrice' | 'taxRate'>;
 
 export interface LabelLine extends LabelProduct {
   qty: number;
@@ -23,21 +23,9 @@ export async function listInitialLabelLines(
   }
   return selectAll(
     executor,
-    `SELECT product.id, ${LINE_PRODUCT_COLUMNS}, retailPrice, sum(qty) AS qty
+    `SELECT product.id, ${LINE_PRODUCT_COLUMNS}, retailPrice, taxRate, sum(qty) AS qty
      FROM receipt_lines JOIN products AS product ON product.id = productId
      WHERE receiptId = ? GROUP BY product.id ORDER BY searchText`,
     [source.receiptId],
   );
-}
-
-/** Changes the quantity of `product` by `delta`. A line is removed when it reaches 0. */
-export function stepLabelQty(
-  lines: LabelLine[],
-  product: LabelProduct,
-  delta: number,
-): LabelLine[] {
-  const hasLine = lines.some((line) => line.id === product.id);
-  return (hasLine ? lines : [{ ...product, qty: 0 }, ...lines])
-    .map((line) => (line.id === product.id ? { ...line, qty: line.qty + delta } : line))
-    .filter((line) => line.qty > 0);
 }

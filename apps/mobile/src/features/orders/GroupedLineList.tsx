@@ -47,7 +47,6 @@ export function GroupedLineList<Line extends { id: string }>({
         </>
       )}
       ListHeaderComponent={header}
-
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,11 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { groupRowStyle, HStack, ProductCover, Text, Touchable, VStack } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { groupRowStyle, HStack, Text, Touchable, VStack } from '@/components';
 import { spacing } from '@/theme';
 import type { LineProduct } from './line-product';
-
-/** Below this window width, the cover is omitted to leave room for the title. */
-const MIN_WIDTH_WITH_COVER = 360;
+import { RowCover } from './RowCover';
 
 interface LineRowProps extends PropsWithChildren {
   product: LineProduct;
@@ -16,10 +14,9 @@ interface LineRowProps extends PropsWithChildren {
 
 /** A product on an order or a delivery. `children` are the details below its title. */
 export function LineRow({ product, trailing, onPress, children }: LineRowProps): ReactNode {
-  const { width } = useWindowDimensions();
   const content = (
     <>
-      {width >= MIN_WIDTH_WITH_COVER && <ProductCover product={product} />}
+      <RowCover product={product} />
       <VStack isFlexible>
         <Text variant="rowTitle" numberOfLines={2}>
           {product.title}

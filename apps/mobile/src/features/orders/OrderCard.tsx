@@ -67,8 +67,14 @@ export function OrderCard({
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
-  heading: { alignItems: 'flex-start' },
-  title: { flex: 1 },
+  // The status moves below a title that needs the whole width.
+  heading: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.xs,
+    paddingBottom: spacing.xs,
+  },
+  title: { flexShrink: 1 },
   summary: { flexWrap: 'wrap' },
   total: { flexGrow: 1 },
 });

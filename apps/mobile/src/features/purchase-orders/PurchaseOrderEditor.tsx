@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   calculatePurchaseTotals,
   isPurchaseOrderEditable,
@@ -6,18 +5,18 @@ import {
   type Product,
 } from '@spineout/logic';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, GroupRow, IconTile, PageFooter, RowGroup } from '@/components';
+import { BottomSheet, GroupRow, IconTile, RowGroup } from '@/components';
 import { joinDetails } from '@/features/format/join-details';
 import { AddLineButtons } from '@/features/orders/AddLineButtons';
 import { LineForm } from '@/features/orders/LineForm';
 import { LineList } from '@/features/orders/LineList';
 import { LineScanner, type ScanNotice } from '@/features/orders/LineScanner';
 import { sumBy } from '@/features/orders/quantities';
+import { StopScanningFooter } from '@/features/orders/StopScanningFooter';
 import { TotalsCard } from '@/features/orders/TotalsCard';
-import { useLineRemoval } from '@/features/orders/useLineRemoval';
-import { useAccount } from '@/features/session/AccountContext';
+import { useLineEditor } from '@/features/orders/useLineEditor';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
 import { DeliveryRows } from './DeliveryRows';
@@ -34,15 +33,10 @@ import { PurchaseOrderHeader } from './PurchaseOrderHeader';
 
 export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const session = useSession();
-  const { isReadOnly } = useAccount();
-  const removeWithUndo = useLineRemoval();
-  const [isScannerOpen, setIsScannerOpen] = useState(false);
-  const [editedLine, setEditedLine] = useState<PurchaseLineDetail | null>(null);
   const { lines } = order;
-  const isEditable = isPurchaseOrderEditable(order.status) && !isReadOnly;
-  const isScanning = isScannerOpen && isEditable;
+  const editor = useLineEditor(isPurchaseOrderEditable(order.status), buildPurchaseLineRemoval);
+  const { isEditable, isScanning, editedLine } = editor;
 
   function addProduct(product: Product): Promise<void> {
     return executeDerivedMutations(session, (executor) =>
@@ -68,17 +62,7 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
     await session.executeMutations([
       buildPurchaseLineUpdate(line, { qtyOrdered: qty, unitCost: unitPrice, taxRate }),
     ]);
-    setEditedLine(null);
-  }
-
-  function removeLine(line: PurchaseLineDetail): void {
-    setEditedLine(null);
-    removeWithUndo(buildPurchaseLineRemoval(line));
-  }
-
-  function openLine(line: PurchaseLineDetail): void {
-    if (isEditable) setEditedLine(line);
-    else navigation.navigate('ProductDetail', { productId: line.productId });
+    editor.closeLine();
   }
 
   return (
@@ -91,10 +75,10 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
             line={line}
             isEditable={isEditable}
             isSent={order.sentAt !== null}
-            onPress={() => openLine(line)}
+            onPress={() => editor.openLine(line)}
           />
         )}
-        onRemove={isEditable ? removeLine : undefined}
+        onRemove={isEditable ? editor.removeLine : undefined}
         header={!isScanning && <PurchaseOrderHeader order={order} />}
         sectionTitle={joinDetails(
           t('common.titleCount', { count: countTitles(lines) }),
@@ -104,9 +88,7 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
         emptyHint={isEditable ? t('orders.lines.emptyHint') : undefined}
         controls={
           isEditable &&
-          !isScanning && (
-            <AddLineButtons onScan={() => setIsScannerOpen(true)} onProduct={addProduct} />
-          )
+          !isScanning && <AddLineButtons onScan={editor.startScanning} onProduct={addProduct} />
         }
         footer={
           <>
@@ -125,15 +107,13 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
         }
       />
       {isScanning ? (
-        <PageFooter>
-          <Button label={t('orders.lines.stopScanning')} onPress={() => setIsScannerOpen(false)} />
-        </PageFooter>
+        <StopScanningFooter onPress={editor.stopScanning} />
       ) : (
         <PurchaseOrderFooter order={order} />
       )}
       <BottomSheet
         isOpen={editedLine !== null}
-        onClose={() => setEditedLine(null)}
+        onClose={editor.closeLine}
         title={t('orders.lines.edit')}
       >
         {editedLine && (
@@ -146,7 +126,7 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
             }}
             unitPriceLabel={t('orders.lines.unitCost')}
             onSave={(values) => saveLine(editedLine, values)}
-            onRemove={() => removeLine(editedLine)}
+            onRemove={() => editor.removeLine(editedLine)}
           />
         )}
       </BottomSheet>

@@ -11,9 +11,9 @@ import { OrderCard } from '@/features/orders/OrderCard';
 import { OrderList } from '@/features/orders/OrderList';
 import { sumBy } from '@/features/orders/quantities';
 import { ReorderBanner } from '@/features/reorder/ReorderBanner';
-import { OpenReturnsRow } from '@/features/returns/OpenReturnsRow';
 import { useAccount } from '@/features/session/AccountContext';
 import { usePagedLocalQuery } from '@/features/session/usePagedLocalQuery';
+import { SupplierLinks } from '@/features/suppliers/SupplierLinks';
 import { NewPurchaseOrderSheet } from './NewPurchaseOrderSheet';
 import {
   countTitles,
@@ -48,7 +48,7 @@ export function PurchaseOrderList(): ReactNode {
         searchPlaceholder={t('orders.purchase.searchPlaceholder')}
         onSearchChange={setSearch}
         banner={!isReadOnly && <ReorderBanner />}
-        footer={<OpenReturnsRow />}
+        footer={<SupplierLinks />}
         emptyState={
           <EmptyState
             icon={Package}

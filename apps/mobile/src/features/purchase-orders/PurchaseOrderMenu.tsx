@@ -2,7 +2,6 @@ import {
   canChangePurchaseStatus,
   isPurchaseOrderEditable,
   noteSchema,
-  type PurchaseOrder,
   type PurchaseOrderStatus,
   type Supplier,
 } from '@spineout/logic';
@@ -13,20 +12,11 @@ import Share from 'lucide-react-native/icons/share';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import {
-  BottomSheet,
-  Button,
-  ConfirmSheet,
-  FormInput,
-  IconButton,
-  MenuSheet,
-  useSheet,
-} from '@/components';
+import { BottomSheet, ConfirmSheet, IconButton, MenuSheet, useSheet } from '@/components';
 import { useAction } from '@/features/errors/useAction';
-import { useSchemaForm } from '@/features/forms/useSchemaForm';
+import { OptionalTextForm } from '@/features/orders/OptionalTextForm';
 import { useAccount } from '@/features/session/AccountContext';
 import { useSession } from '@/features/session/SessionContext';
 import { SupplierPickerSheet } from '@/features/suppliers/SupplierPickerSheet';
@@ -58,6 +48,11 @@ export function PurchaseOrderMenu({ order }: { order: PurchaseOrderDetail }): Re
   const isEditable = isPurchaseOrderEditable(order.status) && !isReadOnly;
   const canChangeTo = (status: PurchaseOrderStatus): boolean =>
     !isReadOnly && canChangePurchaseStatus(member.role, order.status, status);
+
+  async function saveNote(note: string | null, initialNote: string | null): Promise<void> {
+    await executeMutations([buildPurchaseOrderUpdate({ ...order, note: initialNote }, { note })]);
+    noteSheet.close();
+  }
 
   return (
     <>
@@ -102,7 +97,13 @@ export function PurchaseOrderMenu({ order }: { order: PurchaseOrderDetail }): Re
       />
       <ShareOrderSheet {...shareSheet.props} order={order} />
       <BottomSheet {...noteSheet.props} title={t('orders.purchase.note')}>
-        <NoteForm order={order} onSaved={noteSheet.close} />
+        <OptionalTextForm
+          label={t('common.optionalNote')}
+          multiline
+          storedText={order.note}
+          schema={noteSchema}
+          onSave={saveNote}
+        />
       </BottomSheet>
       <SupplierPickerSheet
         {...supplierSheet.props}
@@ -119,25 +120,6 @@ export function PurchaseOrderMenu({ order }: { order: PurchaseOrderDetail }): Re
         isDestructive
         onConfirm={() => changeStatus.run('cancelled')}
       />
-    </>
-  );
-}
-
-function NoteForm({ order, onSaved }: { order: PurchaseOrder; onSaved: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const { executeMutations } = useSession();
-  const [initialOrder] = useState(order);
-  const form = useSchemaForm(z.object({ note: noteSchema }), { note: order.note ?? '' });
-  const save = useAction(
-    form.handleSubmit(async (values) => {
-      await executeMutations([buildPurchaseOrderUpdate(initialOrder, values)]);
-      onSaved();
-    }),
-  );
-  return (
-    <>
-      <FormInput form={form} name="note" label={t('common.optionalNote')} multiline autoFocus />
-      <Button label={t('orders.purchase.saveNote')} isBusy={save.isBusy} onPress={save.run} />
     </>
   );
 }

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getResponseData } from '@/api/api-client';
 import { MenuSheet, type SheetProps } from '@/components';
-import { getPaperSize } from '@/features/documents/document-formats';
 import { useShareCsv, useSharePdf } from '@/features/documents/share-hooks';
+import { useDocumentOptions } from '@/features/documents/useDocumentOptions';
 import { useAction } from '@/features/errors/useAction';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { useAccount } from '@/features/session/AccountContext';
@@ -23,6 +23,7 @@ export function ShareOrderSheet({
   const { store } = useAccount();
   const { shareSheet } = useServices();
   const { formatMoney } = useFormatters();
+  const documentOptions = useDocumentOptions();
   const baseName = `order-${order.number ?? 'new'}`;
 
   const shareCsv = useShareCsv();
@@ -32,7 +33,7 @@ export function ShareOrderSheet({
   const sharePdf = useSharePdf(`${baseName}.pdf`, (api) =>
     getResponseData(
       api.GET('/purchase-orders/{id}/pdf', {
-        params: { path: { id: order.id }, query: { paperSize: getPaperSize(store.currency) } },
+        params: { path: { id: order.id }, query: documentOptions },
         parseAs: 'arrayBuffer',
       }),
     ),

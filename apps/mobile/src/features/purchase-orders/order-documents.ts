@@ -1,6 +1,6 @@
 import { calculatePurchaseTotals, formatCsv, type Store } from '@spineout/logic';
 import type { TFunction } from 'i18next';
-import { formatCsvAmount } from '@/features/documents/document-formats';
+import { formatCsvAmount } from '@/features/documents/csv-formats';
 import { formatOrderName } from './purchase-order-display';
 import type { PurchaseOrderDetail } from './purchase-order-queries';
 

@@ -1,5 +1,6 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Text, VStack } from '@/components';
+import { HStack, Icon, Text, Touchable, VStack } from '@/components';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 
 /** The longest value that fits a 320-point window in the `mainFigure` style. */
@@ -9,14 +10,18 @@ interface MainFigureProps {
   caption: string;
   value: string;
   details: string;
+  onPress?: () => void;
 }
 
-export function MainFigure({ caption, value, details }: MainFigureProps): ReactNode {
-  return (
+export function MainFigure({ caption, value, details, onPress }: MainFigureProps): ReactNode {
+  const figure = (
     <VStack>
-      <Text variant="caption" color="textSecondary">
-        {caption}
-      </Text>
+      <HStack gap="xs">
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+        {onPress && <Icon source={ChevronRight} size={16} color="textSecondary" />}
+      </HStack>
       <Text
         variant={value.length > MAX_MAIN_FIGURE_LENGTH ? 'screenTitle' : 'mainFigure'}
         numberOfLines={1}
@@ -30,4 +35,5 @@ export function MainFigure({ caption, value, details }: MainFigureProps): ReactN
       </Text>
     </VStack>
   );
+  return onPress ? <Touchable onPress={onPress}>{figure}</Touchable> : figure;
 }

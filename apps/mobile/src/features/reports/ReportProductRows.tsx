@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { groupRowStyle, ProductCover, Text, Touchable, VStack } from '@/components';
+import { groupRowStyle, Text, Touchable, VStack } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import type { LineProduct } from '@/features/orders/line-product';
+import { RowCover } from '@/features/orders/RowCover';
 import { getProductByline } from '@/features/products/product-display';
 import type { ProductSales } from '@/features/sales/sales-queries';
 import { calculateCostAmount, type StockedProduct } from './stock-value';
@@ -43,7 +44,7 @@ function ReportProductRow({ product, details, children }: ReportProductRowProps)
       onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
       style={groupRowStyle}
     >
-      <ProductCover product={product} size="tiny" />
+      <RowCover product={product} size="tiny" />
       <VStack isFlexible>
         <Text variant="rowTitle" numberOfLines={2}>
           {product.title}

@@ -1,7 +1,5 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HStack, Icon, Touchable, VStack } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
 import { MainFigure } from './MainFigure';
@@ -15,7 +13,7 @@ interface StockValueFigureProps {
 export function StockValueFigure({ value, onPress }: StockValueFigureProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const figure = (
+  return (
     <MainFigure
       caption={t('reports.value.caption')}
       value={formatMoney(value.costAmount)}
@@ -23,15 +21,7 @@ export function StockValueFigure({ value, onPress }: StockValueFigureProps): Rea
         t('common.copyCount', { count: value.copyCount }),
         t('reports.amountAtRetail', { amount: formatMoney(value.retailAmount) }),
       )}
+      onPress={onPress}
     />
-  );
-  if (!onPress) return figure;
-  return (
-    <Touchable onPress={onPress}>
-      <HStack>
-        <VStack isFlexible>{figure}</VStack>
-        <Icon source={ChevronRight} size={16} color="textSecondary" />
-      </HStack>
-    </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import { formatCsv, type CsvCell } from '@spineout/logic';
 import type { TFunction } from 'i18next';
-import { formatCsvAmount, formatCsvDate } from '@/features/documents/document-formats';
+import { formatCsvAmount, formatCsvDate } from '@/features/documents/csv-formats';
 import type { ProductSales, WeekSales } from '@/features/sales/sales-queries';
 import type { CountDifferences } from './count-differences';
 import {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   calculateAvailableQty,
   getLocationKey,
@@ -6,26 +5,17 @@ import {
   type Product,
 } from '@spineout/logic';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BottomSheet,
-  Button,
-  GroupRow,
-  IconTile,
-  Notice,
-  PageFooter,
-  RowGroup,
-  VStack,
-} from '@/components';
+import { BottomSheet, GroupRow, IconTile, Notice, RowGroup, VStack } from '@/components';
 import { joinDetails } from '@/features/format/join-details';
 import { AddLineButtons } from '@/features/orders/AddLineButtons';
 import { groupBy } from '@/features/orders/group-by';
 import { GroupedLineList } from '@/features/orders/GroupedLineList';
 import { LineForm } from '@/features/orders/LineForm';
 import { LineScanner, type ScanNotice } from '@/features/orders/LineScanner';
-import { useLineRemoval } from '@/features/orders/useLineRemoval';
-import { useAccount } from '@/features/session/AccountContext';
+import { StopScanningFooter } from '@/features/orders/StopScanningFooter';
+import { useLineEditor } from '@/features/orders/useLineEditor';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
 import {
@@ -45,15 +35,10 @@ import { ReturnLineRow } from './ReturnLineRow';
 /** Shows a return as a pull list, grouped by location. */
 export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const session = useSession();
-  const { isReadOnly } = useAccount();
-  const removeWithUndo = useLineRemoval();
-  const [isScannerOpen, setIsScannerOpen] = useState(false);
-  const [editedLine, setEditedLine] = useState<ReturnLineDetail | null>(null);
   const { status, lines, receiptsByProductId } = supplierReturn;
-  const isEditable = status === 'draft' && !isReadOnly;
-  const isScanning = isScannerOpen && isEditable;
+  const editor = useLineEditor(status === 'draft', buildReturnLineRemoval);
+  const { isEditable, isScanning, editedLine } = editor;
   const unavailableIds = isEditable ? listUnavailableProductIds(lines) : [];
 
   function addProduct(product: Product): Promise<void> {
@@ -80,17 +65,7 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
 
   async function saveLine(line: ReturnLineDetail, { qty, unitPrice }: PricedLine): Promise<void> {
     await session.executeMutations([buildReturnLineUpdate(line, { qty, unitCost: unitPrice })]);
-    setEditedLine(null);
-  }
-
-  function removeLine(line: ReturnLineDetail): void {
-    setEditedLine(null);
-    removeWithUndo(buildReturnLineRemoval(line));
-  }
-
-  function openLine(line: ReturnLineDetail): void {
-    if (isEditable) setEditedLine(line);
-    else navigation.navigate('ProductDetail', { productId: line.productId });
+    editor.closeLine();
   }
 
   return (
@@ -107,7 +82,7 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
             receipt={receiptsByProductId[line.productId]}
             isEditable={isEditable}
             isUnavailable={unavailableIds.includes(line.productId)}
-            onPress={() => openLine(line)}
+            onPress={() => editor.openLine(line)}
           />
         )}
         header={
@@ -126,15 +101,13 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
               </RowGroup>
             )}
             {isEditable && !isScanning && (
-              <AddLineButtons onScan={() => setIsScannerOpen(true)} onProduct={addProduct} />
+              <AddLineButtons onScan={editor.startScanning} onProduct={addProduct} />
             )}
           </VStack>
         }
       />
       {isScanning ? (
-        <PageFooter>
-          <Button label={t('orders.lines.stopScanning')} onPress={() => setIsScannerOpen(false)} />
-        </PageFooter>
+        <StopScanningFooter onPress={editor.stopScanning} />
       ) : (
         <ReturnFooter
           supplierReturn={supplierReturn}
@@ -143,7 +116,7 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
       )}
       <BottomSheet
         isOpen={editedLine !== null}
-        onClose={() => setEditedLine(null)}
+        onClose={editor.closeLine}
         title={t('orders.lines.edit')}
       >
         {editedLine && (
@@ -153,7 +126,7 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
             hasTaxRate={false}
             unitPriceLabel={t('returns.unitCredit')}
             onSave={(values) => saveLine(editedLine, values)}
-            onRemove={() => removeLine(editedLine)}
+            onRemove={() => editor.removeLine(editedLine)}
           />
         )}
       </BottomSheet>

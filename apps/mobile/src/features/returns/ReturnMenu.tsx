@@ -1,26 +1,14 @@
-import {
-  supplierReturnSchema,
-  type SupplierReturn,
-  type SupplierReturnStatus,
-} from '@spineout/logic';
+import { nullableTextSchema, type SupplierReturnStatus } from '@spineout/logic';
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Hash from 'lucide-react-native/icons/hash';
 import Share from 'lucide-react-native/icons/share';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BottomSheet,
-  Button,
-  ConfirmSheet,
-  FormInput,
-  IconButton,
-  MenuSheet,
-  useSheet,
-} from '@/components';
+import { BottomSheet, ConfirmSheet, IconButton, MenuSheet, useSheet } from '@/components';
 import { useAction } from '@/features/errors/useAction';
-import { useSchemaForm } from '@/features/forms/useSchemaForm';
+import { OptionalTextForm } from '@/features/orders/OptionalTextForm';
 import { useAccount } from '@/features/session/AccountContext';
 import { useSession } from '@/features/session/SessionContext';
 import { buildReturnUpdate } from './return-mutations';
@@ -39,6 +27,15 @@ export function ReturnMenu({ supplierReturn }: { supplierReturn: ReturnDetail })
     cancelSheet.close();
     return executeMutations([buildReturnUpdate(supplierReturn, { status })]);
   });
+
+  async function saveReference(
+    reference: string | null,
+    initialReference: string | null,
+  ): Promise<void> {
+    const initialReturn = { ...supplierReturn, reference: initialReference };
+    await executeMutations([buildReturnUpdate(initialReturn, { reference })]);
+    referenceSheet.close();
+  }
 
   return (
     <>
@@ -71,7 +68,15 @@ export function ReturnMenu({ supplierReturn }: { supplierReturn: ReturnDetail })
       />
       <ShareReturnSheet {...shareSheet.props} supplierReturn={supplierReturn} />
       <BottomSheet {...referenceSheet.props} title={t('returns.detailTitle')}>
-        <ReferenceForm supplierReturn={supplierReturn} onSaved={referenceSheet.close} />
+        <OptionalTextForm
+          label={t('returns.reference')}
+          hint={t('returns.referenceHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          storedText={supplierReturn.reference}
+          schema={nullableTextSchema}
+          onSave={saveReference}
+        />
       </BottomSheet>
       <ConfirmSheet
         {...cancelSheet.props}
@@ -82,41 +87,6 @@ export function ReturnMenu({ supplierReturn }: { supplierReturn: ReturnDetail })
         isDestructive
         onConfirm={() => changeStatus.run('cancelled')}
       />
-    </>
-  );
-}
-
-function ReferenceForm({
-  supplierReturn,
-  onSaved,
-}: {
-  supplierReturn: SupplierReturn;
-  onSaved: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { executeMutations } = useSession();
-  const [initialReturn] = useState(supplierReturn);
-  const form = useSchemaForm(supplierReturnSchema.pick({ reference: true }), {
-    reference: initialReturn.reference ?? '',
-  });
-  const save = useAction(
-    form.handleSubmit(async (values) => {
-      await executeMutations([buildReturnUpdate(initialReturn, values)]);
-      onSaved();
-    }),
-  );
-  return (
-    <>
-      <FormInput
-        form={form}
-        name="reference"
-        label={t('returns.reference')}
-        hint={t('returns.referenceHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoFocus
-      />
-      <Button label={t('common.saveChanges')} isBusy={save.isBusy} onPress={save.run} />
     </>
   );
 }

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getResponseData } from '@/api/api-client';
 import { MenuSheet, type SheetProps } from '@/components';
-import { formatCsvDate, getPaperSize } from '@/features/documents/document-formats';
+import { formatCsvDate } from '@/features/documents/csv-formats';
 import { useShareCsv, useSharePdf } from '@/features/documents/share-hooks';
+import { useDocumentOptions } from '@/features/documents/useDocumentOptions';
 import { useAccount } from '@/features/session/AccountContext';
 import { formatReturnCsv } from './return-display';
 import type { ReturnDetail } from './return-queries';
@@ -18,11 +19,12 @@ export function ShareReturnSheet({
   const { currency } = useAccount().store;
   const { id, confirmedAt, createdAt } = supplierReturn;
   const baseName = `return-${formatCsvDate(confirmedAt ?? createdAt)}`;
+  const documentOptions = useDocumentOptions();
   const shareCsv = useShareCsv();
   const sharePdf = useSharePdf(`${baseName}.pdf`, (api) =>
     getResponseData(
       api.GET('/supplier-returns/{id}/pdf', {
-        params: { path: { id }, query: { paperSize: getPaperSize(currency) } },
+        params: { path: { id }, query: documentOptions },
         parseAs: 'arrayBuffer',
       }),
     ),

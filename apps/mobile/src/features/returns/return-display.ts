@@ -1,7 +1,7 @@
 import { formatCsv, type SupplierReturn, type SupplierReturnStatus } from '@spineout/logic';
 import type { TFunction } from 'i18next';
 import type { PillTone } from '@/components';
-import { formatCsvAmount, formatCsvDate } from '@/features/documents/document-formats';
+import { formatCsvAmount, formatCsvDate } from '@/features/documents/csv-formats';
 import type { ReturnDetail } from './return-queries';
 
 export const RETURN_STATUS_TONES: Record<SupplierReturnStatus, PillTone> = {

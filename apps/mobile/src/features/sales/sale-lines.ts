@@ -1,9 +1,11 @@
 import {
+  calculateAvailableQty,
   calculateOrderTotals,
-  MAX_LINE_QTY,
   type OrderTotals,
   type Product,
 } from '@spineout/logic';
+import { groupBy } from '@/features/orders/group-by';
+import { sumBy } from '@/features/orders/quantities';
 
 export const SALE_MODES = ['sale', 'refund'] as const;
 export type SaleMode = (typeof SALE_MODES)[number];
@@ -11,17 +13,17 @@ export type SaleMode = (typeof SALE_MODES)[number];
 /** A product as it was when last scanned, with the number of copies. */
 export type SaleLine = Product & { qty: number };
 
-/** Adds one copy and moves its line to the top, where it is visible below the camera. */
-export function addScannedProduct(lines: SaleLine[], product: Product): SaleLine[] {
-  const qty = Math.min(MAX_LINE_QTY, (lines.find((line) => line.id === product.id)?.qty ?? 0) + 1);
-  return [{ ...product, qty }, ...lines.filter((line) => line.id !== product.id)];
+/** Returns true if selling `line` would release a customer's reservation. */
+export function includesReservedCopy(line: SaleLine): boolean {
+  return line.reserved > 0 && line.qty > calculateAvailableQty(line);
 }
 
-/** A line whose quantity reaches 0 is removed. */
-export function changeLineQty(lines: SaleLine[], productId: string, delta: number): SaleLine[] {
-  return lines
-    .map((line) => (line.id === productId ? { ...line, qty: line.qty + delta } : line))
-    .filter((line) => line.qty > 0);
+/** Returns one line per product, with the quantities of both lists. */
+export function mergeSaleLines(firstLines: SaleLine[], secondLines: SaleLine[]): SaleLine[] {
+  return groupBy([...firstLines, ...secondLines], (line) => line.id).map((group) => ({
+    ...group[0],
+    qty: sumBy(group, (line) => line.qty),
+  }));
 }
 
 export function calculateSaleTotals(lines: SaleLine[]): OrderTotals {

@@ -13,6 +13,7 @@ export const labels = {
   start: 'Start at',
   startHint: 'On a partly used sheet, tap the first label that is still there.',
   position: 'Row {{row}}, column {{column}}',
+  pricesIncludeTax: 'Print prices with tax',
   printHint: 'Print at actual size (100%), not “fit to page”. The PDF needs a connection.',
   tooMany: 'Print up to {{limit, number}} labels at a time.',
   share: 'Print or share PDF',

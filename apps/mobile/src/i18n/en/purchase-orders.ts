@@ -36,7 +36,6 @@ export const purchaseOrders = {
   returnToDraft: 'Return to draft',
   changeSupplier: 'Change supplier',
   note: 'Note for the supplier',
-  saveNote: 'Save note',
   deliveries: 'Deliveries',
   invoice: 'Invoice {{invoiceNumber}}',
   cancelMessage: 'It can’t be reopened. Copies for customers will need to be ordered again.',

@@ -4,8 +4,11 @@ export const sales = {
   empty: 'Scan the first item',
   emptyHint: 'This updates stock. Take payment at your till.',
   clear: 'Clear',
+  cleared: 'Items cleared',
   total: 'Total with tax',
   reservedWarning: 'Held for a customer',
+  reservedMessage:
+    '{{title}} is held for a customer. If you sell it, the newest reservation is released and that customer will be short.',
   stockWarning: 'More than in stock',
   itemCount_one: '{{count, number}} item',
   itemCount_other: '{{count, number}} items',

@@ -3,7 +3,6 @@ export const suppliers = {
   supplier: 'Supplier',
   choose: 'Choose a supplier',
   add: 'Add supplier',
-  edit: 'Edit supplier',
   save: 'Save supplier',
   empty: 'No suppliers yet',
   emptyHint: 'Add the wholesalers and publishers you order from.',

@@ -11,6 +11,7 @@ export const labels = {
   start: '印刷開始位置',
   startHint: '使いかけの用紙では、残っている最初のラベルをタップしてください。',
   position: '{{row}}段目・{{column}}列目',
+  pricesIncludeTax: '税込価格で印刷',
   printHint:
     '「用紙に合わせる」ではなく、実際のサイズ（100%）で印刷してください。PDFの作成には接続が必要です。',
   tooMany: '一度に印刷できるのは{{limit, number}}枚までです。',

@@ -36,7 +36,6 @@ export const purchaseOrders = {
   returnToDraft: '下書きに戻す',
   changeSupplier: '仕入先を変更',
   note: '仕入先へのメモ',
-  saveNote: 'メモを保存',
   deliveries: '入荷',
   invoice: '伝票 {{invoiceNumber}}',
   cancelMessage: '再開はできません。客注分はあらためて発注が必要です。',

@@ -5,7 +5,7 @@ export const reorder = {
   supplierCount_other: '仕入先 {{count, number}}社',
   estimate: '約{{amount}}',
   hint: '数量を調整するか、書名をタップして見送れます。まだ発注はされません。',
-  empty: '補充が必要な商品はありません',
+  empty: '補充候補はありません',
   emptyHint: '売れ行きの良い商品、発注点に達した商品、客注のある商品がここに表示されます。',
   soldAndLeft: '{{dayCount}}日間で{{soldQty, number}}冊販売、残り{{availableQty, number}}冊',
   atReorderLevel: '残り{{availableQty, number}}冊、発注点{{reorderLevel, number}}',

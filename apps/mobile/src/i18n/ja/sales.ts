@@ -4,8 +4,11 @@ export const sales = {
   empty: '最初の商品をスキャン',
   emptyHint: '在庫を更新します。お会計はレジで行ってください。',
   clear: 'クリア',
+  cleared: '商品をクリアしました',
   total: '合計（税込）',
   reservedWarning: '取り置き中',
+  reservedMessage:
+    '「{{title}}」は取り置き中です。販売すると最新の取り置きが解除され、そのお客様の分が不足します。',
   stockWarning: '在庫数を超えています',
   itemCount_other: '{{count, number}}点',
   sale: {

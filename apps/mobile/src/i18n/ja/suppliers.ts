@@ -3,7 +3,6 @@ export const suppliers = {
   supplier: '仕入先',
   choose: '仕入先を選択',
   add: '仕入先を追加',
-  edit: '仕入先を編集',
   save: '仕入先を保存',
   empty: '仕入先はまだありません',
   emptyHint: '取引のある取次や出版社を登録してください。',

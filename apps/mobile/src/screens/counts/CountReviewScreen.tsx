@@ -7,6 +7,7 @@ import { CountMenu } from '@/features/counts/CountMenu';
 import { MissingCountState } from '@/features/counts/MissingCountState';
 import { CountResults } from '@/features/counts/review/CountResults';
 import { QueryContent } from '@/features/errors/QueryContent';
+import { CountExportButton } from '@/features/reports/CountExportButton';
 import type { ScreenProps } from '@/navigation/root-stack';
 
 export function CountReviewScreen({ route }: ScreenProps<'CountReview'>): ReactNode {
@@ -17,6 +18,7 @@ export function CountReviewScreen({ route }: ScreenProps<'CountReview'>): ReactN
   return (
     <Page>
       <TopBar title={t(isFinished ? 'counts.review.recordTitle' : 'counts.review.title')}>
+        {query.data && <CountExportButton count={query.data} />}
         {query.data && <CountMenu count={query.data} />}
       </TopBar>
       <QueryContent query={query}>

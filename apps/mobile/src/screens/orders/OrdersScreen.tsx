@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import Truck from 'lucide-react-native/icons/truck';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, SegmentedControl, VStack } from '@/components';
+import { SegmentedControl, VStack } from '@/components';
 import { CustomerOrderList } from '@/features/customer-orders/CustomerOrderList';
 import { TabPage } from '@/features/home/TabPage';
 import { NewOrderButton } from '@/features/orders/NewOrderButton';
@@ -15,7 +13,6 @@ import { spacing } from '@/theme';
 
 export function OrdersScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isReadOnly } = useAccount();
   const caption = useOrdersCaption();
   const [segment, setSegment] = useState<'purchase' | 'customer'>('purchase');
@@ -23,17 +20,7 @@ export function OrdersScreen(): ReactNode {
     <TabPage
       title={t('common.tabs.Orders')}
       caption={caption}
-      actions={
-        isReadOnly ? (
-          <IconButton
-            icon={Truck}
-            label={t('orders.suppliers.title')}
-            onPress={() => navigation.navigate('Suppliers')}
-          />
-        ) : (
-          <NewOrderButton />
-        )
-      }
+      actions={!isReadOnly && <NewOrderButton />}
     >
       <VStack gap="md" style={styles.segments}>
         <SegmentedControl

@@ -1,4 +1,5 @@
 import {
+  calculateGrossPrice,
   countLabelsPerSheet,
   LABEL_SHEETS,
   requireProduct,
@@ -10,12 +11,7 @@ import { setImmediate } from 'node:timers/promises';
 import { createRowReader } from '../../database/row-reader';
 import type { ActorContext } from '../../database/store-transaction';
 import { drawBarcode, encodeBarcode } from '../../pdf/barcode';
-import {
-  applyTextStyle,
-  createDocument,
-  finishDocument,
-  type PdfDocument,
-} from '../../pdf/document';
+import { createDocument, drawText, finishDocument, type PdfDocument } from '../../pdf/document';
 import { createAmountFormatter } from '../../pdf/format';
 import type { LabelRequest } from './schemas';
 
@@ -39,7 +35,7 @@ interface Rectangle {
 
 export async function renderLabelsPdf(
   { database, actor, now }: ActorContext,
-  { sheetName, startIndex, lines }: LabelRequest,
+  { sheetName, startIndex, language, pricesIncludeTax, lines }: LabelRequest,
 ): Promise<{ fileName: string; content: Buffer }> {
   const unitOfWork = new UnitOfWork(createRowReader(database, actor.storeId));
   const context = { unitOfWork, actor, now };
@@ -47,13 +43,14 @@ export async function renderLabelsPdf(
   const productIds = lines.map((line) => line.productId);
   await unitOfWork.preloadRows('products', 'id', productIds);
 
-  const formatAmount = createAmountFormatter(currency);
+  const formatAmount = createAmountFormatter(currency, language);
   const sheet = LABEL_SHEETS[sheetName];
   const document = createDocument({ title: 'Labels', paperSize: sheet.paperSize, margin: 0 });
   let labelIndex = startIndex;
   for (const { productId, qty } of lines) {
-    const { title, code, retailPrice } = await requireProduct(context, productId);
-    const priceText = retailPrice === 0 ? '' : formatAmount(retailPrice);
+    const { title, code, retailPrice, taxRate } = await requireProduct(context, productId);
+    const price = pricesIncludeTax ? calculateGrossPrice(retailPrice, taxRate) : retailPrice;
+    const priceText = price === 0 ? '' : formatAmount(price);
     const label = { title, code, priceText, barcode: encodeBarcode(code) };
     for (let copyIndex = 0; copyIndex < qty; copyIndex++) {
       if (labelIndex === countLabelsPerSheet(sheet)) {
@@ -93,20 +90,22 @@ function drawLabel(
   label: Label,
   { left, top, width, height }: Rectangle,
 ): void {
-  const options = { width, height: TEXT_ROW_HEIGHT, align: 'center', ellipsis: true } as const;
+  const options = {
+    left,
+    width,
+    height: TEXT_ROW_HEIGHT,
+    align: 'center',
+    ellipsis: true,
+  } as const;
   const barcodeHeight = height - 3 * TEXT_ROW_HEIGHT;
   const digitsTop = top + TEXT_ROW_HEIGHT + barcodeHeight + 2;
-  applyTextStyle(document, 'body').text(label.title, left, top, options);
+  const priceTop = digitsTop + TEXT_ROW_HEIGHT;
+  drawText(document, label.title, { ...options, style: 'body', top });
   drawBarcode(document, label.barcode, {
     centerX: left + width / 2,
     top: top + TEXT_ROW_HEIGHT,
     height: barcodeHeight,
   });
-  applyTextStyle(document, 'caption').text(label.code, left, digitsTop, options);
-  applyTextStyle(document, 'strong').text(
-    label.priceText,
-    left,
-    digitsTop + TEXT_ROW_HEIGHT,
-    options,
-  );
+  drawText(document, label.code, { ...options, style: 'caption', top: digitsTop });
+  drawText(document, label.priceText, { ...options, style: 'strong', top: priceTop });
 }

@@ -7,11 +7,14 @@ import {
   MAX_LABEL_COUNT,
 } from '@spineout/logic';
 import { z } from 'zod';
+import { documentOptionsSchema } from '../../pdf/schemas';
 
 export const labelRequestSchema = z
   .object({
     sheetName: labelSheetNameSchema,
     startIndex: z.int().min(0).describe('The first unused label, counted from 0 across each row.'),
+    language: documentOptionsSchema.shape.language,
+    pricesIncludeTax: z.boolean().default(false),
     lines: z
       .array(z.object({ productId: idSchema, qty: lineQtySchema }))
       .min(1)

@@ -1,27 +1,34 @@
 import {
   calculatePurchaseTotals,
   compareByCreation,
+  isPurchaseOrderEditable,
   requireRow,
   UnitOfWork,
+  type PurchaseOrderStatus,
 } from '@spineout/logic';
 import { createRowReader } from '../../database/row-reader';
 import type { ActorContext } from '../../database/store-transaction';
-import { drawField, renderPdf, type PaperSize } from '../../pdf/document';
-import { createAmountFormatter, joinLines } from '../../pdf/format';
+import { drawField, renderPdf } from '../../pdf/document';
+import { createAmountFormatter, createDateFormatter, joinLines } from '../../pdf/format';
+import type { DocumentOptions } from '../../pdf/schemas';
+import { drawSupplierFields } from '../../pdf/supplier-fields';
 import { drawSummary, drawTable, type TableColumn } from '../../pdf/table';
+import { DOCUMENT_TEXTS, type DocumentTexts } from '../../pdf/translations';
 
-const COLUMNS: TableColumn[] = [
-  { header: 'ISBN / CODE', widthRatio: 0.19 },
-  { header: 'TITLE', widthRatio: 0.43 },
-  { header: 'QTY', widthRatio: 0.07, align: 'right' },
-  { header: 'UNIT COST', widthRatio: 0.14, align: 'right' },
-  { header: 'AMOUNT', widthRatio: 0.17, align: 'right' },
-];
+function buildColumns(texts: DocumentTexts): TableColumn[] {
+  return [
+    { header: texts.code, widthRatio: 0.19 },
+    { header: texts.title, widthRatio: 0.43 },
+    { header: texts.qty, widthRatio: 0.07, align: 'right' },
+    { header: texts.unitCost, widthRatio: 0.14, align: 'right' },
+    { header: texts.amount, widthRatio: 0.17, align: 'right' },
+  ];
+}
 
 export async function renderPurchaseOrderPdf(
   { database, actor, now }: ActorContext,
   orderId: string,
-  paperSize: PaperSize,
+  { paperSize, language }: DocumentOptions,
 ): Promise<{ fileName: string; content: Buffer }> {
   const unitOfWork = new UnitOfWork(createRowReader(database, actor.storeId));
   const context = { unitOfWork, actor, now };
@@ -32,7 +39,9 @@ export async function renderPurchaseOrderPdf(
   const productIds = lines.map((line) => line.productId);
   await unitOfWork.preloadRows('products', 'id', productIds);
 
-  const formatAmount = createAmountFormatter(store.currency);
+  const texts = DOCUMENT_TEXTS[language];
+  const formatAmount = createAmountFormatter(store.currency, language);
+  const formatDate = createDateFormatter(store.timeZone, language);
   const rows: string[][] = [];
   for (const { productId, qtyOrdered, unitCost } of lines.sort(compareByCreation)) {
     const { code, title, author } = await requireRow(context, 'products', productId);
@@ -41,20 +50,23 @@ export async function renderPurchaseOrderPdf(
   }
 
   const { subtotal, tax, total } = calculatePurchaseTotals(lines);
-  const dateFormat = new Intl.DateTimeFormat('en', { dateStyle: 'long', timeZone: store.timeZone });
-  const title = `Purchase order ${order.number}`;
+  const title = `${texts.purchaseOrder} ${order.number}${getTitleSuffix(texts, order.status)}`;
   const content = await renderPdf({ title, paperSize }, (document) => {
-    drawField(document, 'FROM', store.name);
-    drawField(document, 'TO', supplier.name);
-    drawField(document, 'ACCOUNT NUMBER', supplier.accountNumber);
-    drawField(document, 'DATE', dateFormat.format(new Date(order.sentAt ?? now)));
-    drawField(document, 'NOTE', order.note);
-    drawTable(document, COLUMNS, rows);
+    drawSupplierFields(document, texts, { store, supplier });
+    drawField(document, texts.date, formatDate(order.sentAt ?? now));
+    drawField(document, texts.note, order.note);
+    drawTable(document, buildColumns(texts), rows);
     drawSummary(document, [
-      ['Subtotal', formatAmount(subtotal)],
-      ['Tax', formatAmount(tax)],
-      ['Total', formatAmount(total)],
+      [texts.subtotal, formatAmount(subtotal)],
+      [texts.tax, formatAmount(tax)],
+      [texts.total, formatAmount(total)],
     ]);
   });
   return { fileName: `order-${order.number}.pdf`, content };
+}
+
+/** Marks an order that the supplier must not deliver. */
+function getTitleSuffix(texts: DocumentTexts, status: PurchaseOrderStatus): string {
+  if (status === 'cancelled') return texts.cancelledSuffix;
+  return isPurchaseOrderEditable(status) ? texts.draftSuffix : '';
 }

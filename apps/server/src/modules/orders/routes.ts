@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { runMutation } from '../../database/store-transaction';
 import { rowSchemas } from '../../http/component-schemas';
 import { defineRoute, downloadSchema } from '../../http/route';
+import { documentOptionsSchema } from '../../pdf/schemas';
 import { renderPurchaseOrderPdf } from './purchase-order-pdf';
 
 export const orderRoutes = [
@@ -34,11 +35,10 @@ export const orderRoutes = [
     summary: 'Render a purchase order for its supplier',
     access: 'member',
     params: z.object({ id: idSchema }),
-    query: z.object({ paperSize: z.enum(['A4', 'LETTER']).default('A4') }),
+    query: documentOptionsSchema,
     response: downloadSchema,
     downloadContentType: 'application/pdf',
     errorCodes: ['not_found'],
-    handle: (context, { params, query }) =>
-      renderPurchaseOrderPdf(context, params.id, query.paperSize),
+    handle: (context, { params, query }) => renderPurchaseOrderPdf(context, params.id, query),
   }),
 ];

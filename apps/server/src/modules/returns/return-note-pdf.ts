@@ -6,26 +6,32 @@ import {
   UnitOfWork,
   type BatchContext,
   type Receipt,
+  type SupplierReturnStatus,
 } from '@spineout/logic';
 import { createRowReader } from '../../database/row-reader';
 import type { ActorContext } from '../../database/store-transaction';
-import { drawField, renderPdf, type PaperSize } from '../../pdf/document';
-import { createAmountFormatter, joinLines } from '../../pdf/format';
+import { drawField, renderPdf } from '../../pdf/document';
+import { createAmountFormatter, createDateFormatter, joinLines } from '../../pdf/format';
+import type { DocumentOptions } from '../../pdf/schemas';
+import { drawSupplierFields } from '../../pdf/supplier-fields';
 import { drawSummary, drawTable, type TableColumn } from '../../pdf/table';
+import { DOCUMENT_TEXTS, type DocumentTexts } from '../../pdf/translations';
 
-const COLUMNS: TableColumn[] = [
-  { header: 'ISBN / CODE', widthRatio: 0.18 },
-  { header: 'TITLE', widthRatio: 0.3 },
-  { header: 'INVOICE', widthRatio: 0.17 },
-  { header: 'QTY', widthRatio: 0.07, align: 'right' },
-  { header: 'UNIT COST', widthRatio: 0.13, align: 'right' },
-  { header: 'AMOUNT', widthRatio: 0.15, align: 'right' },
-];
+function buildColumns(texts: DocumentTexts): TableColumn[] {
+  return [
+    { header: texts.code, widthRatio: 0.18 },
+    { header: texts.title, widthRatio: 0.3 },
+    { header: texts.invoice, widthRatio: 0.17 },
+    { header: texts.qty, widthRatio: 0.07, align: 'right' },
+    { header: texts.unitCost, widthRatio: 0.13, align: 'right' },
+    { header: texts.amount, widthRatio: 0.15, align: 'right' },
+  ];
+}
 
 export async function renderReturnNotePdf(
   { database, actor, now }: ActorContext,
   returnId: string,
-  paperSize: PaperSize,
+  { paperSize, language }: DocumentOptions,
 ): Promise<{ fileName: string; content: Buffer }> {
   const unitOfWork = new UnitOfWork(createRowReader(database, actor.storeId));
   const context = { unitOfWork, actor, now };
@@ -38,12 +44,9 @@ export async function renderReturnNotePdf(
   await unitOfWork.preloadRows('receipt_lines', 'productId', productIds);
   await unitOfWork.preloadRows('receipts', 'supplierId', [supplier.id]);
 
-  const formatAmount = createAmountFormatter(store.currency);
-  const dateFormat = new Intl.DateTimeFormat('en', {
-    dateStyle: 'medium',
-    timeZone: store.timeZone,
-  });
-  const formatDate = (timestamp: string): string => dateFormat.format(new Date(timestamp));
+  const texts = DOCUMENT_TEXTS[language];
+  const formatAmount = createAmountFormatter(store.currency, language);
+  const formatDate = createDateFormatter(store.timeZone, language);
   const rows: string[][] = [];
   for (const { productId, qty, unitCost } of lines.sort(compareByCreation)) {
     const { code, title, author } = await requireRow(context, 'products', productId);
@@ -53,18 +56,20 @@ export async function renderReturnNotePdf(
     rows.push([code, joinLines(title, author), invoice, String(qty), ...amounts]);
   }
 
-  const title =
-    supplierReturn.confirmedAt === null ? `Return note (${supplierReturn.status})` : 'Return note';
+  const title = texts.returnNote + getTitleSuffix(texts, supplierReturn.status);
   const content = await renderPdf({ title, paperSize }, (document) => {
-    drawField(document, 'FROM', store.name);
-    drawField(document, 'TO', supplier.name);
-    drawField(document, 'ACCOUNT NUMBER', supplier.accountNumber);
-    drawField(document, 'AUTHORIZATION NUMBER', supplierReturn.reference);
-    drawField(document, 'DATE', formatDate(supplierReturn.confirmedAt ?? now));
-    drawTable(document, COLUMNS, rows);
-    drawSummary(document, [['Credit before tax', formatAmount(calculateReturnCredit(lines))]]);
+    drawSupplierFields(document, texts, { store, supplier });
+    drawField(document, texts.authorizationNumber, supplierReturn.reference);
+    drawField(document, texts.date, formatDate(supplierReturn.confirmedAt ?? now));
+    drawTable(document, buildColumns(texts), rows);
+    drawSummary(document, [[texts.credit, formatAmount(calculateReturnCredit(lines))]]);
   });
   return { fileName: 'return-note.pdf', content };
+}
+
+function getTitleSuffix(texts: DocumentTexts, status: SupplierReturnStatus): string {
+  if (status === 'cancelled') return texts.cancelledSuffix;
+  return status === 'draft' ? texts.draftSuffix : '';
 }
 
 async function listProductReceipts(context: BatchContext, productId: string): Promise<Receipt[]> {

@@ -1,6 +1,7 @@
 import { idSchema } from '@spineout/logic';
 import { z } from 'zod';
 import { defineRoute, downloadSchema } from '../../http/route';
+import { documentOptionsSchema } from '../../pdf/schemas';
 import { renderReturnNotePdf } from './return-note-pdf';
 
 export const returnRoutes = [
@@ -11,11 +12,10 @@ export const returnRoutes = [
     summary: 'Render the note that accompanies a supplier return',
     access: 'member',
     params: z.object({ id: idSchema }),
-    query: z.object({ paperSize: z.enum(['A4', 'LETTER']).default('A4') }),
+    query: documentOptionsSchema,
     response: downloadSchema,
     downloadContentType: 'application/pdf',
     errorCodes: ['not_found'],
-    handle: (context, { params, query }) =>
-      renderReturnNotePdf(context, params.id, query.paperSize),
+    handle: (context, { params, query }) => renderReturnNotePdf(context, params.id, query),
   }),
 ];

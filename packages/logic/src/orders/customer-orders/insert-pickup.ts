@@ -12,12 +12,15 @@ import { closeCustomerOrder } from './order-handlers';
 import { moveRemainder, type LinePickup } from './remainder';
 import { requireActiveOrder } from './status';
 
+const lineSchema = z.object({
+  customerOrderLineId: idSchema,
+  productId: idSchema.describe('Lets the client record a rejected pickup as a sale.'),
+  qty: lineQtySchema,
+});
+
 const payloadSchema = z.object({
   orderId: idSchema,
-  lines: z
-    .array(z.object({ customerOrderLineId: idSchema, qty: lineQtySchema }))
-    .min(1)
-    .max(MAX_PAYLOAD_LINE_COUNT),
+  lines: z.array(lineSchema).min(1).max(MAX_PAYLOAD_LINE_COUNT),
   occurredAt: timestampSchema.optional(),
 });
 
