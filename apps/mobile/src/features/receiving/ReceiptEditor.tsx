@@ -17,6 +17,7 @@ import { joinDetails } from '@/features/format/join-details';
 import { LineList } from '@/features/orders/LineList';
 import { LineScanner, type ScanNotice } from '@/features/orders/LineScanner';
 import { useSession } from '@/features/session/SessionContext';
+import { useIsShortWindow } from '@/theme';
 import { ConfirmReceiptForm } from './ConfirmReceiptForm';
 import { type CustomerHold, formatHolds, selectLineHolds } from './customer-holds';
 import { DraftLineForm } from './DraftLineForm';
@@ -47,6 +48,8 @@ export function ReceiptEditor({ draft, holds }: ReceiptEditorProps): ReactNode {
   const session = useSession();
   const showError = useErrorToast();
   const { formatCount } = useFormatters();
+  // In a short window, the figures would leave no room for the lines.
+  const isShortWindow = useIsShortWindow();
   const confirmSheet = useSheet();
   const [editedLine, setEditedLine] = useState<DraftLine | null>(null);
   const { orderId, order, lines } = draft;
@@ -110,7 +113,7 @@ export function ReceiptEditor({ draft, holds }: ReceiptEditorProps): ReactNode {
             {draft.hasConcurrentReceipt && (
               <Notice tone="warning" message={t('orders.receiving.concurrentReceipt')} />
             )}
-            {hasOrder && <FigureRow figures={figures} />}
+            {hasOrder && !isShortWindow && <FigureRow figures={figures} />}
           </>
         }
         sectionTitle={order?.supplier.name ?? t('common.titleCount', { count: lines.length })}

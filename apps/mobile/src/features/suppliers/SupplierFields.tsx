@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldRow, FormInput } from '@/components';
+import { FormInput } from '@/components';
 import type { SupplierForm } from './useSupplierForm';
 
 export function SupplierFields({ form }: { form: SupplierForm }): ReactNode {
@@ -14,23 +14,21 @@ export function SupplierFields({ form }: { form: SupplierForm }): ReactNode {
         label={t('orders.suppliers.fields.name')}
         autoCapitalize="words"
       />
-      <FieldRow>
-        <FormInput
-          form={form}
-          name="leadDays"
-          nextName="accountNumber"
-          label={t('orders.suppliers.fields.leadDays')}
-          inputMode="numeric"
-        />
-        <FormInput
-          form={form}
-          name="accountNumber"
-          nextName="discountRate"
-          label={t('orders.suppliers.fields.accountNumber')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      </FieldRow>
+      <FormInput
+        form={form}
+        name="leadDays"
+        nextName="accountNumber"
+        label={t('orders.suppliers.fields.leadDays')}
+        inputMode="numeric"
+      />
+      <FormInput
+        form={form}
+        name="accountNumber"
+        nextName="discountRate"
+        label={t('orders.suppliers.fields.accountNumber')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <FormInput
         form={form}
         name="discountRate"

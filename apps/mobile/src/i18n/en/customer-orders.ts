@@ -36,7 +36,7 @@ export const customerOrders = {
   openPurchaseOrder: 'Open purchase order',
   toPay: 'To pay',
   toRefund: 'To refund',
-  balance: 'Balance',
+  balance: 'Balance at collection',
   readyNotice: 'Everything is here.',
   tellCustomer: 'Tell the customer',
   cancelledNotice: 'This order was cancelled.',

@@ -34,7 +34,7 @@ export const customerOrders = {
   openPurchaseOrder: '発注を開く',
   toPay: 'お支払い額',
   toRefund: 'ご返金額',
-  balance: '残額',
+  balance: 'お渡し時の残額',
   readyNotice: 'すべて揃いました。',
   tellCustomer: 'お客様に連絡',
   cancelledNotice: 'この客注はキャンセルされました。',

@@ -4,7 +4,7 @@ export const imports = {
   changeFile: '変更',
   formats: 'CSV・TSV・Excel（.xlsx）、20 MBまで。取り込む前に内容を確認できます。',
   offline: '接続が必要です。取り込みはオンラインで行います。',
-  unreadableTitle: 'ファイルを読み込めません',
+  unreadableTitle: '読み込めませんでした',
   reading: 'ファイルを読み込み中…',
   rowCount_other: '{{count, number}}行',
   rowNumber: '{{rowNumber}}行目',

@@ -1,7 +1,7 @@
 export const purchaseOrders = {
   segment: '発注',
   searchPlaceholder: '仕入先・番号・書名',
-  empty: '対応中の発注はありません',
+  empty: '対応中の発注なし',
   emptyHint: '仕入先を選び、必要な本をスキャンしてください。',
   create: '新しい発注',
   numbered: '発注 No.{{number}}',

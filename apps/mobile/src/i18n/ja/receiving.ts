@@ -34,6 +34,6 @@ export const receiving = {
   resume: '検品を続ける',
   post: '在庫に加える',
   postWithExtras: '超過分も受け入れる',
-  done_other: '{{count, number}}冊を在庫に加えました',
+  done_other: '{{count, number}}冊を入荷しました',
   readyOrders: 'お渡しできる客注',
 };
