@@ -14,7 +14,7 @@ import { useLineEditor } from '@/features/orders/useLineEditor';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
 import { buildCustomerAddition, buildCustomerLineRemoval } from './customer-order-mutations';
-import type { CustomerLineDetail, CustomerOrderDetail } from './customer-order-queries';
+import type { CustomerOrderDetail } from './customer-order-queries';
 import { CustomerLineRow } from './CustomerLineRow';
 import { CustomerLineSheet } from './CustomerLineSheet';
 import { CustomerOrderFooter } from './CustomerOrderFooter';
