@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 const { resolve } = createRequire(import.meta.url);
 
 // PDFKit embeds only the glyphs that a document uses.
-/** Covers Japanese, Latin Extended-A, and modern Greek and Cyrillic. */
+/** Covers Japanese, and Latin up to Extended-A. */
 export const DEFAULT_FONTS = {
   regular: resolve('@expo-google-fonts/biz-udpgothic/400Regular/BIZUDPGothic_400Regular.ttf'),
   bold: resolve('@expo-google-fonts/biz-udpgothic/700Bold/BIZUDPGothic_700Bold.ttf'),
@@ -14,9 +14,8 @@ const EXTENDED_FONTS = {
   bold: resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
 };
 
-// The ranges that DEFAULT_FONTS lacks, such as Romanian ș, Vietnamese ễ, Greek ἄ, Kazakh қ and ₹.
-const EXTENDED_CHARACTER_PATTERN =
-  /[\u0180-\u036f]|[ЀЍѐѝ\u0460-\u052f\u1e00-\u1fff\u20a0-\u20ab\u20ad-\u20bf]/;
+// Greek, Cyrillic, further Latin letters such as ș and ễ, and currency signs other than €.
+const EXTENDED_CHARACTER_PATTERN = /[\u0180-\u052f\u1e00-\u1fff\u20a0-\u20ab\u20ad-\u20bf]/;
 const JAPANESE_CHARACTER_PATTERN = /[\u3000-\u9fff\uff00-\uffef]/;
 
 /** Returns the font file for `text`. PDFKit has no fallback, and draws a missing glyph as a box. */

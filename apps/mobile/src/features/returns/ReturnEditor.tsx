@@ -56,10 +56,10 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
         message: t('returns.scanned', { title: line.title, qty: line.qty }),
       };
     }
-    const qty = Math.max(0, calculateAvailableQty(line));
+    const count = Math.max(0, calculateAvailableQty(line));
     return {
       tone: 'warning',
-      message: joinDetails(line.title, t('returns.exceedsAvailable', { qty })),
+      message: joinDetails(line.title, t('returns.exceedsAvailable', { count })),
     };
   }
 

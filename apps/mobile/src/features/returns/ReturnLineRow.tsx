@@ -67,7 +67,7 @@ export function ReturnLineRow({
       )}
       {isUnavailable && (
         <Text variant="secondary" color="error">
-          {t('returns.exceedsAvailable', { qty: availableQty })}
+          {t('returns.exceedsAvailable', { count: availableQty })}
         </Text>
       )}
     </LineRow>

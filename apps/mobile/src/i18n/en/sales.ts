@@ -8,7 +8,7 @@ export const sales = {
   total: 'Total with tax',
   reservedWarning: 'Held for a customer',
   reservedMessage:
-    '{{title}} is held for a customer. If you sell it, the newest reservation is released and that customer will be short.',
+    '“{{title}}” is held for a customer. If you sell it, the newest reservation is released and that customer will be short.',
   stockWarning: 'More than in stock',
   itemCount_one: '{{count, number}} item',
   itemCount_other: '{{count, number}} items',
