@@ -116,6 +116,16 @@ describe('401 response', () => {
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('admin@spineout.example');
   });
 
+  it('is explained once when it answers an action', async () => {
+    const { server } = await renderApp();
+    await pressButton(/^Sync:/);
+    server.setFailure('unauthenticated');
+
+    await pressButton('Sync now');
+
+    expect(screen.getAllByText(/^You were signed out/)).toHaveLength(1);
+  });
+
   it('keeps the outbox for the next sign-in', async () => {
     const { getServerOnHand } = await expireSession();
 

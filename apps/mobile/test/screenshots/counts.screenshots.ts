@@ -16,6 +16,7 @@ async function countBySearch(page, title) {
   await pressButton(page, 'Search by title or author');
   await page.getByRole('searchbox').fill(title);
   await pressButton(page, new RegExp(`^${title},`));
+  await page.getByRole('button', { name: `Set quantity: ${title}` }).waitFor();
 }
 
 test('counts tab and session', async ({ openDevice }) => {

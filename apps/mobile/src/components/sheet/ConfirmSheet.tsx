@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../Button';
+import { useIsShortWindow } from '@/theme';
+import { Button, ButtonRow } from '../Button';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { BottomSheet } from './BottomSheet';
@@ -31,20 +32,36 @@ export function ConfirmSheet({
   ...sheetProps
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
+  const confirmButton = (
+    <Button
+      label={confirmLabel}
+      variant={isDestructive ? 'destructive' : 'primary'}
+      isBusy={isBusy}
+      onPress={onConfirm}
+    />
+  );
+  const cancelButton = (
+    <Button
+      label={cancelLabel ?? t('common.cancel')}
+      variant="secondary"
+      onPress={sheetProps.onClose}
+    />
+  );
   const footer = (
     <>
       {!!errorMessage && <Notice tone="error" message={errorMessage} />}
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'destructive' : 'primary'}
-        isBusy={isBusy}
-        onPress={onConfirm}
-      />
-      <Button
-        label={cancelLabel ?? t('common.cancel')}
-        variant="secondary"
-        onPress={sheetProps.onClose}
-      />
+      {isShortWindow ? (
+        <ButtonRow>
+          {cancelButton}
+          {confirmButton}
+        </ButtonRow>
+      ) : (
+        <>
+          {confirmButton}
+          {cancelButton}
+        </>
+      )}
     </>
   );
   return (

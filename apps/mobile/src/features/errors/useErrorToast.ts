@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { hasApiErrorCode } from '@/api/api-error';
 import { useShowToast } from '@/state/AppStoresContext';
 import { getErrorMessage } from './error-message';
 
@@ -6,5 +7,9 @@ import { getErrorMessage } from './error-message';
 export function useErrorToast(): (error: unknown) => void {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  return (error) => showToast({ tone: 'error', message: getErrorMessage(t, error) });
+  return (error) => {
+    // These errors end the session, and Sign in explains them.
+    if (hasApiErrorCode(error, 'unauthenticated', 'store_deleted')) return;
+    showToast({ tone: 'error', message: getErrorMessage(t, error) });
+  };
 }

@@ -3,7 +3,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components';
-import { useAction } from '@/features/errors/useAction';
 import { useErrorToast } from '@/features/errors/useErrorToast';
 import { useServices } from '@/platform/ServicesContext';
 import type { CountEntries } from './useCountEntries';
