@@ -123,9 +123,19 @@ export function buildPickup(order: CustomerOrderDetail): Mutation {
 
 /** The copies of a rejected pickup have left the store, so each line becomes a sale. */
 export function buildPickupSales({ payload, createdAt }: PickupItem): Mutation[] {
-  return payload.lines.map(({ productId, qty }) => ({
-    table: 'stock_movements',
-    op: 'insert',
-    payload: { id: uuidV7(), productId, delta: -qty, reason: 'sale_adjust', occurredAt: createdAt },
-  }));
+  return payload.lines.flatMap(({ productId, qty }) => {
+    // The field is optional for other API clients. This app always sends it.
+    if (productId === undefined) return [];
+    return {
+      table: 'stock_movements',
+      op: 'insert',
+      payload: {
+        id: uuidV7(),
+        productId,
+        delta: -qty,
+        reason: 'sale_adjust',
+        occurredAt: createdAt,
+      },
+    };
+  });
 }

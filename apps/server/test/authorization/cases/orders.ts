@@ -1,6 +1,5 @@
 import {
   buildCustomerOrderInsert,
-  buildPickupInsert,
   buildPurchaseOrderInsert,
   buildReceiptInsert,
   buildSupplierInsert,
@@ -113,10 +112,8 @@ export const handlerCases: HandlerCase[] = [
   defineCase('reservations', 'insert', createCustomerLine, ({ id }) => ({
     customerOrderLineId: id,
   })),
-  defineCase(
-    'customer_pickups',
-    'insert',
-    createCustomerLine,
-    (line) => buildPickupInsert(line, 1).payload,
-  ),
+  defineCase('customer_pickups', 'insert', createCustomerLine, (line) => ({
+    orderId: line.orderId,
+    lines: [{ customerOrderLineId: line.id, qty: 1 }],
+  })),
 ];

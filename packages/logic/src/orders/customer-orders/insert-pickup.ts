@@ -14,7 +14,7 @@ import { requireActiveOrder } from './status';
 
 const lineSchema = z.object({
   customerOrderLineId: idSchema,
-  productId: idSchema.describe('Lets the client record a rejected pickup as a sale.'),
+  productId: idSchema.optional().describe('Lets the client record a rejected pickup as a sale.'),
   qty: lineQtySchema,
 });
 
