@@ -18,7 +18,10 @@ test('order lists', async ({ openDevice }) => {
   await pressButton(page, 'Show closed');
   await pressButton(page, /^Harbor.*Received/);
   await captureScreen(page, 'orders-purchase-received', 'Deliveries');
-  await page.getByRole('button', { name: /^Hamnet/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Hamnet/ })
+    .first()
+    .click();
   await captureScreen(page, 'orders-product-detail', 'Tuesday book club');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');

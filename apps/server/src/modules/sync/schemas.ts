@@ -84,10 +84,8 @@ const pushResultSchema = z
   .meta({ id: 'PushResult' });
 export type PushResult = z.output<typeof pushResultSchema>;
 
-export const pushResponseSchema = z
-  .object({ results: z.array(pushResultSchema) })
-  .meta({
-    id: 'PushResponse',
-    description:
-      'While the subscription is inactive, only items that were already processed have a result.',
-  });
+export const pushResponseSchema = z.object({ results: z.array(pushResultSchema) }).meta({
+  id: 'PushResponse',
+  description:
+    'While the subscription is inactive, only items that were already processed have a result.',
+});
