@@ -87,12 +87,16 @@ describe('pull', () => {
   it('keeps the clock offset when the app stops after the first commit', async () => {
     jest.useFakeTimers({ now: Date.parse('2030-01-02T00:00:00.000Z') });
     const server = createFakeServer();
-    async function fetch(request) {
+    async function fetchWithEarlierServerTime(request) {
       const page = await (await server.fetch(request)).json();
       return new Response(JSON.stringify({ ...page, serverTime: '2030-01-01T00:00:00.000Z' }));
     }
     const settingsStorage = createFakeSettingsStorage();
-    const stoppedEngine = await openTestEngine({ server, fetch, settingsStorage });
+    const stoppedEngine = await openTestEngine({
+      server,
+      fetch: fetchWithEarlierServerTime,
+      settingsStorage,
+    });
     stoppedEngine.database.subscribe(() => {
       jest.spyOn(settingsStorage, 'setItem').mockRejectedValue(new Error('process stopped'));
     });
