@@ -22,6 +22,7 @@ module.exports = {
   setupFilesAfterEnv: [
     '<rootDir>/test/setup/mock-ui-libraries.js',
     '<rootDir>/test/setup/fail-on-console.js',
+    '<rootDir>/test/setup/reset-clock.js',
   ],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],

@@ -4,6 +4,8 @@ import { uploadProducts } from '@/features/imports/import-api';
 
 // React Native's fetch is whatwg-fetch, whose XMLHttpRequest reads each file part from its uri.
 it("passes the picked file's uri to React Native's XMLHttpRequest", async () => {
+  // whatwg-fetch resolves its promise in a timer.
+  jest.useRealTimers();
   const sentRequest = { headers: {}, parts: [] };
   class RecordingXmlHttpRequest {
     status = 200;

@@ -26,7 +26,6 @@ export async function renderApp({
   server = createFakeServer(),
   services = createFakeServices({ fetch: server.fetch }),
 }: RenderAppOptions = {}) {
-  jest.useFakeTimers();
   await server.store.applyMutations(mutations);
   if (role !== null) {
     const memberId = MEMBER_IDS[role];

@@ -45,7 +45,6 @@ export async function openTestEngine({
 
 /** Returns an engine on fake timers that has synced one product with onHand 10. */
 export async function openSyncedEngine({ server = createFakeServer(), ...options } = {}) {
-  jest.useFakeTimers();
   const insert = buildProductInsert();
   const productId = insert.payload.id;
   await server.store.applyMutations([insert, buildStockLevelInsert(productId, 10)]);

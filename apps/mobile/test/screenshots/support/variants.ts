@@ -10,12 +10,14 @@ export interface Variant {
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 export const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+const LARGE_VIEWPORT = { width: 430, height: 932 };
 
 const SMALL_IPHONE = { platform: 'ios', viewport: SMALL_VIEWPORT, colorScheme: 'light' } as const;
 
 const VARIANTS: Variant[] = [
   { ...SMALL_IPHONE, name: 'ios-japanese-320', languageTag: 'ja-JP' },
   { ...SMALL_IPHONE, name: 'ios-large-text-320', fontScale: 1.3 },
+  { name: 'ios-dark-430', platform: 'ios', viewport: LARGE_VIEWPORT, colorScheme: 'dark' },
   ...['ios', 'android'].flatMap((platform) =>
     [SMALL_VIEWPORT, DEFAULT_VIEWPORT].flatMap((viewport) =>
       (['light', 'dark'] as const).map((colorScheme) => ({

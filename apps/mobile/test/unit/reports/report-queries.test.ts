@@ -18,7 +18,7 @@ import { openTestEngine } from '../../support/test-engine';
 const WEDNESDAY = new Date(2027, 0, 13, 12);
 
 async function openHistory() {
-  jest.useFakeTimers({ now: WEDNESDAY });
+  jest.setSystemTime(WEDNESDAY);
   const history = buildSalesHistory();
   const server = createFakeServer();
   await server.store.applyMutations(history.mutations);

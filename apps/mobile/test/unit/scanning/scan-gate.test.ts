@@ -13,8 +13,6 @@ function holdCodes(gate, codes, durationMs) {
 }
 
 describe('ScanGate', () => {
-  beforeEach(() => jest.useFakeTimers());
-
   it('ignores a single read', () => {
     expect(new ScanGate().acceptRead('A')).toBe(false);
   });

@@ -85,7 +85,7 @@ describe('pull', () => {
   });
 
   it('keeps the clock offset when the app stops after the first commit', async () => {
-    jest.useFakeTimers({ now: Date.parse('2030-01-02T00:00:00.000Z') });
+    jest.setSystemTime(Date.parse('2030-01-02T00:00:00.000Z'));
     const server = createFakeServer();
     async function fetchWithEarlierServerTime(request) {
       const page = await (await server.fetch(request)).json();

@@ -7,7 +7,7 @@ const SERVER_ERROR = new ApiError('server_error', 'forced failure', 500);
 
 /** Starts a scheduler at time 0 with maximum jitter. Every cycle ends with `error`. */
 async function startScheduler(error = null) {
-  jest.useFakeTimers({ now: 0 });
+  jest.setSystemTime(0);
   jest.spyOn(Math, 'random').mockReturnValue(1);
   const cycleTimesMs = [];
   const engine = {
