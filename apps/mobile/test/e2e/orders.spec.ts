@@ -135,8 +135,7 @@ test('a picked due date does not shift with the time zone', async ({ openDevice,
   await fillField(page, 'Customer', 'Tuesday book club');
 
   await pressButton(page, /Due date/);
-  const month = await page.evaluate(() => `${new Date().getFullYear()}-${new Date().getMonth()}`);
-  await page.getByTestId(`react-native-paper-dates-day-${month}-15`).click();
+  await page.getByRole('radio', { name: / 15$/ }).click();
   await pressButton(page, 'Create order');
 
   await expectServerRows(store, 'customer_orders', [{ dueDate: expect.stringMatching(/-15$/) }]);
