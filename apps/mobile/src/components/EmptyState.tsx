@@ -1,15 +1,19 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, useIsShortWindow, type ColorName } from '@/theme';
 import type { IconSource } from './Icon';
 import { IconTile } from './IconTile';
 import { VStack } from './Stack';
 import { Text } from './Text';
 
+const COLUMN_WIDTH = 290;
+
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconSource;
   iconColor?: ColorName;
   title: string;
+  /** Chooses where a two-line title wraps, at the default text size. */
+  titleMaxWidth?: number;
   message?: string;
 }
 
@@ -18,15 +22,22 @@ export function EmptyState({
   icon,
   iconColor = 'accentText',
   title,
+  titleMaxWidth = COLUMN_WIDTH,
   message,
   children,
 }: EmptyStateProps): ReactNode {
   const isShortWindow = useIsShortWindow();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.container, isShortWindow && styles.compact]}>
       <IconTile icon={icon} size={isShortWindow ? 'medium' : 'large'} color={iconColor} />
       <VStack gap="sm" style={styles.column}>
-        <Text role="heading" variant="figure" align="center">
+        <Text
+          role="heading"
+          variant="figure"
+          align="center"
+          style={[styles.title, { maxWidth: titleMaxWidth * fontScale }]}
+        >
           {title}
         </Text>
         {message !== undefined && (
@@ -53,5 +64,6 @@ const styles = StyleSheet.create({
     padding: spacing.gutter,
   },
   compact: { gap: spacing.md, paddingVertical: spacing.sm },
-  column: { width: '100%', maxWidth: 290 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH },
+  title: { width: '100%', alignSelf: 'center' },
 });

@@ -1,6 +1,7 @@
 import { getDatabaseFileName, openMemberDatabase } from '@/database/open-database';
 import type { Services, SettingsStorage } from '@/platform/services';
 import { deleteCheckpoint } from '@/sync/checkpoint';
+import { deleteBasket } from './saved-basket';
 
 const STORE_IDS_KEY = 'store-ids-by-member-id';
 
@@ -14,13 +15,14 @@ export async function registerStoreCopy(
   await saveStoreIds(storage, storeIds.set(memberId, storeId));
 }
 
-/** Deletes the database and checkpoint of `memberId`, and of every member of the same store. */
+/** Deletes the saved data of `memberId`, and of every member of the same store. */
 export async function deleteStoreCopies(services: Services, memberId: string): Promise<void> {
   const storeIds = await loadStoreIds(services.settingsStorage);
   const storeId = storeIds.get(memberId);
   const storeMemberIds = [...storeIds.keys()].filter((id) => storeIds.get(id) === storeId);
   for (const id of new Set([memberId, ...storeMemberIds])) {
     await deleteMemberDatabase(services, id);
+    await deleteBasket(services.settingsStorage, id);
     storeIds.delete(id);
   }
   await saveStoreIds(services.settingsStorage, storeIds);

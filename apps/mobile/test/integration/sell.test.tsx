@@ -1,7 +1,10 @@
-import { screen } from '@testing-library/react-native';
-import { createFakeServer } from '../../dev/fake-server';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { loadBasket, saveBasket } from '@/state/saved-basket';
+import { DEFAULT_SYNC_INTERVAL_MS } from '@/sync/sync-scheduler';
+import { createFakeServer, MEMBER_IDS } from '../../dev/fake-server';
 import { pressButtons, renderOrders } from '../support/orders';
 import {
+  advanceTime,
   buildStockedProduct,
   fillField,
   pressButton,
@@ -25,7 +28,7 @@ async function renderSellMode() {
     server.requests
       .filter((request) => request.path === '/sync/push')
       .flatMap((request) => request.body.items.map((item) => item.payload.delta));
-  return { listPushedDeltas };
+  return { server, services, emma, listPushedDeltas };
 }
 
 it('shows the total with tax', async () => {
@@ -119,12 +122,113 @@ it('adds a typed code when the camera permission is denied', async () => {
   expect(screen.getByTestId('order-total')).toHaveTextContent('$11.00');
 });
 
-it('asks before discarding scanned items', async () => {
+describe('unrecorded basket', () => {
+  async function restartApp({ server, services }, role = 'staff') {
+    screen.unmount();
+    await renderApp({ role, server, services });
+  }
+
+  it('is shown on the Stock tab after Close', async () => {
+    await renderSellMode();
+
+    await pressButton('Close');
+
+    expect(screen.getByText(/^A sale of 3 items isn’t recorded/)).toBeOnTheScreen();
+  });
+
+  it('keeps its lines across a restart', async () => {
+    const app = await renderSellMode();
+
+    await restartApp(app);
+    await pressButtons(/isn’t recorded/, /^Record sale/);
+
+    expect(app.listPushedDeltas()).toEqual([-1, -2]);
+  });
+
+  it('stays a refund across a restart', async () => {
+    const app = await renderSellMode();
+    await pressControl('tab', 'Refund');
+
+    await restartApp(app);
+    await pressButtons('Scan', 'Sell or refund');
+
+    expect(screen.getByRole('button', { name: 'Record refund · $43.56' })).toBeOnTheScreen();
+  });
+
+  it('is not shown to another member', async () => {
+    const app = await renderSellMode();
+
+    await restartApp(app, 'admin');
+
+    expect(screen.queryByText(/isn’t recorded/)).toBeNull();
+  });
+
+  it('is empty after a restart between recording it and saving it', async () => {
+    const app = await renderSellMode();
+    const { settingsStorage } = app.services;
+    const unrecordedBasket = await loadBasket(settingsStorage, MEMBER_IDS.staff);
+    await pressButton(/^Record sale/);
+    await saveBasket(settingsStorage, MEMBER_IDS.staff, unrecordedBasket);
+
+    await restartApp(app);
+
+    expect(screen.queryByText(/isn’t recorded/)).toBeNull();
+  });
+
+  it('follows a price that another phone changes', async () => {
+    const { server, emma } = await renderSellMode();
+
+    await server.store.applyMutations([
+      { table: 'products', op: 'update', payload: { id: emma.id, changes: { retailPrice: 1000 } } },
+    ]);
+    await advanceTime(DEFAULT_SYNC_INTERVAL_MS);
+
+    expect(screen.getByTestId('order-total')).toHaveTextContent('$31.68');
+  });
+
+  it('is deleted with the store', async () => {
+    const { server, services } = await renderSellMode();
+
+    server.setFailure('storeDeleted');
+    await advanceTime(DEFAULT_SYNC_INTERVAL_MS);
+
+    expect(await loadBasket(services.settingsStorage, MEMBER_IDS.staff)).toBeNull();
+  });
+});
+
+it('reopens as a sale after an empty refund', async () => {
   await renderSellMode();
+  await pressControl('tab', 'Refund');
 
-  await pressButton('Close');
+  await pressButtons('Clear', 'Close', 'Scan', 'Sell or refund');
 
-  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Sale' })).toBeSelected();
+});
+
+it('keeps a copy that is scanned while a sale is being recorded', async () => {
+  const { services, emma } = await renderSellMode();
+
+  fireEvent.press(screen.getByRole('button', { name: /^Record sale/ }));
+  await scanCode(services, emma.code);
+
+  expect(screen.getByTestId('order-total')).toHaveTextContent('$16.94');
+});
+
+it('plays the error sound for a scan that is not saved', async () => {
+  const { services, emma } = await renderSellMode();
+  jest.spyOn(services.settingsStorage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+
+  await scanCode(services, emma.code);
+
+  expect(services.scanFeedback.sounds.at(-1)).toBe('error');
+});
+
+it('asks for the maker of an unknown code that is not an ISBN', async () => {
+  const { services } = await renderSellMode();
+
+  await scanCode(services, '4006381333931');
+
+  expect(screen.getByLabelText('Maker')).toBeOnTheScreen();
 });
 
 it.each(['Scan', /Emma/])(

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { PageRowSeparator } from '@/components';
@@ -19,6 +20,7 @@ interface ProductListProps extends ListProps {
 export function ProductList({ search, onProductPress, ...listProps }: ProductListProps): ReactNode {
   const listRef = useRef<FlashListRef<ProductSummary>>(null);
   const { query, loadMore } = useProductSearch(search);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -1,9 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, ButtonRow, FormInput, Notice, Text } from '@/components';
+import { BottomSheet, Button, ButtonRow, Notice, Text } from '@/components';
 import { joinDetails } from '@/features/format/join-details';
 import { PriceRow } from './form/PriceFields';
+import { TitleFields } from './form/TitleFields';
 import { useBookPrefill } from './form/useBookPrefill';
 import { useProductForm } from './form/useProductForm';
 
@@ -52,20 +53,7 @@ function QuickCreateForm({
           prefillStatus !== 'none' && t(`products.form.codeHints.${prefillStatus}`),
         )}
       </Text>
-      <FormInput
-        form={form}
-        name="title"
-        nextName="author"
-        label={t('products.fields.title')}
-        autoCapitalize="words"
-      />
-      <FormInput
-        form={form}
-        name="author"
-        nextName="retailPrice"
-        label={t('products.fields.author')}
-        autoCapitalize="words"
-      />
+      <TitleFields form={form} nextName="retailPrice" />
       <PriceRow form={form} />
       {codeErrorMessage !== undefined && <Notice tone="error" message={codeErrorMessage} />}
       <ButtonRow>

@@ -3,20 +3,29 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components';
+import { useAction } from '@/features/errors/useAction';
 import { useAccount } from '@/features/session/AccountContext';
+import { EMPTY_BASKET, useUpdateBasket } from './basket-hooks';
 
 /** Replaces the scanner with Sell mode. It is hidden while sales come from till files. */
 export function SellModeButton({ variant }: { variant?: 'secondary' }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useAccount();
+  const updateBasket = useUpdateBasket();
+  const openSellMode = useAction(async () => {
+    // An empty basket starts as a sale, even if it was left as a refund.
+    await updateBasket((basket) => (basket.lines.length === 0 ? EMPTY_BASKET : basket));
+    navigation.dispatch(StackActions.replace('Sell'));
+  });
+
   if (store.salesSource !== 'app') return null;
   return (
     <Button
       variant={variant}
       icon={ShoppingBag}
       label={t('sales.open')}
-      onPress={() => navigation.dispatch(StackActions.replace('Sell'))}
+      onPress={openSellMode.run}
     />
   );
 }

@@ -30,7 +30,7 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
     reservedSheet.close();
     recordMovements(
       [{ productId: product.id, delta: -1, reason: 'sale_adjust' }],
-      t('stock.soldOne'),
+      t(`stock.soldOne.${product.kind}`),
     ).catch(showError);
   }
 
@@ -56,7 +56,7 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
       <OrderProductButton product={product} />
       {canSell && (
         <Button
-          label={t('stock.sellOne')}
+          label={t(`stock.sellOne.${product.kind}`)}
           onPress={isFullyReserved ? reservedSheet.open : sellOne}
         />
       )}

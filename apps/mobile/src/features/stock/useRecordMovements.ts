@@ -5,7 +5,9 @@ import { useAction } from '@/features/errors/useAction';
 import { useSession } from '@/features/session/SessionContext';
 import { useShowToast } from '@/state/AppStoresContext';
 
-export interface MovementRequest {
+interface MovementRequest {
+  /** Generated if omitted. */
+  id?: string;
   productId: string;
   delta: number;
   reason: 'sale_adjust' | 'manual';
@@ -24,7 +26,7 @@ export function useRecordMovements(): (
 
   return async (requests, message) => {
     const occurredAt = syncEngine.clock.createTimestamp();
-    const payloads = requests.map((request) => ({ ...request, id: uuidV7(), occurredAt }));
+    const payloads = requests.map((request) => ({ id: uuidV7(), ...request, occurredAt }));
     await executeMutations(
       payloads.map((payload) => ({ table: 'stock_movements', op: 'insert', payload })),
     );

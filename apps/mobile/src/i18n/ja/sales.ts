@@ -3,6 +3,7 @@ export const sales = {
   open: '販売・返金',
   empty: '最初の商品をスキャン',
   emptyHint: '在庫を更新します。お会計はレジで行ってください。',
+  resume: '再開',
   clear: 'クリア',
   cleared: '商品をクリアしました',
   total: '合計（税込）',
@@ -14,11 +15,13 @@ export const sales = {
   sale: {
     label: '販売',
     submit: '販売を記録 {{total}}',
+    unrecorded_other: '未記録の販売が{{count, number}}点あります。',
     done_other: '{{count, number}}点（{{total}}）を販売しました',
   },
   refund: {
     label: '返金',
     submit: '返金を記録 {{total}}',
+    unrecorded_other: '未記録の返金が{{count, number}}点あります。',
     done_other: '{{count, number}}点（{{total}}）を返金しました',
   },
 };

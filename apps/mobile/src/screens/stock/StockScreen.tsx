@@ -9,8 +9,10 @@ import { useTabBarInset } from '@/features/home/useTabBarInset';
 import { useProductCounts } from '@/features/products/product-hooks';
 import { DEFAULT_PRODUCT_SEARCH } from '@/features/products/product-search';
 import { ProductList } from '@/features/products/ProductList';
+import { UnrecordedBasketNotice } from '@/features/sales/UnrecordedBasketNotice';
 import { useAccount } from '@/features/session/AccountContext';
-import { NoMatchesState, NoProductsState } from '@/features/stock/StockEmptyStates';
+import { NoMatchesState } from '@/features/stock/NoMatchesState';
+import { NoProductsState } from '@/features/stock/NoProductsState';
 import { StockFilters } from '@/features/stock/StockFilters';
 import { useSyncRefreshControl } from '@/features/sync-status/useSyncRefreshControl';
 
@@ -57,6 +59,7 @@ export function StockScreen(): ReactNode {
         </PageScrollView>
       ) : (
         <>
+          <UnrecordedBasketNotice />
           <StockFilters search={search} onChange={setSearch} />
           <ProductList
             search={search}

@@ -8,6 +8,7 @@ import { ScanPanel } from '@/features/scanning/ScanPanel';
 import { useScanInput } from '@/features/scanning/useScanInput';
 import { useCategories } from '../product-hooks';
 import type { ProductForm } from './product-form-schema';
+import { TitleFields } from './TitleFields';
 import { useBookPrefill } from './useBookPrefill';
 
 interface IdentityFieldsProps {
@@ -60,20 +61,7 @@ export function IdentityFields({ form, isNewProduct }: IdentityFieldsProps): Rea
         }
       />
       {isScanning && <CodeScanner onCode={fillCode} />}
-      <FormInput
-        form={form}
-        name="title"
-        nextName="author"
-        label={t('products.fields.title')}
-        autoCapitalize="words"
-      />
-      <FormInput
-        form={form}
-        name="author"
-        nextName="publisher"
-        label={t(kind === 'book' ? 'products.fields.author' : 'products.form.maker')}
-        autoCapitalize="words"
-      />
+      <TitleFields form={form} nextName="publisher" />
       <FormInput
         form={form}
         name="publisher"

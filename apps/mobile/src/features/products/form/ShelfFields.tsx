@@ -21,6 +21,7 @@ export function ShelfFields({ form, product }: ShelfFieldsProps): ReactNode {
   const locations = useLocations().map((summary) => summary.location);
   const location = useWatch({ control: form.control, name: 'location' });
   const canEditReorderLevel = !product || canEditProductField(member.role, 'reorderLevel');
+  const fieldAfterOnHand = canEditReorderLevel ? 'reorderLevel' : 'notes';
 
   return (
     <>
@@ -29,7 +30,7 @@ export function ShelfFields({ form, product }: ShelfFieldsProps): ReactNode {
         <FormInput
           form={form}
           name="location"
-          nextName={isAdmin ? 'onHand' : 'notes'}
+          nextName={isAdmin ? 'onHand' : fieldAfterOnHand}
           label={t('products.fields.location')}
           placeholder={t('products.form.locationPlaceholder')}
         />
