@@ -6,7 +6,7 @@ export const products = {
   edit: '商品を編集',
   save: '商品を保存',
   find: '商品を探す',
-  noMatchesHint: '言葉を減らすか、書名・著者・コードの一部で検索してください。',
+  noMatchesHint: 'キーワードを減らすか、書名・著者・コードの一部で検索してください。',
   missing: 'この商品は削除されました',
   missingHint: 'バーコードをスキャンすると再登録できます。',
   kinds: { book: '書籍', merchandise: '雑貨' },
@@ -41,7 +41,7 @@ export const products = {
     skuHint: 'レジの売上ファイルとの照合に使います。',
     staffHint: 'その他の項目は管理者が変更できます。',
     codeHints: {
-      none: 'バーコードがない場合は、空欄のままで店内コードが付きます。',
+      none: 'バーコードがない場合は、空欄のままでインストアコードが付きます。',
       loading: '書誌情報を検索中…',
       found: '書誌情報から入力しました。',
     },

@@ -11,13 +11,13 @@ export const staff = {
     deactivated: '停止中',
     invites: '招待中',
     role: '権限',
-    access: 'アクセス',
+    access: 'ログインと利用',
   },
-  you: 'あなた',
+  you: '自分',
   adminOnlyHint: 'スタッフの招待と利用停止は、管理者のみ行えます。',
   lastSynced: '最終同期',
   neverSynced: '未同期',
-  ownAccountHint: 'あなたの権限の変更や利用停止は、ほかの管理者が行えます。',
+  ownAccountHint: 'ご自身の権限の変更や利用停止は、ほかの管理者が行えます。',
   roleChange: {
     admin: {
       title: '{{name}}さんを管理者にしますか？',
@@ -51,7 +51,7 @@ export const staff = {
     rowTitles: { admin: '管理者の招待', staff: 'スタッフの招待' },
     dates: '{{createdAt}}・{{expiresAt}}まで',
     empty: '招待中のコードはありません',
-    emptyHint: '招待は、使用・取り消し・期限切れまでここに表示されます。',
+    emptyHint: '未使用で有効期限内の招待がここに表示されます。',
     revoke: '取り消す',
     revokeTitle: 'この招待を取り消しますか？',
     revokeMessage: 'コードはすぐに無効になります。新しいコードはいつでも発行できます。',
@@ -65,7 +65,7 @@ export const staff = {
       '{{name}}さんが新しいパスワードを設定するためのコードです。以前のコードは無効になります。',
     create: 'ログインコードを発行',
     instructions:
-      '「パスワードを忘れた方」から、新しいパスワードと一緒に入力してもらいます。アカウントに入れるコードなので、本人だけに渡してください。',
+      '「パスワードを忘れた方」から、新しいパスワードと一緒に入力してもらいます。このコードでログインできるため、必ず本人だけに渡してください。',
     shareText:
       'Spineoutの「パスワードを忘れた方」から {{code}} を入力して、新しいパスワードを設定してください。',
   },
