@@ -14,13 +14,13 @@ import { TextButton } from './TextButton';
 
 const SHORT_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 7_000;
-// Clears a page footer or the tab bar.
-const BOTTOM_OFFSET = 78;
+// Clears one row of buttons, such as the last one of a sheet.
+const MIN_BOTTOM_OFFSET = 78;
 
 export function ToastOverlay(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { toast, dismissToast } = useStore(useAppStores().toastStore);
+  const { toast, anchors, dismissToast } = useStore(useAppStores().toastStore);
 
   useEffect(() => {
     if (!toast) return;
@@ -32,7 +32,10 @@ export function ToastOverlay(): ReactNode {
 
   if (!toast) return null;
   const { message, action, tone = 'success' } = toast;
-  const bottom = Math.max(insets.bottom, spacing.md) + BOTTOM_OFFSET;
+  const bottom = Math.max(
+    Math.max(insets.bottom, spacing.md) + MIN_BOTTOM_OFFSET,
+    ...anchors.map((anchor) => anchor.height + spacing.md),
+  );
 
   return (
     <KeyboardStickyView style={[styles.overlay, { bottom }]}>

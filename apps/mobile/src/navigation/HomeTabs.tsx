@@ -32,10 +32,18 @@ function HomeTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const activeTabName = state.routeNames[state.index];
   const hasScanButton = !isReadOnly && activeTabName !== 'Settings';
   const TabBar = platform === 'ios' ? FloatingTabBar : MaterialTabBar;
+
+  function openTab(tabName: keyof HomeTabParams): void {
+    // useScrollToTop listens for this event.
+    const target = state.routes.find((route) => route.name === tabName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(tabName);
+  }
+
   return (
     <TabBar
       activeTabName={activeTabName}
-      onTabPress={(tabName) => navigation.navigate(tabName)}
+      onTabPress={openTab}
       onScanPress={hasScanButton ? () => navigation.navigate('Scanner') : undefined}
     />
   );

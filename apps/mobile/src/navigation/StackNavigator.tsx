@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useContext, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SheetHost } from '@/components';
 import { ColorSchemeContext } from '@/theme';
 import { createNavigationTheme } from '@/theme/library-themes';
@@ -9,10 +10,11 @@ import { RootStack } from './root-stack';
 export function StackNavigator({ children }: PropsWithChildren): ReactNode {
   const scheme = useContext(ColorSchemeContext);
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
     <NavigationContainer theme={theme}>
       <RootStack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation }}
         screenLayout={(screen) => <SheetHost>{screen.children}</SheetHost>}
       >
         {children}

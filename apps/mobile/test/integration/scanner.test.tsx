@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildArchivedUpdate } from '@/features/products/product-mutations';
+import { pressButtons } from '../support/account-actions';
 import {
   advanceTime,
   buildStockedProduct,
@@ -37,6 +38,15 @@ describe('Scanner', () => {
     await scanCode(services, KNOWN_CODE);
 
     expect(services.camera.isActive()).toBe(false);
+  });
+
+  it('drops an unknown code after a search opens a product', async () => {
+    const { services } = await openScanner();
+    await scanCode(services, '9780306406157');
+
+    await pressButtons('Type a code', 'Search by title or author', /^Middlemarch/, 'Back');
+
+    expect(screen.queryByText('Not in your stock yet')).toBeNull();
   });
 
   it('turns the torch on', async () => {

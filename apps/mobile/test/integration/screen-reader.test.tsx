@@ -25,6 +25,36 @@ describe('announcements', () => {
     expect(getLastAnnouncement()).toBe('Emma · 3 on hand · A1');
   });
 
+  it('include an unknown code in the Scanner', async () => {
+    const { services } = await renderApp();
+    await pressButton('Scan');
+
+    await scanCode(services, '9780306406157');
+
+    expect(getLastAnnouncement()).toBe('Not in your stock yet');
+  });
+
+  it('include the title that a sale has scanned', async () => {
+    const { code, mutations } = buildStockedProduct({ title: 'Emma' });
+    const { services } = await renderApp({ mutations });
+    await pressButtons('Scan', 'Sell or refund');
+
+    await scanCode(services, code);
+
+    expect(getLastAnnouncement()).toBe('Emma');
+  });
+
+  it.each([
+    ['book', 'Sold 1 copy'],
+    ['merchandise', 'Sold 1 item'],
+  ])('include the toast for a sale of kind %s', async (kind, expectedMessage) => {
+    await renderApp({ mutations: buildStockedProduct({ title: 'Emma', kind }).mutations });
+
+    await pressButtons(/^Emma/, 'Sell one');
+
+    expect(getLastAnnouncement()).toBe(expectedMessage);
+  });
+
   it('include the title that a count has scanned', async () => {
     const { services, dracula } = await openCount();
 
@@ -66,4 +96,33 @@ it('hides a sheet that another sheet covers', async () => {
   await pressButtons('New count', /^What to count/);
 
   expect(screen.queryByRole('button', { name: 'Start counting' })).toBeNull();
+});
+
+it('hides the screen behind a sheet', async () => {
+  await renderApp({ mutations: buildStockedProduct({ title: 'Emma' }).mutations });
+
+  await pressButton('Sort by');
+
+  expect(screen.queryByRole('button', { name: /^Emma/ })).toBeNull();
+});
+
+it('exposes the screen again after a sheet closes', async () => {
+  await renderApp({ mutations: buildStockedProduct({ title: 'Emma' }).mutations });
+
+  await pressButtons('Sort by', 'Close');
+
+  expect(screen.getByRole('button', { name: /^Emma/ })).toBeOnTheScreen();
+});
+
+it.each([
+  ['Stock', [], ['1 title', 'Emma', 'Settings']],
+  ['Product detail', [/^Emma/], ['Emma', 'On hand', 'History', 'Sell one']],
+  ['New product', ['Add product'], ['New product', 'On the shelf', 'Save product']],
+])('reads %s from header to content to footer', async (_screenName, buttonNames, expectedTexts) => {
+  await renderApp({ mutations: buildStockedProduct({ title: 'Emma' }).mutations });
+  await pressButtons(...buttonNames);
+
+  const elements = screen.getAllByText(new RegExp(`^(${expectedTexts.join('|')})$`));
+
+  expect(elements.map((element) => element.props.children)).toEqual(expectedTexts);
 });

@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '@/platform/ServicesContext';
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, useIsShortWindow } from '@/theme';
 
 /** The distance from the bottom of the screen to the floating tab bar on iOS. */
 export function useFloatingBarOffset(): number {
@@ -11,5 +11,8 @@ export function useFloatingBarOffset(): number {
 export function useTabBarInset(): number {
   const { platform } = useServices();
   const floatingBarOffset = useFloatingBarOffset();
-  return (platform === 'ios' ? floatingBarOffset : spacing.md) + sizes.tabBar + spacing.md;
+  const isShortWindow = useIsShortWindow();
+  if (platform === 'ios') return floatingBarOffset + sizes.tabBar + spacing.md;
+  // The Android bar is below the content. Only its Scan button floats, and not in a short window.
+  return isShortWindow ? spacing.md : sizes.tabBar + spacing.xl;
 }

@@ -54,9 +54,9 @@ export function ProductScanPanel({
       setArchivedProduct(product);
       return 'error';
     }
-    const outcome = await onProduct(product);
-    AccessibilityInfo.announceForAccessibility(product.title);
-    return outcome ?? 'success';
+    const outcome = (await onProduct(product)) ?? 'success';
+    if (outcome === 'success') AccessibilityInfo.announceForAccessibility(product.title);
+    return outcome;
   });
 
   // A fast hardware scanner can deliver several unknown codes before the sheet opens.

@@ -5,7 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, ButtonRow, Card, Text } from '@/components';
+import { Button, ButtonRow, Card, Text, useAndroidBackButton } from '@/components';
 import { joinDetails } from '@/features/format/join-details';
 import { ProductHeading } from '@/features/products/ProductHeading';
 import { useBookLookup } from '@/features/products/useBookLookup';
@@ -35,6 +35,7 @@ export function UnknownCodeCard({
     : joinDetails(book?.author, book?.publisher);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(t('scanning.unknownCode')), [code, t]);
+  useAndroidBackButton(true, onDismiss);
 
   return (
     <Card style={[styles.card, { paddingBottom: Math.max(spacing.gutter, insets.bottom) }]}>

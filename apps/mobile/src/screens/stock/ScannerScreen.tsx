@@ -43,6 +43,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactNode
     AccessibilityInfo.announceForAccessibility(
       joinDetails(product.title, onHandText, product.location),
     );
+    setUnknownCode(null);
     navigation.navigate('ProductDetail', { productId: product.id });
   }
 

@@ -1,7 +1,7 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Page, PageScrollView } from '@/components';
+import { Button, EmptyState, Page, PageScrollView, VStack } from '@/components';
 
 interface RecoveryScreenProps {
   cause: 'storage' | 'render';
@@ -13,21 +13,18 @@ export function RecoveryScreen({ cause, onRetry, onSignOut }: RecoveryScreenProp
   const { t } = useTranslation();
   return (
     <Page>
-      <PageScrollView
-        footer={
-          <>
-            <Button label={t('common.retry')} onPress={onRetry} />
-            {onSignOut && (
-              <Button label={t('auth.signOut')} variant="secondary" onPress={onSignOut} />
-            )}
-          </>
-        }
-      >
+      <PageScrollView>
         <EmptyState
           icon={LifeBuoy}
           title={t(`common.recovery.${cause}.title`)}
           message={t(`common.recovery.${cause}.message`)}
         />
+        <VStack gap="md">
+          <Button label={t('common.retry')} onPress={onRetry} />
+          {onSignOut && (
+            <Button label={t('auth.signOut')} variant="secondary" onPress={onSignOut} />
+          )}
+        </VStack>
       </PageScrollView>
     </Page>
   );
