@@ -29,6 +29,7 @@ export function createPreviewServices(
       activate: () => store.setState({ isKeptAwake: true }),
       deactivate: () => store.setState({ isKeptAwake: false }),
     },
+    screenReader: { moveFocus: () => undefined },
     filePicker,
     shareSheet: createShareSheet(store),
     splashScreen: { hide: () => Promise.resolve() },

@@ -1,3 +1,4 @@
+import type { HostInstance } from 'react-native';
 import type { Camera } from './camera';
 import type { DatabaseDriver } from './database-driver';
 import type { FilePicker, ShareSheet } from './files';
@@ -15,6 +16,7 @@ export interface Services {
   camera: Camera;
   scanFeedback: ScanFeedback;
   keepAwake: KeepAwake;
+  screenReader: ScreenReader;
   filePicker: FilePicker;
   shareSheet: ShareSheet;
   splashScreen: SplashScreen;
@@ -50,6 +52,11 @@ export interface ScanFeedback {
 export interface KeepAwake {
   activate: () => void;
   deactivate: () => void;
+}
+
+export interface ScreenReader {
+  /** Moves the VoiceOver or TalkBack focus to `view`. */
+  moveFocus: (view: HostInstance) => void;
 }
 
 export interface SplashScreen {

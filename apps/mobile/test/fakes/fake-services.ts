@@ -41,6 +41,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     camera: createFakeCamera(),
     scanFeedback: createFakeScanFeedback(),
     keepAwake: createFakeKeepAwake(),
+    screenReader: { moveFocus: () => undefined },
     filePicker: createFakeFilePicker(),
     shareSheet: createFakeShareSheet(),
     splashScreen: createFakeSplashScreen(),

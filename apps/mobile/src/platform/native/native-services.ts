@@ -8,6 +8,7 @@ import { keepAwake } from './keep-awake';
 import { getDeviceLocale } from './locale';
 import { createNetworkMonitor } from './network-monitor';
 import { createScanFeedback } from './scan-feedback';
+import { screenReader } from './screen-reader';
 import { createSettingsStorage } from './settings-storage';
 import { shareSheet } from './share-sheet';
 import { splashScreen } from './splash-screen';
@@ -25,6 +26,7 @@ export function createNativeServices(configuredApiUrl?: string): Services {
     camera,
     scanFeedback: createScanFeedback(),
     keepAwake,
+    screenReader,
     filePicker,
     shareSheet,
     splashScreen,
