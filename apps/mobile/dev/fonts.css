@@ -28,6 +28,19 @@
   src: url('../assets/fonts/GeistMono-Medium.ttf');
 }
 
+/* A phone matches the weight of its Japanese fallback font. A browser needs these faces. */
+@font-face {
+  font-family: 'SpaceGrotesk-SemiBold';
+  src: local('Noto Sans CJK JP Bold'), local('HiraginoSans-W6');
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}
+
+@font-face {
+  font-family: 'Geist-SemiBold';
+  src: local('Noto Sans CJK JP Bold'), local('HiraginoSans-W6');
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}
+
 html {
   font-synthesis: style;
   -webkit-font-smoothing: antialiased;

@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-const DEFAULT_RENEWAL_INSTRUCTIONS =
-  'To renew, contact the provider of your Spineout store account and give them your store name.';
-
 const countSchema = z.coerce.number().int().min(0);
 
 const configSchema = z
@@ -18,7 +15,7 @@ const configSchema = z
     TRIAL_DAYS: countSchema.max(36_500).default(30),
     GRACE_DAYS: countSchema.max(365).default(14),
     REGISTRATIONS_PER_HOUR: countSchema.min(1).default(20),
-    RENEWAL_INSTRUCTIONS: z.string().default(DEFAULT_RENEWAL_INSTRUCTIONS),
+    RENEWAL_INSTRUCTIONS: z.string().optional(),
     RENEWAL_URL: z.url({ protocol: /^https$/, error: 'must be an https URL' }).optional(),
   })
   .transform((variables) => ({
@@ -31,7 +28,7 @@ const configSchema = z
     trialDays: variables.TRIAL_DAYS,
     graceDays: variables.GRACE_DAYS,
     registrationsPerHour: variables.REGISTRATIONS_PER_HOUR,
-    renewalInstructions: variables.RENEWAL_INSTRUCTIONS,
+    renewalInstructions: variables.RENEWAL_INSTRUCTIONS ?? null,
     renewalUrl: variables.RENEWAL_URL ?? null,
   }));
 

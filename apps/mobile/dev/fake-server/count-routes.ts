@@ -1,19 +1,8 @@
-import { applyCount, MutationError } from '@spineout/logic';
-import { createErrorResponse, defineFakeRoute } from './fake-route';
+import { applyCount } from '@spineout/logic';
+import { defineFakeRoute } from './fake-route';
 
 export const countRoutes = [
-  defineFakeRoute(
-    'post',
-    '/counts/{id}/apply',
-    async ({ store, memberId, pathParameter, body }) => {
-      try {
-        return await store.runOperation(memberId, (context) =>
-          applyCount(context, pathParameter, body),
-        );
-      } catch (error) {
-        if (error instanceof MutationError) return createErrorResponse(409, error.code);
-        throw error;
-      }
-    },
+  defineFakeRoute('post', '/counts/{id}/apply', ({ store, memberId, pathParameter, body }) =>
+    store.runOperation(memberId, (context) => applyCount(context, pathParameter, body)),
   ),
 ];

@@ -1,3 +1,4 @@
+import { MutationError } from '@spineout/logic';
 import type { paths } from '@/api/generated';
 import type { FakeStore } from './fake-store';
 
@@ -43,6 +44,20 @@ export function defineFakeRoute<Path extends keyof paths, RouteMethod extends Me
     | Promise<Response | ResponseBody<paths[Path][RouteMethod]>>,
 ): FakeRoute {
   return { method, path, respond };
+}
+
+export async function runFakeRoute(
+  route: FakeRoute,
+  request: FakeRequest<unknown>,
+): Promise<Response> {
+  try {
+    const result = await route.respond(request);
+    if (result instanceof Response) return result;
+    return result === undefined ? new Response(null, { status: 204 }) : Response.json(result);
+  } catch (error) {
+    if (error instanceof MutationError) return createErrorResponse(409, error.code);
+    throw error;
+  }
 }
 
 export function createErrorResponse(status: number, code: string): Response {

@@ -1,7 +1,7 @@
 import type { SubscriptionStatus } from '@spineout/logic';
 import { accountRoutes } from './account-routes';
 import { countRoutes } from './count-routes';
-import type { FakeRoute } from './fake-route';
+import { runFakeRoute, type FakeRoute } from './fake-route';
 import { FakeStore } from './fake-store';
 import { simulateFailure, type ForcedFailure } from './forced-failures';
 import { importRoutes } from './import-routes';
@@ -54,11 +54,8 @@ export function createFakeServer(): FakeServer {
       body,
     });
 
-    async function createResponse(): Promise<Response> {
-      const result = await route.respond({ store, body, pathParameter, query, memberId });
-      if (result instanceof Response) return result;
-      return result === undefined ? new Response(null, { status: 204 }) : Response.json(result);
-    }
+    const createResponse = (): Promise<Response> =>
+      runFakeRoute(route, { store, body, pathParameter, query, memberId });
 
     const isFailingPath = failingPath === undefined || failingPath === route.path;
     if (!forcedFailure || !isFailingPath) return createResponse();

@@ -1,5 +1,5 @@
-import { approvePurchaseOrder, MutationError } from '@spineout/logic';
-import { createErrorResponse, defineFakeRoute } from './fake-route';
+import { approvePurchaseOrder } from '@spineout/logic';
+import { defineFakeRoute } from './fake-route';
 
 /** A PDF with one blank page. */
 const CANNED_PDF = `%PDF-1.4
@@ -17,16 +17,10 @@ export const orderRoutes = [
   defineFakeRoute(
     'post',
     '/purchase-orders/{id}/approve',
-    async ({ store, memberId, pathParameter, body }) => {
-      try {
-        return await store.runOperation(memberId, (context) =>
-          approvePurchaseOrder(context, pathParameter, body.expectedTotal),
-        );
-      } catch (error) {
-        if (error instanceof MutationError) return createErrorResponse(409, error.code);
-        throw error;
-      }
-    },
+    ({ store, memberId, pathParameter, body }) =>
+      store.runOperation(memberId, (context) =>
+        approvePurchaseOrder(context, pathParameter, body.expectedTotal),
+      ),
   ),
 
   defineFakeRoute('get', '/purchase-orders/{id}/pdf', createPdfResponse),

@@ -1,4 +1,3 @@
-import type { HostInstance } from 'react-native';
 import type { Camera } from './camera';
 import type { DatabaseDriver } from './database-driver';
 import type { FilePicker, ShareSheet } from './files';
@@ -55,8 +54,11 @@ export interface KeepAwake {
 }
 
 export interface ScreenReader {
-  /** Moves the VoiceOver or TalkBack focus to `view`. */
-  moveFocus: (view: HostInstance) => void;
+  /**
+   * Moves the VoiceOver or TalkBack focus to `view`, a `HostInstance`. That type is not imported
+   * because the sync engine, which also runs on Node, depends on this file.
+   */
+  moveFocus: (view: object) => void;
 }
 
 export interface SplashScreen {

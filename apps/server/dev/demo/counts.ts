@@ -5,8 +5,10 @@ import {
   type CountStatus,
   type Mutation,
 } from '@spineout/logic';
+import { eq } from 'drizzle-orm';
 import { addDays } from '../../src/clock';
 import { createRowReader } from '../../src/database/row-reader';
+import { members } from '../../src/database/schema';
 import { runMutation } from '../../src/database/store-transaction';
 import { getSeededRandom } from './random';
 import { applyMutations, type DemoStore } from './seed-context';
@@ -19,6 +21,8 @@ interface DemoCount {
   countedFraction: number;
   /** The probability that a counted line differs from its `expected`. */
   varianceProbability: number;
+  /** The probability that such a line is short, as opposed to over. */
+  shortageProbability?: number;
 }
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -55,6 +59,7 @@ const DEMO_COUNTS: DemoCount[] = [
     daysAgo: 2,
     countedFraction: 0.85,
     varianceProbability: 0.7,
+    shortageProbability: 0.4,
   },
   {
     name: 'Classics recount',
@@ -68,6 +73,10 @@ const DEMO_COUNTS: DemoCount[] = [
 
 export async function seedCounts(store: DemoStore): Promise<void> {
   for (const demoCount of DEMO_COUNTS) await seedCount(store, demoCount);
+  await store.database
+    .update(members)
+    .set({ lastSyncedAt: store.now })
+    .where(eq(members.id, store.staff.id));
 }
 
 async function seedCount(store: DemoStore, demoCount: DemoCount): Promise<void> {
@@ -105,13 +114,13 @@ async function seedCount(store: DemoStore, demoCount: DemoCount): Promise<void> 
 }
 
 function buildScans(
-  { countedFraction, varianceProbability }: DemoCount,
+  { countedFraction, varianceProbability, shortageProbability = 0.7 }: DemoCount,
   { id, countId, productId, expected }: CountLine,
   canHaveVariance: boolean,
 ): Mutation[] {
   if (getSeededRandom('isCounted', id) >= countedFraction) return [];
   const hasVariance = canHaveVariance && getSeededRandom('hasVariance', id) < varianceProbability;
-  const variance = getSeededRandom('variance', id) < 0.7 ? -1 : 1;
+  const variance = getSeededRandom('variance', id) < shortageProbability ? -1 : 1;
   const increment = Math.max(0, hasVariance ? expected + variance : expected);
   return [{ table: 'count_lines', op: 'update', payload: { countId, productId, increment } }];
 }

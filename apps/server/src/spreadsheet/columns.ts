@@ -7,31 +7,33 @@ import { MAX_COLUMN_COUNT, type Spreadsheet } from './spreadsheet';
  */
 const HEADERS_BY_FIELD = {
   code: 'ISBN13|ISBN|ISBN10|EAN|EAN13|GTIN|UPC|JAN|Barcode|Barcodes|Variant Barcode|バーコード*|商品コード|JANコード|ISBN*|EAN*|UPC*|Code|Product code',
-  sku: 'SKU|Variant SKU|Custom SKU|Lineitem sku|Product variant SKU',
+  sku: 'SKU|Variant SKU|Custom SKU|Lineitem sku|Product variant SKU|レジの商品番号',
   title:
-    'Title|Item Name|Lineitem name|Book title|Product name|Product title|Name|Item|Product|商品名*|書名|タイトル',
+    'Title|Item Name|Lineitem name|Book title|Product name|Product title|Name|Item|Product|商品名*|書名|書名・商品名|タイトル',
   variation: 'Variation Name|Option1 Value|Option2 Value|Option3 Value|Option Value*',
   handle: 'Handle',
   author: 'Author|Authors|Primary Author|Author name|著者|著者名',
   publisher: 'Publisher|Publisher name|出版社|出版社名',
   retailPrice:
-    'Price|Retail price|Variant Price|RRP|List price|Selling price|Unit price|価格|本体価格|商品単価|定価|Price*',
-  costPrice: 'Cost|Cost price|Default Unit Cost|Default Cost|Cost per item|Unit cost|原価',
+    'Price|Retail price|Variant Price|RRP|List price|Selling price|Unit price|価格|本体価格|販売価格|商品単価|定価|Price*',
+  costPrice:
+    'Cost|Cost price|Default Unit Cost|Default Cost|Cost per item|Unit cost|原価|仕入価格|仕入単価',
   onHand:
     'Qty|Quantity|On hand|Qty on hand|Quantity on hand|Stock|Current Quantity*|In stock*|Variant Inventory Qty|Copies|在庫数|在庫',
-  reorderLevel: 'Reorder Point|Reorder level|Stock Alert Count*|Low stock*',
-  category: 'Category|Categories|Product category|Genre|カテゴリ|カテゴリー',
+  reorderLevel: 'Reorder Point|Reorder level|Stock Alert Count*|Low stock*|発注点',
+  category: 'Category|Categories|Product category|Genre|カテゴリ|カテゴリー|ジャンル',
   location: 'Location|Shelf|棚',
   supplier: 'Supplier|Vendor|Default Vendor Name|仕入先',
-  kind: 'Kind',
+  kind: 'Kind|書籍・雑貨',
   taxRate: 'Tax rate|VAT rate|税率',
-  notes: 'Notes|Note|備考',
+  notes: 'Notes|Note|備考|メモ',
   soldQty:
-    'Qty|Quantity|Lineitem quantity|Qty sold|Quantity sold|Items sold|Units sold|Net quantity|Sold|販売商品数|数量',
+    'Qty|Quantity|Lineitem quantity|Qty sold|Quantity sold|Items sold|Units sold|Net quantity|Sold|販売商品数|販売数|数量',
   refundedQty: 'Items refunded',
-  date: 'Date|Created at|Sale date|Date/time|Day|Sold at|Timestamp|端末取引日時|取引日時|日付',
+  date: 'Date|Created at|Sale date|Date/time|Day|Sold at|Timestamp|端末取引日時|取引日時|日付|販売日',
   time: 'Time|時刻',
-  transaction: 'Transaction ID|Receipt number|Transaction|Receipt|Order ID|Order number|取引ID',
+  transaction:
+    'Transaction ID|Receipt number|Transaction|Receipt|Order ID|Order number|取引ID|レシート番号',
   eventType: 'Event type|Receipt type|Transaction type|Type|Status|取引区分',
 };
 

@@ -9,13 +9,15 @@ function changePassword(member, currentPassword = PASSWORD) {
     .send({ currentPassword, newPassword: 'new-password' });
 }
 
-it('replaces the password', async () => {
+it.each([
+  ['new-password', '200'],
+  [PASSWORD, '401 invalid_credentials'],
+])('after the change, answers a sign-in using %s with %s', async (password, expected) => {
   const { server, admin } = await startTestStore();
 
   await changePassword(admin);
 
-  expect(getOutcome(await signIn(server, admin.email, 'new-password'))).toBe('200');
-  expect(getOutcome(await signIn(server, admin.email, PASSWORD))).toBe('401 invalid_credentials');
+  expect(getOutcome(await signIn(server, admin.email, password))).toBe(expected);
 });
 
 it('answers 403 for a wrong currentPassword', async () => {
@@ -24,13 +26,20 @@ it('answers 403 for a wrong currentPassword', async () => {
   expect(getOutcome(await changePassword(admin, 'wrong-password'))).toBe('403 invalid_password');
 });
 
-it('ends every session except the current one', async () => {
+it('ends the other sessions', async () => {
   const { server, admin } = await startTestStore();
   const { body } = await signIn(server, admin.email);
 
   await changePassword(admin);
 
   expect(getOutcome(await server.createClient(body.token).get('/me'))).toBe('401 unauthenticated');
+});
+
+it('keeps the current session', async () => {
+  const { admin } = await startTestStore();
+
+  await changePassword(admin);
+
   expect(getOutcome(await admin.client.get('/me'))).toBe('200');
 });
 

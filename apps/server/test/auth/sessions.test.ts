@@ -25,13 +25,20 @@ it.each([
   expect(getOutcome(await signIn(server, email, password))).toBe('401 invalid_credentials');
 });
 
-it('ends only the current session on logout', async () => {
+it('ends the current session on logout', async () => {
+  const { admin } = await startTestStore();
+
+  await admin.client.post('/auth/logout');
+
+  expect(getOutcome(await admin.client.get('/me'))).toBe('401 unauthenticated');
+});
+
+it('keeps the other sessions on logout', async () => {
   const { server, admin } = await startTestStore();
   const { body } = await signIn(server, admin.email);
 
   await admin.client.post('/auth/logout');
 
-  expect(getOutcome(await admin.client.get('/me'))).toBe('401 unauthenticated');
   expect(getOutcome(await server.createClient(body.token).get('/me'))).toBe('200');
 });
 

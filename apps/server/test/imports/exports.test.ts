@@ -9,8 +9,8 @@ import {
 } from '../support';
 import { EMMA_ISBN, importProducts } from '../support/imports';
 
-async function downloadExport(member, name) {
-  return (await member.client.get(`/exports/${name}`).expect(200)).text;
+async function downloadExport(member, name, query = {}) {
+  return (await member.client.get(`/exports/${name}`).query(query).expect(200)).text;
 }
 
 async function listExportLines(member, name) {
@@ -80,6 +80,28 @@ it.each(FIRST_LINES)("exports none of another store's %s", async (name) => {
   expect(await listExportLines(await registerTestStore(server), name)).toEqual([]);
 });
 
+it('exports headers and statuses in Japanese', async () => {
+  const { admin } = await startFilledStore();
+
+  const csv = await downloadExport(admin, 'purchase-orders', { language: 'ja' });
+
+  expect(csv).toMatch(/^\ufeff発注番号,仕入先,状態,.*\r\n1,Harbor,下書き,/);
+});
+
+it('distinguishes a write-off from a quantity that was set', async () => {
+  const { admin } = await startTestStore();
+  const { id: productId } = await createProduct(admin);
+  await applyItems(admin, [
+    buildSale(productId, { reason: 'manual', occurredAt: '2030-02-28T01:00:00Z' }),
+    buildItem('stock_levels', 'insert', { productId, qty: 5 }),
+  ]);
+
+  expect(await listExportLines(admin, 'movements')).toEqual([
+    expect.stringContaining(',-1,Written off,'),
+    expect.stringContaining(',6,Quantity set,'),
+  ]);
+});
+
 it('starts with a byte order mark', async () => {
   const { admin } = await startTestStore();
 
@@ -93,23 +115,33 @@ it('escapes text that a spreadsheet would evaluate', async () => {
   expect(await downloadExport(admin, 'products')).toContain(`"'=1+1"`);
 });
 
-it.each(['USD', 'JPY', 'KWD'])(
-  'imports a product export in %s back unchanged',
-  async (currency) => {
-    const { admin } = await startTestStore({ currency });
-    const { id } = await createProduct(admin, {
-      title: '=1+1',
-      sku: '-7',
-      retailPrice: 1250,
-      taxRate: '0.08875',
-    });
-    await createProduct(admin, { title: "'-ish", author: 'A.\u00a0Writer', notes: 'a, "b"\nc' });
-    await applyItems(admin, [buildSale(id)]);
+it.each([
+  ['USD', 'en'],
+  ['KWD', 'en'],
+  ['JPY', 'en'],
+  ['JPY', 'ja'],
+])('imports a product export in %s and language %s back unchanged', async (currency, language) => {
+  const { admin } = await startTestStore({ currency });
+  const { id } = await createProduct(admin, {
+    title: '=1+1',
+    sku: '-7',
+    retailPrice: 1250,
+    taxRate: '0.08875',
+  });
+  await createProduct(admin, { title: "'-ish", author: 'A.\u00a0Writer', notes: 'a, "b"\nc' });
+  await applyItems(admin, [buildSale(id)]);
+  const csv = await downloadExport(admin, 'products', { language });
 
-    const report = await importProducts(admin, [await downloadExport(admin, 'products')], {
-      overwriteStock: true,
-    });
+  const report = await importProducts(admin, [csv], { overwriteStock: true });
 
-    expect(report).toMatchObject({ unchangedCount: 2, rowErrors: [] });
-  },
-);
+  expect(report).toMatchObject({ unchangedCount: 2, rowErrors: [] });
+});
+
+it.each(['en', 'ja'])('recognizes all 15 columns of a product export in %s', async (language) => {
+  const { admin } = await startFilledStore();
+  const csv = await downloadExport(admin, 'products', { language });
+
+  const { mapping } = await importProducts(admin, [csv]);
+
+  expect(new Set(Object.values(mapping).flat()).size).toBe(15);
+});

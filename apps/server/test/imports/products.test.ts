@@ -45,12 +45,19 @@ it('creates one supplier per name', async () => {
   expect(await pullRows(admin, 'suppliers')).toMatchObject([{ name: 'Harbor' }]);
 });
 
-it('writes nothing in a dry run', async () => {
+it('reports the outcome of a dry run', async () => {
   const { admin } = await startTestStore();
 
   const { body } = await uploadFile(admin, '/imports/products?dryRun=true', FILE.join('\n'));
 
   expect(body.createdCount).toBe(1);
+});
+
+it('writes nothing in a dry run', async () => {
+  const { admin } = await startTestStore();
+
+  await uploadFile(admin, '/imports/products?dryRun=true', FILE.join('\n')).expect(200);
+
   expect(await pullRows(admin, 'products')).toEqual([]);
 });
 

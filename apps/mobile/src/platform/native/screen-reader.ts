@@ -1,6 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, type HostInstance } from 'react-native';
 import type { ScreenReader } from '../services';
 
 export const screenReader: ScreenReader = {
-  moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view as HostInstance, 'focus'),
 };

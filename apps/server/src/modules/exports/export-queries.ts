@@ -11,33 +11,28 @@ export const EXPORT_NAMES = [
 ] as const;
 export type ExportName = (typeof EXPORT_NAMES)[number];
 
-/** The column aliases of each query are the headers of its file. */
+/** Each column name is a key of `HEADERS` in export-wording.ts. */
 export const QUERY_BUILDERS: Record<ExportName, (store: Store) => SQL> = {
-  // The product import recognizes these headers.
   products: (store) => sql`
-    select product.code as "Code", sku as "SKU", ${formatEnum('kind')} as "Kind", title as "Title",
-      author as "Author", publisher as "Publisher", category as "Category", location as "Location",
-      ${formatMoney(store, 'nullif(retail_price, 0)')} as "Price",
-      ${formatMoney(store, 'nullif(cost_price, 0)')} as "Cost",
-      ${formatRate('tax_rate')} as "Tax rate", on_hand as "On hand",
-      reorder_level as "Reorder level", supplier.name as "Supplier", notes as "Notes"
+    select code, sku, kind, title, author, publisher, category, location,
+      ${formatMoney(store, 'nullif(retail_price, 0)')} as retail_price,
+      ${formatMoney(store, 'nullif(cost_price, 0)')} as cost_price,
+      ${formatRate('tax_rate')} as tax_rate, on_hand, reorder_level, supplier.name as supplier, notes
     from products product
     ${joinParent('suppliers', 'supplier', 'product', 'supplier_id')}
     where product.store_id = ${store.id} and not product.archived
     order by title, code`,
 
   movements: (store) => sql`
-    select ${formatTime(store, 'occurred_at')} as "Time", code as "Code", title as "Title",
-      delta as "Change",
+    select ${formatTime(store, 'occurred_at')} as time, code, title, delta,
       case
-        when reason = 'sale_adjust' and ref_id is not null then 'Undo'
-        when reason = 'sale_adjust' and delta < 0 then 'Sale'
-        when reason = 'sale_adjust' then 'Refund'
-        when reason = 'receive' then 'Delivery'
-        when reason = 'count_adjust' then 'Count'
-        else ${formatEnum('reason')}
-      end as "Reason",
-      display_name as "Member", movement.note as "Note"
+        when reason = 'sale_adjust' and ref_id is not null then 'undo'
+        when reason = 'sale_adjust' and delta > 0 then 'refund'
+        when reason = 'manual' and is_correction then 'quantity_set'
+        when reason = 'manual' and delta > 0 then 'undo'
+        else reason
+      end as reason,
+      display_name, movement.note
     from stock_movements movement
     ${joinParent('products', 'product', 'movement', 'product_id')}
     ${joinParent('members', 'member', 'movement', 'member_id')}
@@ -45,12 +40,10 @@ export const QUERY_BUILDERS: Record<ExportName, (store: Store) => SQL> = {
     order by occurred_at, movement.id`,
 
   'purchase-orders': (store) => sql`
-    select number as "Order", supplier.name as "Supplier", ${formatEnum('status')} as "Status",
-      ${formatTime(store, 'purchase.created_at')} as "Created",
-      ${formatTime(store, 'sent_at')} as "Sent", code as "Code", title as "Title",
-      qty_ordered as "Ordered", qty_received as "Received",
-      ${formatMoney(store, 'unit_cost')} as "Unit cost", ${formatRate('line.tax_rate')} as "Tax rate",
-      purchase.note as "Note"
+    select number, supplier.name as supplier, status,
+      ${formatTime(store, 'purchase.created_at')} as created, ${formatTime(store, 'sent_at')} as sent,
+      code, title, qty_ordered, qty_received, ${formatMoney(store, 'unit_cost')} as unit_cost,
+      ${formatRate('line.tax_rate')} as tax_rate, purchase.note
     from purchase_orders purchase
     left join purchase_lines line on line.store_id = purchase.store_id and line.po_id = purchase.id
     ${joinParent('suppliers', 'supplier', 'purchase', 'supplier_id')}
@@ -60,15 +53,13 @@ export const QUERY_BUILDERS: Record<ExportName, (store: Store) => SQL> = {
 
   // The deposit is on an order's first line only, so that its column can be summed.
   'customer-orders': (store) => sql`
-    select customer_label as "Customer", contact_note as "Contact",
-      ${formatEnum('status')} as "Status",
-      ${formatTime(store, 'customer_order.created_at')} as "Created", due_date::text as "Due",
+    select customer_label, contact_note, status,
+      ${formatTime(store, 'customer_order.created_at')} as created, due_date::text,
       case row_number() over (partition by customer_order.id order by line.created_at, line.id)
         when 1 then ${formatMoney(store, 'deposit')}
-      end as "Deposit",
-      code as "Code", title as "Title", qty as "Quantity", line.reserved as "Reserved",
-      ${formatMoney(store, 'unit_price')} as "Unit price",
-      ${formatRate('line.tax_rate')} as "Tax rate"
+      end as deposit,
+      code, title, qty, line.reserved, ${formatMoney(store, 'unit_price')} as unit_price,
+      ${formatRate('line.tax_rate')} as tax_rate
     from customer_orders customer_order
     left join customer_order_lines line
       on line.store_id = customer_order.store_id and line.order_id = customer_order.id
@@ -77,20 +68,17 @@ export const QUERY_BUILDERS: Record<ExportName, (store: Store) => SQL> = {
     order by customer_order.created_at, customer_order.id, line.created_at, line.id`,
 
   suppliers: (store) => sql`
-    select name as "Supplier", contact_note as "Contact", account_number as "Account number",
-      lead_days as "Lead days", ${formatRate('discount_rate')} as "Discount",
-      case when archived then 'Yes' else 'No' end as "Archived"
+    select name as supplier, contact_note, account_number, lead_days,
+      ${formatRate('discount_rate')} as discount_rate, archived::text
     from suppliers
     where store_id = ${store.id}
     order by name`,
 
   counts: (store) => sql`
-    select stock_count.name as "Count", scope_location as "Location",
-      ${formatTime(store, 'applied_at')} as "Applied", code as "Code", title as "Title",
-      ${formatEnum('outcome')} as "Result", expected as "Expected", counted as "Counted",
-      variance as "Difference", ${formatMoney(store, 'unit_cost')} as "Unit cost",
-      ${formatMoney(store, 'variance::bigint * unit_cost')} as "Difference at cost",
-      resulting_on_hand as "Resulting stock"
+    select stock_count.name as count_name, scope_location as location,
+      ${formatTime(store, 'applied_at')} as applied, code, title, outcome, expected, counted,
+      variance, ${formatMoney(store, 'unit_cost')} as unit_cost,
+      ${formatMoney(store, 'variance::bigint * unit_cost')} as variance_amount, resulting_on_hand
     from counts stock_count
     join count_lines line on line.store_id = stock_count.store_id and line.count_id = stock_count.id
     ${joinParent('products', 'product', 'line', 'product_id')}
@@ -116,9 +104,4 @@ function formatRate(rate: string): SQL {
 
 function formatTime({ timeZone }: Store, timestamp: string): SQL {
   return sql`to_char(${sql.raw(timestamp)} at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI:SS')`;
-}
-
-/** `partly_received` becomes "Partly received". */
-function formatEnum(column: string): SQL {
-  return sql.raw(`upper(left(${column}, 1)) || replace(substr(${column}, 2), '_', ' ')`);
 }

@@ -1,4 +1,4 @@
-import { UnitOfWork, type MutationContext, type Store, requireRow } from '@spineout/logic';
+import { UnitOfWork, type MutationContext } from '@spineout/logic';
 import { randomUUID } from 'node:crypto';
 import { createRowReader } from '../../database/row-reader';
 import type { ActorContext, StoreTransaction } from '../../database/store-transaction';
@@ -36,10 +36,6 @@ export async function runImport<Report extends FileReport>(
     : await runAdminMutation(actorContext, operation);
   report.rowErrors.sort((first, second) => first.rowNumber - second.rowNumber);
   return report;
-}
-
-export function readStore(actorContext: ActorContext): Promise<Store> {
-  return requireRow(createReadContext(actorContext), 'stores', actorContext.actor.storeId);
 }
 
 function createReadContext({ database, actor, now }: ActorContext): ImportContext {

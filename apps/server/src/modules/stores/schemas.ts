@@ -17,7 +17,7 @@ export const profileSchema = z
     member: rowSchemas.members,
     store: rowSchemas.stores,
     email: z.string(),
-    renewalInstructions: z.string(),
+    renewalInstructions: z.string().nullable(),
     renewalUrl: z.string().nullable(),
     serverTime: timestampSchema,
   })

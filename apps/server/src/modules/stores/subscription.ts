@@ -1,7 +1,6 @@
 import { timestampSchema, type Store, type SubscriptionStatus } from '@spineout/logic';
-import { sql } from 'drizzle-orm';
+import { DateTime } from 'luxon';
 import { addDays } from '../../clock';
-import type { QueryExecutor } from '../../database/connection';
 import { runStoreTransaction } from '../../database/store-transaction';
 import type { Dependencies } from '../../dependencies';
 
@@ -17,13 +16,13 @@ export function setSubscription(
   storeId: string,
   { status = 'active', endsAt }: SubscriptionChange,
 ): Promise<Store> {
-  return runStoreTransaction(database, storeId, async ({ transaction, unitOfWork }) => {
+  return runStoreTransaction(database, storeId, async ({ unitOfWork }) => {
     const storedRow = await unitOfWork.findRow('stores', storeId);
     if (!storedRow) throw new Error(`no store has id ${storeId}`);
 
     const store = { ...storedRow, subscriptionStatus: status };
     if (endsAt) {
-      store.subscriptionEndsAt = await resolveEndTimestamp(transaction, endsAt, store.timeZone);
+      store.subscriptionEndsAt = resolveEndTimestamp(endsAt, store.timeZone);
       store.graceEndsAt = addDays(store.subscriptionEndsAt, config.graceDays);
       if (!timestampSchema.safeParse(store.graceEndsAt).success) {
         throw new RangeError(
@@ -36,14 +35,7 @@ export function setSubscription(
   });
 }
 
-async function resolveEndTimestamp(
-  executor: QueryExecutor,
-  endsAt: string,
-  timeZone: string,
-): Promise<string> {
-  if (endsAt.includes('T')) return new Date(endsAt).toISOString();
-  const { rows } = await executor.execute(
-    sql`select (${endsAt}::date + time '23:59:59.999') at time zone ${timeZone} as end_of_day`,
-  );
-  return new Date(String(rows[0]?.end_of_day)).toISOString();
+function resolveEndTimestamp(endsAt: string, timeZone: string): string {
+  const time = DateTime.fromISO(endsAt, { zone: timeZone });
+  return (endsAt.includes('T') ? time : time.endOf('day')).toJSDate().toISOString();
 }

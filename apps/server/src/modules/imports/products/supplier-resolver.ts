@@ -12,12 +12,9 @@ export async function createSupplierResolver({
   actor,
   createdAt,
 }: MutationContext): Promise<SupplierResolver> {
+  const suppliers = await unitOfWork.findRows('suppliers', 'storeId', actor.storeId);
   const idsByName = new Map<string, string>();
-  for (const { id, name, archived } of await unitOfWork.findRows(
-    'suppliers',
-    'storeId',
-    actor.storeId,
-  )) {
+  for (const { id, name, archived } of suppliers) {
     if (!archived || !idsByName.has(getMatchKey(name))) idsByName.set(getMatchKey(name), id);
   }
 

@@ -4,7 +4,8 @@ import type { SessionContext } from '../../../http/route';
 import { readSpreadsheet } from '../../../spreadsheet/read-spreadsheet';
 import { SAMPLE_ROW_COUNT } from '../file-report';
 import { ProductIndex } from '../product-index';
-import { readStore, runImport, type ImportRequest } from '../run-import';
+import { readStore } from '../../stores/read-store';
+import { runImport, type ImportRequest } from '../run-import';
 import type { SalesOptions, SalesReport } from '../schemas';
 import { matchSaleRows, type MatchedSale } from './match-sales';
 import {
@@ -73,18 +74,17 @@ async function importSale(
   }
 
   ledger.recordSale(record, assessment);
-  if (assessment.unpostedQty > 0 && report.sampleRows.length < SAMPLE_ROW_COUNT) {
-    report.sampleRows.push({ rowNumber, kind, code, title, saleDate, qty });
+  if (assessment.newQty === 0) {
+    report.alreadyImportedCount++;
+  } else if (assessment.unpostedQty === 0) {
+    report.offsetCount++;
+  } else {
+    if (report.sampleRows.length < SAMPLE_ROW_COUNT) {
+      report.sampleRows.push({ rowNumber, kind, code, title, saleDate, qty });
+    }
+    const signedQty = Math.sign(qty) * assessment.unpostedQty;
+    await postSale(salesImport, product, signedQty, row.soldAt ?? day.end);
   }
-  if (assessment.newQty === 0) report.alreadyImportedCount++;
-  else if (assessment.unpostedQty === 0) report.offsetCount++;
-  else
-    await postSale(
-      salesImport,
-      product,
-      Math.sign(qty) * assessment.unpostedQty,
-      row.soldAt ?? day.end,
-    );
 }
 
 /** A negative `qty` is a refund. */
