@@ -3,7 +3,6 @@ import { persist } from 'zustand/middleware';
 import type { SubscriptionStatus } from '@spineout/logic';
 import type { CameraPermission } from '@/platform/camera';
 import type { SharedFile } from '@/platform/files';
-import type { ScanOutcome } from '@/platform/services';
 import type { ForcedFailure } from '../fake-server';
 
 export type CameraSource = 'simulated' | 'webcam' | 'none';
@@ -23,8 +22,6 @@ export interface DeviceState {
   /** The number of frames that have reported `visibleCode`. */
   frameCount: number;
   settingsOpenCount: number;
-  isKeptAwake: boolean;
-  haptics: ScanOutcome[];
   sharedItems: SharedItem[];
   /** Applies to the fake server only. */
   subscriptionStatus: SubscriptionStatus;
@@ -43,8 +40,6 @@ const INITIAL_STATE: DeviceState = {
   visibleCode: null,
   frameCount: 0,
   settingsOpenCount: 0,
-  isKeptAwake: false,
-  haptics: [],
   sharedItems: [],
   subscriptionStatus: 'active',
   forcedFailure: null,

@@ -6,7 +6,7 @@ import { createDatabaseDriver } from './database-driver';
 import { createShareSheet, filePicker } from './files';
 import { getDeviceLocale } from './locale';
 import { createNetworkMonitor, createSwitchableFetch } from './network';
-import { createScanFeedback } from './scan-feedback';
+import { scanFeedback } from './scan-feedback';
 import { createSettingsStorage, createTokenStorage } from './storage';
 
 export function createPreviewServices(
@@ -24,11 +24,8 @@ export function createPreviewServices(
     settingsStorage: createSettingsStorage(`${storageNamespace}/settings`),
     networkMonitor: createNetworkMonitor(store),
     camera: createCamera(store),
-    scanFeedback: createScanFeedback(store),
-    keepAwake: {
-      activate: () => store.setState({ isKeptAwake: true }),
-      deactivate: () => store.setState({ isKeptAwake: false }),
-    },
+    scanFeedback,
+    keepAwake: { activate: () => undefined, deactivate: () => undefined },
     screenReader: { moveFocus: () => undefined },
     filePicker,
     shareSheet: createShareSheet(store),

@@ -37,7 +37,7 @@ test('acceptance check 8: Apply keeps a sale made on another device', async ({
   await pressButton(page, 'Apply');
   await pressButton(page, 'Apply to stock');
 
-  await expect(page.getByText('1 out since · stock became 7')).toBeVisible();
+  await expect(page.getByText('Down 1 since · stock became 7')).toBeVisible();
   expect(await store.pullRows('products')).toMatchObject([{ onHand: 7 }]);
   expect(await store.pullRows('stock_movements')).toContainEqual(
     expect.objectContaining({ reason: 'count_adjust', delta: -2 }),

@@ -3,7 +3,7 @@ import { buildSaleInsert } from '@spineout/logic/dev/sample-rows';
 import { screen } from '@testing-library/react-native';
 import { defineFakeRoute } from '../../dev/fake-server/fake-route';
 import { openCount } from '../support/count-fixtures';
-import { advanceTime, fillField, pressButton, pressControl } from '../support/render-app';
+import { advanceTime, fillField, pressButton, pressControl, scanCode } from '../support/render-app';
 
 const SYNC_INTERVAL_MS = 5_000;
 
@@ -40,6 +40,21 @@ describe('Count review', () => {
     expect(screen.getByText('Sets 1 title to 0 · −$20.00 at cost')).toBeOnTheScreen();
   });
 
+  it('omits Zero uncounted when no uncounted title has stock', async () => {
+    const { server, dracula } = await openReview();
+
+    await server.store.applyMutations([buildSaleInsert(dracula.id, 4)]);
+    await advanceTime(SYNC_INTERVAL_MS);
+
+    expect(screen.queryByText('Zero uncounted')).toBeNull();
+  });
+
+  it('distinguishes a count with no scans from one with no differences', async () => {
+    await openReview({ countedQtys: {} });
+
+    expect(screen.getByText('Nothing has been counted yet')).toBeOnTheScreen();
+  });
+
   it('shows the reserved copies of a short line', async () => {
     const { server, emma, getServerProduct } = await openReview();
 
@@ -67,6 +82,16 @@ describe('Count review', () => {
     expect(screen.queryByText(/\$/)).toBeNull();
   });
 
+  it('lets staff add a scan', async () => {
+    const { services, emma, getServerLine } = await openReview({ role: 'staff' });
+
+    await pressButton('Scan more copies');
+    await scanCode(services, emma.code);
+    await advanceTime(SYNC_INTERVAL_MS);
+
+    expect(getServerLine(emma).counted).toBe(9);
+  });
+
   it('adds copies kept elsewhere', async () => {
     const { emma, getServerLine } = await openReview();
 
@@ -85,6 +110,25 @@ describe('Count review', () => {
     await pressButton(/^Exclude from this count/);
 
     expect(screen.getByText('No differences')).toBeOnTheScreen();
+  });
+
+  it('includes an excluded line again on Undo', async () => {
+    await openReview();
+    await pressButton(/Emma/);
+    await pressButton(/^Exclude from this count/);
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Expected 10 · counted 8')).toBeOnTheScreen();
+  });
+
+  it('selects only the differing lines for a recount', async () => {
+    await openReview({ countedQtys: { emma: 8, dracula: 4 } });
+    await pressButton('Recount');
+
+    await pressButton('Select differences');
+
+    expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/^Emma/);
   });
 
   it('returns the lines chosen for a recount to the session', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse, defineFakeRoute } from '../../dev/fake-server/fake-route';
-import { SALES_REPORT } from '../../dev/fake-server/import-routes';
+import { PRODUCT_REPORT, SALES_REPORT } from '../../dev/fake-server/import-routes';
 import { pressButton, pressControl, renderApp } from '../support/render-app';
 
 async function renderDataScreen(rowName, byteCount = 10) {
@@ -22,6 +22,33 @@ it('sends only a dry run until the import is confirmed', async () => {
 
   const uploads = server.requests.filter((request) => request.path === '/imports/products');
   expect(uploads.map((request) => request.query)).toEqual([{ dryRun: 'true' }]);
+});
+
+it.each([
+  [{}, []],
+  [{ mapping: { code: [0], retailPrice: [2] } }, ['Prices include tax']],
+  [{ keptStockCount: 1 }, ['Overwrite stock']],
+])('for a report with %j, offers the options %j', async (reportFields, expectedOptions) => {
+  const { server } = await renderDataScreen('Import products');
+  server.overrideRoute(
+    defineFakeRoute('post', '/imports/products', () => ({ ...PRODUCT_REPORT, ...reportFields })),
+  );
+
+  await pressButton('Choose a file');
+
+  const options = screen.queryAllByText(/^(Prices include tax|Overwrite stock)$/);
+  expect(options.map((option) => option.props.children)).toEqual(expectedOptions);
+});
+
+it('asks before chosen columns are lost', async () => {
+  await renderDataScreen('Import products');
+  await pressButton('Choose a file');
+  await pressButton(/^Retail price/);
+  await pressControl('radio', /^Qty/);
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('shares the failed rows with their reasons', async () => {

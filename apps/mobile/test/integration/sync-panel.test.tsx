@@ -59,6 +59,16 @@ describe('Sync panel', () => {
     expect(screen.getByText('Sold 1')).toBeOnTheScreen();
   });
 
+  it('shows the date of a change that has waited since an earlier day', async () => {
+    await openPanelAfter(async () => {
+      jest.setSystemTime(new Date(2031, 2, 4, 12));
+      await sellOne();
+      jest.setSystemTime(new Date(2031, 2, 5, 12));
+    });
+
+    expect(screen.getByText('Mar 4')).toBeOnTheScreen();
+  });
+
   it('flags a change after 5 server errors', async () => {
     const { server, restoreConnection } = await openPanelAfter(sellOne);
     server.setFailure('serverError');

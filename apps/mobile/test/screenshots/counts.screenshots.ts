@@ -26,11 +26,17 @@ test('counts tab and session', async ({ openDevice }) => {
   await captureScreen(page, 'counts', 'Classics recount');
   await pressButton(page, 'New count');
   await captureScreen(page, 'count-start', 'Start counting');
+  await pressButton(page, /^What to count/);
+  await captureScreen(page, 'count-start-scope', 'being counted');
+  await page.getByRole('radio', { name: /^All products/ }).click();
   await pressButton(page, 'Close');
 
   // Staying offline leaves the demo store unchanged for the other screenshots.
   await setOnline(false);
   await pressButton(page, /^Classics recount/);
+  await openTab(page, /^Not counted/);
+  await captureScreen(page, 'count-session-uncounted', 'Close for review');
+  await openTab(page, /^Counted/);
   await countBySearch(page, 'Circe');
   await captureScreen(page, 'count-session-misplaced', /^Belongs in/);
   await countBySearch(page, 'Frankenstein');
@@ -43,10 +49,14 @@ test('counts tab and session', async ({ openDevice }) => {
   await captureScreen(page, 'count-unknown-code', 'Not in your stock yet');
   await pressButton(page, 'Skip');
   await pressButton(page, 'Search this count');
-  await openTab(page, /^Not counted/);
-  await captureScreen(page, 'count-session-search', /^Not counted/);
+  await page.getByRole('searchbox').fill('zzz');
+  await captureScreen(page, 'count-session-no-results', 'Not in this count');
+  await page.getByRole('searchbox').fill('jane');
+  await captureScreen(page, 'count-session-search', 'Jane Eyre');
   await pressButton(page, 'More actions');
   await captureScreen(page, 'count-menu', 'Close for review');
+  await pressButton(page, 'Discard count');
+  await captureScreen(page, 'count-discard', 'Discard this count?');
 });
 
 test('count review and record', async ({ openDevice }) => {
@@ -60,6 +70,8 @@ test('count review and record', async ({ openDevice }) => {
     .first()
     .click();
   await captureScreen(page, 'count-review-line', 'Add copies kept elsewhere');
+  await pressButton(page, /^Add copies/);
+  await captureScreen(page, 'count-add-copies', 'Copies to add');
   await pressButton(page, 'Close');
   await pressButton(page, 'Recount');
   await page.getByRole('dialog').getByRole('checkbox').first().click();
@@ -79,6 +91,45 @@ test('count review for staff', async ({ openDevice }) => {
   await openTab(page, 'Counts');
   await pressButton(page, /^Front of shop/);
   await captureScreen(page, 'count-review-staff', 'Waiting for an administrator');
+  await pressButton(page, 'Scan more copies');
+  await captureScreen(page, 'count-session-in-review', /^Counted/);
+});
+
+test('long values', async ({ openDevice, store }) => {
+  const title =
+    'The Life and Strange Surprising Adventures of Robinson Crusoe, of York, Mariner, Who Lived Eight and Twenty Years Alone';
+  const product = buildProductInsert({ title, location: 'Rare books', costPrice: 999_999 });
+  const misplacedProduct = buildProductInsert({ location: 'Window' });
+  const count = buildCountInsert({
+    name: 'Rare and antiquarian books in the upstairs reading room',
+    scopeLocation: 'Rare books',
+  });
+  await store.addStaffMember();
+  await store.pushItems([
+    product,
+    misplacedProduct,
+    buildStockLevelInsert(product.payload.id, 1250),
+    count,
+  ]);
+  await store.pushItems([
+    buildCountScan(count.payload.id, product.payload.id, { increment: 1100 }),
+    buildCountScan(count.payload.id, misplacedProduct.payload.id),
+  ]);
+  const { page, signIn, scanCode } = await openDevice();
+  await signIn(store.admin);
+  await openTab(page, 'Counts');
+  await pressButton(page, /^Rare and antiquarian/);
+  await scanCode(product.payload.code);
+  await openTab(page, /^Not counted/);
+  await captureScreen(page, 'count-session-complete', 'Just scanned');
+  await pressButton(page, /^Every title has been counted/);
+  await captureScreen(page, 'count-review-long-values', /synced$/);
+  await page.getByRole('checkbox', { name: /^Misplaced/ }).click();
+  await pressButton(page, /^Middlemarch/);
+  await captureScreen(page, 'count-review-misplaced', 'Move to Rare books');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Apply');
+  await captureScreen(page, 'count-apply-unsynced', 'may have scans');
 });
 
 test('Apply with a sale before the scan', async ({ openDevice, store }) => {
@@ -115,6 +166,6 @@ test('a count that the server rejects', async ({ openDevice, store }) => {
   await store.pushItems([buildCountInsert()]);
   await setOnline(true);
   await captureScreen(page, 'count-rejected', 'This count wasn’t started');
-  await pressButton(page, 'Open Sync');
+  await pressButton(page, 'See my scans');
   await captureScreen(page, 'sync-rejected-scans', 'Move to Year-end count');
 });

@@ -33,7 +33,7 @@ async function openStockedStore(openDevice) {
   ]);
   const device = await openDevice();
   await device.signIn(store.admin);
-  return device;
+  return { ...device, store };
 }
 
 test('product import', async ({ openDevice }) => {
@@ -43,11 +43,17 @@ test('product import', async ({ openDevice }) => {
   await pressButton(page, 'Import a file');
   await captureScreen(page, 'import-intro', 'Bring in your whole shop');
   await setOnline(false);
-  await captureScreen(page, 'import-offline', 'Files are imported online');
+  await captureScreen(page, 'import-offline', 'Connection needed');
   await setOnline(true);
   await chooseCsvFile(page, 'Invoice.csv', ['%PDF-1.7']);
   await captureScreen(page, 'import-wrong-file', 'Couldn’t read this file');
-  await chooseCsvFile(page, 'Item library.csv', PRODUCT_LINES, 'Choose another file');
+  await setOnline(false);
+  await chooseCsvFile(page, 'Bestand.csv', ['Artikel;Preis', 'Emma;9,99'], 'Choose another file');
+  await captureScreen(page, 'import-unsent', 'Couldn’t send this file');
+  await setOnline(true);
+  await pressButton(page, 'Retry');
+  await captureScreen(page, 'import-columns-required', 'No column identifies');
+  await chooseCsvFile(page, 'Item library.csv', PRODUCT_LINES, 'Change');
   await page.getByRole('checkbox', { name: /Prices include tax/ }).click();
   await captureScreen(page, 'import-preview', 'Rounded prices');
   await page.getByText('Share these rows').scrollIntoViewIfNeeded();
@@ -67,9 +73,18 @@ test('product import', async ({ openDevice }) => {
   await captureScreen(page, 'import-result', '4 products imported');
 });
 
-test('sales import and export', async ({ openDevice }) => {
+test('product import into a stocked store', async ({ openDevice }) => {
   const { page } = await openStockedStore(openDevice);
-  const today = new Date().toISOString().slice(0, 10);
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Import products');
+  await chooseCsvFile(page, 'Item library.csv', PRODUCT_LINES.slice(0, 4));
+  await captureScreen(page, 'import-unchanged', 'Nothing new to import');
+});
+
+test('sales import and export', async ({ openDevice }) => {
+  const { page, store } = await openStockedStore(openDevice);
+  const [stockLevelMovement] = await store.pullRows('stock_movements');
+  const countDate = stockLevelMovement.occurredAt.slice(0, 10);
   await openTab(page, 'Settings');
   await page.getByText('Export as a spreadsheet').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-data', 'Sales come from');
@@ -80,10 +95,17 @@ test('sales import and export', async ({ openDevice }) => {
   await chooseCsvFile(
     page,
     'Item sales.csv',
+    ['Date,ISBN', `01/02/2020,${BOOKS[0].code}`],
+    'Change',
+  );
+  await captureScreen(page, 'sales-import-date-order', 'more than one way');
+  await chooseCsvFile(
+    page,
+    'Item sales.csv',
     [
       'Date,ISBN,Item,Qty',
-      ...BOOKS.slice(1).map(({ code, title }) => `${today},${code},${title},2`),
-      `${today},,Gift wrapping,1`,
+      ...BOOKS.slice(1).map(({ code, title }) => `${countDate},${code},${title},2`),
+      `${countDate},,Gift wrapping,1`,
     ],
     'Change',
   );

@@ -22,6 +22,7 @@ test('sync panel', async ({ openDevice, store }) => {
   await pressButton(page, 'Save changes');
   await pressButton(page, 'Back');
   await pressButton(page, /^Sync:/);
+  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
   await captureScreen(page, 'sync-offline', 'Waiting to send');
 
   await store.pushItems([
@@ -36,4 +37,7 @@ test('sync panel', async ({ openDevice, store }) => {
   await captureScreen(page, 'sync-needs-attention', 'Replaced edits');
   await pressButton(page, /^Dracula/);
   await captureScreen(page, 'sync-replaced-edit', 'Kept');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'sync-discard', 'Discard this change?');
 });

@@ -1,9 +1,14 @@
 import type { Count, CountStatus, Mutation } from '@spineout/logic';
 
 type IncrementPayload = Extract<Mutation, { table: 'count_lines' }>['payload'];
+type ExclusionPayload = Extract<Mutation, { table: 'count_exclusions' }>['payload'];
 
 export function buildIncrement(payload: IncrementPayload): Mutation {
   return { table: 'count_lines', op: 'update', payload };
+}
+
+export function buildExclusion(payload: ExclusionPayload): Mutation {
+  return { table: 'count_exclusions', op: 'update', payload };
 }
 
 export function buildStatusUpdate(count: Count, status: Exclude<CountStatus, 'applied'>): Mutation {

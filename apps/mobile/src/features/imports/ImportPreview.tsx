@@ -15,6 +15,7 @@ import {
   TextButton,
 } from '@/components';
 import { getErrorMessage } from '@/features/errors/error-message';
+import { useUnsavedChangesGuard } from '@/features/forms/useUnsavedChangesGuard';
 import type { FileImport } from './useFileImport';
 
 interface ImportPreviewProps extends PropsWithChildren {
@@ -31,7 +32,8 @@ export function ImportPreview({
   children,
 }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
-  const { preview, pickFile } = fileImport;
+  const { preview, pickFile, options } = fileImport;
+  const { promptSheet } = useUnsavedChangesGuard(Object.keys(options).length > 0);
   const report = preview.data;
   const rowCountText = report && t('imports.rowCount', { count: report.rowCount });
   return (
@@ -49,7 +51,9 @@ export function ImportPreview({
         <EmptyState
           icon={FileX}
           iconColor="error"
-          title={t('imports.unreadableTitle')}
+          title={t(
+            isTransferError(preview.error) ? 'imports.unsentTitle' : 'imports.unreadableTitle',
+          )}
           message={getErrorMessage(t, preview.error)}
         />
       )}
@@ -57,6 +61,7 @@ export function ImportPreview({
         <Notice tone="warning" message={t(`errors.${report.missingInput}`)} />
       )}
       {children}
+      {promptSheet}
     </PageScrollView>
   );
 }
@@ -66,7 +71,7 @@ function PreviewFooter({
   submitLabel,
 }: Omit<ImportPreviewProps, 'fileName'>): ReactNode {
   const { t } = useTranslation();
-  if (hasApiErrorCode(preview.error, 'unreachable', 'timeout', 'server_error')) {
+  if (isTransferError(preview.error)) {
     return (
       <Button
         label={t('common.retry')}
@@ -75,8 +80,9 @@ function PreviewFooter({
       />
     );
   }
-  if (preview.isError)
+  if (preview.isError) {
     return <Button label={t('imports.chooseOtherFile')} onPress={pickFile.run} />;
+  }
 
   const isIncomplete = preview.isPending || preview.data.missingInput !== null;
   return (
@@ -92,4 +98,8 @@ function PreviewFooter({
       />
     </>
   );
+}
+
+function isTransferError(error: unknown): boolean {
+  return hasApiErrorCode(error, 'unreachable', 'timeout', 'server_error');
 }

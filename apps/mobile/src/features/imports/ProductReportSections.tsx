@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, TitledRowGroup, VStack } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { LineRow } from '@/features/orders/LineRow';
-import type { ProductReport } from './import-api';
+import { hasColumn, type ProductReport } from './import-api';
 import { OutcomeCard } from './OutcomeCard';
 import { RowListSection } from './RowListSection';
 
@@ -21,17 +21,21 @@ interface SectionProps {
 
 export function ProductOutcomes({ report }: SectionProps): ReactNode {
   const { t } = useTranslation();
+  const notes: string[] = NOTE_COUNTS.filter((name) => report[name] > 0).map((name) =>
+    t(`imports.products.${name}`, { count: report[name] }),
+  );
+  if (report.createdCount > 0 && !hasColumn(report, 'onHand')) {
+    notes.push(t('imports.products.noQuantities'));
+  }
   return (
     <OutcomeCard
       outcomes={[
         { label: t('imports.products.created'), count: report.createdCount, color: 'success' },
         { label: t('imports.products.updated'), count: report.updatedCount, color: 'info' },
         { label: t('imports.products.unchanged'), count: report.unchangedCount },
-        { label: t('imports.products.failed'), count: report.rowErrors.length, color: 'error' },
+        { label: t('imports.leftOut'), count: report.rowErrors.length, color: 'error' },
       ]}
-      notes={NOTE_COUNTS.filter((name) => report[name] > 0).map((name) =>
-        t(`imports.products.${name}`, { count: report[name] }),
-      )}
+      notes={notes}
     />
   );
 }

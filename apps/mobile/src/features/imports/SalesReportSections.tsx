@@ -32,7 +32,7 @@ export function SalesOutcomes({ report }: SectionProps): ReactNode {
           count: report.alreadyImportedCount + report.offsetCount,
         },
         { label: t('imports.sales.recount'), count: report.recountRows.length, color: 'warning' },
-        { label: t('imports.sales.failed'), count: report.rowErrors.length, color: 'error' },
+        { label: t('imports.leftOut'), count: report.rowErrors.length, color: 'error' },
       ]}
       notes={NOTE_COUNTS.filter((name) => report[name] > 0).map((name) =>
         t(`imports.sales.${name}`, { count: report[name] }),

@@ -20,6 +20,10 @@ export interface Upload<Options> {
   dryRun: 'true' | 'false';
 }
 
+export function hasColumn({ mapping }: FileReport, field: ImportField): boolean {
+  return (mapping[field] ?? []).length > 0;
+}
+
 export function uploadProducts(
   api: ApiClient,
   { file, options, dryRun }: Upload<ProductOptions>,

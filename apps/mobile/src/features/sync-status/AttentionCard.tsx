@@ -5,17 +5,24 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 
 interface AttentionCardProps {
   title: string;
+  /** What the change concerned, and when it was made. */
+  details?: string;
   message: string;
   actions: TextAction[];
 }
 
-export function AttentionCard({ title, message, actions }: AttentionCardProps): ReactNode {
+export function AttentionCard({ title, details, message, actions }: AttentionCardProps): ReactNode {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
       <IconTile icon={TriangleAlert} color="error" />
       <VStack isFlexible>
         <Text variant="rowTitle">{title}</Text>
+        {details !== undefined && (
+          <Text variant="secondary" numberOfLines={2}>
+            {details}
+          </Text>
+        )}
         <Text variant="secondary" color="textSecondary">
           {message}
         </Text>

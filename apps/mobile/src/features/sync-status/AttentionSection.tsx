@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionHeader, Text, VStack } from '@/components';
 import { getErrorCodeMessage } from '@/features/errors/error-message';
 import { useAction } from '@/features/errors/useAction';
+import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
 import { useAccount } from '@/features/session/AccountContext';
 import { useSession } from '@/features/session/SessionContext';
@@ -25,6 +26,7 @@ export function AttentionSection({
   onDiscard,
 }: AttentionSectionProps): ReactNode {
   const { t } = useTranslation();
+  const { formatRecentTime } = useFormatters();
   const navigation = useNavigation();
   const { executeMutations, syncScheduler } = useSession();
   const { isReadOnly } = useAccount();
@@ -53,10 +55,11 @@ export function AttentionSection({
         {rejected.groups.map((group) => (
           <AttentionCard
             key={group.key}
-            title={
-              group.rejectedTitle ??
-              t('sync.rejectedTitle', { change: joinDetails(group.title, group.subject) })
-            }
+            title={group.rejectedTitle ?? t('sync.rejectedTitle', { change: group.title })}
+            details={joinDetails(
+              !group.rejectedTitle && group.subject,
+              formatRecentTime(group.latestCreatedAt),
+            )}
             message={
               group.rejectedReason ?? getErrorCodeMessage(t, group.errorCode ?? 'unexpected')
             }

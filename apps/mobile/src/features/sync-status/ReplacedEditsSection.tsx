@@ -1,65 +1,30 @@
-import type { Mutation } from '@spineout/logic';
 import BookmarkX from 'lucide-react-native/icons/bookmark-x';
 import History from 'lucide-react-native/icons/history';
 import Merge from 'lucide-react-native/icons/merge';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BottomSheet,
-  Button,
-  GroupRow,
-  IconTile,
-  Notice,
-  RowGroup,
-  SectionHeader,
-  Text,
-  VStack,
-} from '@/components';
-import { useAction } from '@/features/errors/useAction';
+import { GroupRow, IconTile, RowGroup, SectionHeader, VStack } from '@/components';
 import { joinDetails } from '@/features/format/join-details';
-import { useAccount } from '@/features/session/AccountContext';
-import { useSession } from '@/features/session/SessionContext';
-import { useShowToast } from '@/state/AppStoresContext';
 import type { ReplacedEdit } from './replaced-edits';
+import { ReplacedEditSheet } from './ReplacedEditSheet';
 
 export function ReplacedEditsSection({ edits }: { edits: ReplacedEdit[] }): ReactNode {
   const { t } = useTranslation();
-  const { isReadOnly } = useAccount();
-  const { executeMutations } = useSession();
-  const showToast = useShowToast();
-  const [selectedEdit, setSelectedEdit] = useState<ReplacedEdit | null>(null);
-  const restore = useAction(async (mutation: Mutation) => {
-    await executeMutations([mutation]);
-    setSelectedEdit(null);
-    showToast({ message: t('sync.conflicts.restored') });
-  });
+  const [selectedEditId, setSelectedEditId] = useState<string | null>(null);
   if (edits.length === 0) return null;
 
-  const restoration = selectedEdit?.restoration;
   return (
     <VStack>
       <SectionHeader title={t('sync.sections.replacedEdits')} />
       <RowGroup>
         {edits.map((edit) => (
-          <ReplacedEditRow key={edit.id} edit={edit} onPress={() => setSelectedEdit(edit)} />
+          <ReplacedEditRow key={edit.id} edit={edit} onPress={() => setSelectedEditId(edit.id)} />
         ))}
       </RowGroup>
-
-      <BottomSheet
-        isOpen={selectedEdit !== null}
-        onClose={() => setSelectedEdit(null)}
-        title={joinDetails(selectedEdit?.subject, selectedEdit?.fieldLabel)}
-      >
-        <Text color="textSecondary">{t('sync.conflicts.sheetMessage')}</Text>
-        <RowGroup>
-          <GroupRow title={t('sync.conflicts.kept')} subtitle={selectedEdit?.winningText} />
-          <GroupRow title={t('sync.conflicts.lost')} subtitle={selectedEdit?.losingText} />
-        </RowGroup>
-        {restoration === null && <Notice tone="success" message={t('sync.conflicts.isRestored')} />}
-        {restoration && !isReadOnly && (
-          <Button label={t('sync.conflicts.restore')} onPress={() => restore.run(restoration)} />
-        )}
-      </BottomSheet>
+      <ReplacedEditSheet
+        edit={edits.find((edit) => edit.id === selectedEditId)}
+        onClose={() => setSelectedEditId(null)}
+      />
     </VStack>
   );
 }

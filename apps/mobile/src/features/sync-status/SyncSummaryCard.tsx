@@ -11,6 +11,7 @@ export function SyncSummaryCard({ state }: { state: SyncState }): ReactNode {
   const { formatRecentTime } = useFormatters();
   const { name, lastSyncedAt, pendingCount } = state;
   const { icon, color } = SYNC_STATE_ICONS[name];
+  const explanation = t(`sync.explanations.${getExplanationKey(state)}`);
 
   return (
     <Card>
@@ -31,8 +32,7 @@ export function SyncSummaryCard({ state }: { state: SyncState }): ReactNode {
         </VStack>
       </HStack>
       <Text>
-        {pendingCount > 0 && `${t('sync.savedHere', { count: pendingCount })} `}
-        {t(`sync.explanations.${getExplanationKey(state)}`)}
+        {pendingCount > 0 ? t('sync.savedHere', { count: pendingCount, explanation }) : explanation}
       </Text>
     </Card>
   );

@@ -1,3 +1,4 @@
+import { isToday } from 'date-fns/isToday';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -20,7 +21,7 @@ interface WaitingSectionProps {
 
 export function WaitingSection({ pending, onDiscard }: WaitingSectionProps): ReactNode {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatDayAndMonth, formatTime } = useFormatters();
   if (pending.groups.length === 0) return null;
 
   return (
@@ -38,7 +39,9 @@ export function WaitingSection({ pending, onDiscard }: WaitingSectionProps): Rea
                 <TextButton label={t('sync.discard')} onPress={() => onDiscard(group)} />
               ) : (
                 <Text variant="code" color="textSecondary">
-                  {formatTime(group.latestCreatedAt)}
+                  {isToday(group.latestCreatedAt)
+                    ? formatTime(group.latestCreatedAt)
+                    : formatDayAndMonth(group.latestCreatedAt)}
                 </Text>
               )
             }

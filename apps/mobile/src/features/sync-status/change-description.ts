@@ -24,7 +24,7 @@ export interface ChangeDescription {
   title: string;
   /** What it was done to, such as "Middlemarch". */
   subject: string;
-  /** Replaces the default heading of a rejection, which is "Not saved: <title> · <subject>". */
+  /** Replaces "Not saved: <title>" and the subject in the card of a rejection. */
   rejectedTitle?: string;
   /** Replaces the text of the rejection's error code. */
   rejectedReason?: string;

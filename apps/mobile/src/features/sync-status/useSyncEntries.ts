@@ -18,6 +18,7 @@ export function useSyncEntries(): UseQueryResult<SyncEntries> {
   return useLocalQuery({
     queryKey: ['syncEntries', i18n.language],
     tables: ['outbox_items', ...TABLE_NAMES],
+    keepsPreviousData: true,
     read: async (executor) => {
       const context = { executor, t, formatters };
       return {

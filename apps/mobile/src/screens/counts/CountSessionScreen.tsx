@@ -16,14 +16,15 @@ export function CountSessionScreen({ route }: ScreenProps<'CountSession'>): Reac
   const { t } = useTranslation();
   const query = useCount(route.params.countId);
   const [searchText, setSearchText] = useState<string | null>(null);
+  const isFinished = query.data && isCountFinished(query.data);
   const isSearching = searchText !== null;
   const closeSearch = useCallback(() => setSearchText(null), []);
   useAndroidBackButton(isSearching, closeSearch);
 
   return (
     <Page>
-      <TopBar title={query.data?.name}>
-        {query.data && !isCountFinished(query.data) && (
+      <TopBar title={isFinished ? t('counts.review.recordTitle') : query.data?.name}>
+        {query.data && !isFinished && (
           <>
             <IconButton
               icon={isSearching ? ScanBarcode : Search}

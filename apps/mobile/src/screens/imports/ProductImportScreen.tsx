@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CheckboxRow, Page, TitledRowGroup, TopBar } from '@/components';
+import { Page, TopBar } from '@/components';
 import { ColumnsGroup } from '@/features/imports/ColumnsGroup';
 import { FailedRowsSection } from '@/features/imports/FailedRowsSection';
 import { FileFormatGroup } from '@/features/imports/FileFormatGroup';
@@ -10,6 +10,7 @@ import {
   type ProductReport,
 } from '@/features/imports/import-api';
 import { ImportFlow } from '@/features/imports/ImportFlow';
+import { ProductOptionsGroup } from '@/features/imports/ProductOptionsGroup';
 import {
   ProductOutcomes,
   ProductSamples,
@@ -28,20 +29,7 @@ export function ProductImportScreen(): ReactNode {
       {report.missingInput === null && (
         <>
           <ProductOutcomes report={report} />
-          <TitledRowGroup title={t('imports.products.options')}>
-            <CheckboxRow
-              title={t('imports.products.pricesIncludeTax')}
-              subtitle={t('imports.products.pricesIncludeTaxHint')}
-              isChecked={options.pricesIncludeTax ?? false}
-              onPress={() => changeOptions({ pricesIncludeTax: !options.pricesIncludeTax })}
-            />
-            <CheckboxRow
-              title={t('imports.products.overwriteStock')}
-              subtitle={t('imports.products.overwriteStockHint')}
-              isChecked={options.overwriteStock ?? false}
-              onPress={() => changeOptions({ overwriteStock: !options.overwriteStock })}
-            />
-          </TitledRowGroup>
+          <ProductOptionsGroup report={report} options={options} onChange={changeOptions} />
         </>
       )}
       <ProductSamples report={report} />

@@ -7,6 +7,7 @@ import { useAction } from '@/features/errors/useAction';
 import { useSession } from '@/features/session/SessionContext';
 import { AttentionSection } from '@/features/sync-status/AttentionSection';
 import { DiscardChangeSheet } from '@/features/sync-status/DiscardChangeSheet';
+import { OfflineGuide } from '@/features/sync-status/OfflineGuide';
 import type { OutboxGroup } from '@/features/sync-status/outbox-groups';
 import { ReplacedEditsSection } from '@/features/sync-status/ReplacedEditsSection';
 import { SyncSummaryCard } from '@/features/sync-status/SyncSummaryCard';
@@ -30,7 +31,7 @@ export function SyncStatusScreen(): ReactNode {
           <Button
             variant="secondary"
             icon={RefreshCw}
-            label={t(state.name === 'synced' ? 'sync.syncNow' : 'sync.tryNow')}
+            label={t(state.isOnline && !state.lastError ? 'sync.syncNow' : 'sync.tryNow')}
             isBusy={sync.isBusy}
             onPress={sync.run}
           />
@@ -47,6 +48,7 @@ export function SyncStatusScreen(): ReactNode {
               />
               <WaitingSection pending={pending} onDiscard={setGroupToDiscard} />
               <ReplacedEditsSection edits={replacedEdits} />
+              {state.pendingCount + state.rejectedCount === 0 && <OfflineGuide />}
             </>
           )}
         </QueryContent>

@@ -16,10 +16,12 @@ import {
   type SheetProps,
 } from '@/components';
 import { useAction } from '@/features/errors/useAction';
+import { joinDetails } from '@/features/format/join-details';
 import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
 import { useLocations, useProductCounts } from '@/features/products/product-hooks';
 import { useSession } from '@/features/session/SessionContext';
+import { useCounts } from '../count-hooks';
 
 const formSchema = z.object({ name: requiredTextSchema, scopeLocation: nullableTextSchema });
 
@@ -95,10 +97,14 @@ function StartCountForm({ onStarted }: { onStarted: (countId: string) => void })
 
 function useScopeOptions(): PickerOption<string | null>[] {
   const { t } = useTranslation();
+  const occupiedScopes = useCounts().data?.unfinished.map((count) => count.scopeLocation) ?? [];
   const allProducts = { location: null, productCount: useProductCounts(null)?.all ?? 0 };
   return [allProducts, ...useLocations()].map(({ location, productCount }) => ({
     value: location,
     label: location ?? t('counts.allProducts'),
-    description: t('common.titleCount', { count: productCount }),
+    description: joinDetails(
+      t('common.titleCount', { count: productCount }),
+      occupiedScopes.includes(location) && t('counts.start.scopeInUse'),
+    ),
   }));
 }

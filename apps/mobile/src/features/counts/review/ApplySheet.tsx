@@ -17,14 +17,15 @@ import { ZeroUncountedOption, type ApplyOptionProps } from './ZeroUncountedOptio
 
 interface ApplySheetProps extends SheetProps, ApplyOptionProps {
   countId: string;
-  unsyncedMemberCount: number;
+  /** The members who may have unsent scans. */
+  unsyncedNames: string[];
 }
 
 export function ApplySheet({
   isOpen,
   onClose,
   countId,
-  unsyncedMemberCount,
+  unsyncedNames,
   ...optionProps
 }: ApplySheetProps): ReactNode {
   const { t } = useTranslation();
@@ -67,10 +68,10 @@ export function ApplySheet({
       errorMessage={isOffline ? t('errors.unreachable') : apply.errorMessage}
       onConfirm={apply.run}
     >
-      {unsyncedMemberCount > 0 && (
+      {unsyncedNames.length > 0 && (
         <Notice
           tone="warning"
-          message={t('counts.members.warning', { count: unsyncedMemberCount })}
+          message={t('counts.members.warning', { names: unsyncedNames.join(', ') })}
         />
       )}
       <ZeroUncountedOption {...optionProps} />

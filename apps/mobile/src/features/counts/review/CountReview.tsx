@@ -53,11 +53,13 @@ function ReviewContent({ count, reviews }: { count: Count; reviews: LineReview[]
   const entries = useMemo(() => buildReviewEntries(reviews, options), [reviews, options]);
 
   const optionProps = { reviews, options, onOptionsChange: setOptions };
-  const unsyncedMemberCount = members?.filter((member) => !member.isSynced).length ?? 0;
+  const unsyncedNames = (members ?? [])
+    .filter((member) => !member.isSynced)
+    .map((member) => member.displayName);
   const syncSummary =
-    unsyncedMemberCount === 0
+    unsyncedNames.length === 0
       ? t('counts.members.allSynced')
-      : t('counts.members.unsynced', { count: unsyncedMemberCount });
+      : t('counts.members.unsynced', { count: unsyncedNames.length });
 
   function openUncountedLines(): void {
     navigation.dispatch(
@@ -110,7 +112,7 @@ function ReviewContent({ count, reviews }: { count: Count; reviews: LineReview[]
         {...applySheet.props}
         {...optionProps}
         countId={count.id}
-        unsyncedMemberCount={unsyncedMemberCount}
+        unsyncedNames={unsyncedNames}
       />
     </>
   );

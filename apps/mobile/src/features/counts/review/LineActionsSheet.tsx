@@ -8,7 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, GroupRow, IconTile, RowGroup } from '@/components';
 import { useAction } from '@/features/errors/useAction';
 import { useSession } from '@/features/session/SessionContext';
-import { buildIncrement, buildMoveToScope, buildRecounts } from '../count-mutations';
+import { useShowToast } from '@/state/AppStoresContext';
+import {
+  buildExclusion,
+  buildIncrement,
+  buildMoveToScope,
+  buildRecounts,
+} from '../count-mutations';
 import { CountQuantityForm } from '../CountQuantityForm';
 import type { ResultEntry } from './result-entries';
 import { ResultRow } from './ResultRow';
@@ -43,6 +49,7 @@ function LineActions({
 }: LineActionsSheetProps & { entry: ResultEntry }): ReactNode {
   const { t } = useTranslation();
   const { executeMutations } = useSession();
+  const showToast = useShowToast();
   const [isAddingCopies, setIsAddingCopies] = useState(false);
   const lineKey = { countId: count.id, productId: product.id };
 
@@ -50,7 +57,32 @@ function LineActions({
     await executeMutations(mutations);
     onClose();
   }
-  const save = useAction(saveMutations);
+  const undo = useAction((mutation: Mutation) => executeMutations([mutation]));
+  // Each change removes the line from the list behind the sheet, so a toast says what happened.
+  const save = useAction(async (mutations: Mutation[], message: string, reversal?: Mutation) => {
+    await saveMutations(mutations);
+    showToast({
+      message,
+      action: reversal && { label: t('common.undo'), onPress: () => undo.run(reversal) },
+    });
+  });
+
+  function moveToScope(): void {
+    const message = t('counts.movedHere', { location: count.scopeLocation });
+    save.run([buildMoveToScope(count, product.id, product.location)], message);
+  }
+
+  function toggleExclusion(): void {
+    const { isExcluded } = line;
+    const message = t(isExcluded ? 'counts.changes.included' : 'counts.changes.excluded', {
+      title: product.title,
+    });
+    save.run(
+      [buildExclusion({ ...lineKey, isExcluded: !isExcluded })],
+      message,
+      buildExclusion({ ...lineKey, isExcluded }),
+    );
+  }
 
   if (isAddingCopies) {
     // The added copies complete the quantity that was observed on the shelf, so they take its time.
@@ -68,7 +100,6 @@ function LineActions({
     );
   }
 
-  const exclusionPayload = { ...lineKey, isExcluded: !line.isExcluded };
   return (
     <RowGroup>
       {result.outcome === 'misplaced' && (
@@ -77,7 +108,7 @@ function LineActions({
           subtitle={t('counts.moveHereHint')}
           leading={<IconTile icon={MapPin} />}
           trailing={null}
-          onPress={() => save.run([buildMoveToScope(count, product.id, product.location)])}
+          onPress={moveToScope}
         />
       )}
       <GroupRow
@@ -92,7 +123,7 @@ function LineActions({
           subtitle={t('counts.line.recountHint')}
           leading={<IconTile icon={RotateCcw} />}
           trailing={null}
-          onPress={() => save.run(buildRecounts(count, [product.id]))}
+          onPress={() => save.run(buildRecounts(count, [product.id]), t('counts.line.recountDone'))}
         />
       )}
       <GroupRow
@@ -100,9 +131,7 @@ function LineActions({
         subtitle={line.isExcluded ? null : t('counts.line.excludeHint')}
         leading={<IconTile icon={Ban} />}
         trailing={null}
-        onPress={() =>
-          save.run([{ table: 'count_exclusions', op: 'update', payload: exclusionPayload }])
-        }
+        onPress={toggleExclusion}
       />
     </RowGroup>
   );

@@ -11,6 +11,7 @@ import {
   CheckboxRow,
   EmptyState,
   RowGroupCell,
+  SectionHeader,
   Text,
   VStack,
   type SheetProps,
@@ -20,7 +21,7 @@ import { joinDetails } from '@/features/format/join-details';
 import { useSession } from '@/features/session/SessionContext';
 import { spacing } from '@/theme';
 import { buildRecounts } from '../count-mutations';
-import type { ResultEntry } from './result-entries';
+import { FILTER_PREDICATES, type ResultEntry } from './result-entries';
 import { formatQuantities, formatRecountReason } from './result-notes';
 
 interface RecountFormProps {
@@ -52,6 +53,9 @@ function RecountForm({ count, entries, onRecounted }: RecountFormProps): ReactNo
   );
   const listedEntries = [...suggestedEntries, ...otherEntries];
   const [selectedIds, setSelectedIds] = useState(suggestedEntries.map(({ product }) => product.id));
+  const differingIds = listedEntries
+    .filter(FILTER_PREDICATES.differences)
+    .map(({ product }) => product.id);
   const recount = useAction(async () => {
     await executeMutations(buildRecounts(count, selectedIds));
     onRecounted();
@@ -69,7 +73,18 @@ function RecountForm({ count, entries, onRecounted }: RecountFormProps): ReactNo
       <FlashList
         data={listedEntries}
         keyExtractor={(entry) => entry.line.id}
-        ListEmptyComponent={<EmptyState icon={ScanBarcode} title={t('counts.recount.empty')} />}
+        ListHeaderComponent={
+          differingIds.length > 0 ? (
+            <SectionHeader
+              title={t('common.titleCount', { count: listedEntries.length })}
+              action={{
+                label: t('counts.recount.selectDifferences'),
+                onPress: () => setSelectedIds(differingIds),
+              }}
+            />
+          ) : null
+        }
+        ListEmptyComponent={<EmptyState icon={ScanBarcode} title={t('counts.nothingCounted')} />}
         renderItem={({ item, index }) => (
           <RowGroupCell index={index} rowCount={listedEntries.length}>
             <CheckboxRow

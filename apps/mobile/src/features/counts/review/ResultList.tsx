@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { calculateVarianceTotals } from '@spineout/logic';
 import Check from 'lucide-react-native/icons/check';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -47,6 +48,7 @@ export function ResultList({ entries, heading, footer, onEntryPress }: ResultLis
   const { missingAmount, extraAmount, netAmount } = calculateVarianceTotals(
     entries.map((entry) => entry.result),
   );
+  const hasCountedLine = entries.some(({ line }) => line.firstScannedAt !== null);
 
   function renderFilterChip(filter: ResultFilter): ReactNode {
     const entryCount = entries.filter(FILTER_PREDICATES[filter]).length;
@@ -99,8 +101,12 @@ export function ResultList({ entries, heading, footer, onEntryPress }: ResultLis
       ListEmptyComponent={
         <RowGroup>
           <GroupRow
-            title={t(`counts.review.emptyFilters.${selectedFilter}`)}
-            leading={<IconTile icon={Check} />}
+            title={t(
+              hasCountedLine
+                ? `counts.review.emptyFilters.${selectedFilter}`
+                : 'counts.nothingCounted',
+            )}
+            leading={<IconTile icon={hasCountedLine ? Check : ScanBarcode} />}
           />
         </RowGroup>
       }

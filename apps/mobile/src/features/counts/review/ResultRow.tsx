@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { groupRowStyle, ProductCover, Text, Touchable, VStack } from '@/components';
+import { View } from 'react-native';
+import { groupRowStyle, Text, Touchable, VStack } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
+import { RowCover } from '@/features/orders/RowCover';
 import { getVarianceColor } from '../count-display';
 import type { ResultEntry } from './result-entries';
 import { listResultNotes } from './result-notes';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface ResultRowProps {
   entry: ResultEntry;
@@ -17,11 +16,10 @@ interface ResultRowProps {
 export function ResultRow({ entry, onPress }: ResultRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatCountDelta, formatMoneyDelta } = useFormatters();
-  const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { variance, unitCost } = entry.result;
   const content = (
     <>
-      <ProductCover product={entry.product} size={isNarrowWindow ? 'tiny' : 'row'} />
+      <RowCover product={entry.product} />
       <VStack isFlexible>
         <Text variant="rowTitle" numberOfLines={2}>
           {entry.product.title}
@@ -38,19 +36,20 @@ export function ResultRow({ entry, onPress }: ResultRowProps): ReactNode {
             {formatCountDelta(variance)}
           </Text>
           <Text variant="code" color="textSecondary" align="right">
-            {formatMoneyDelta(variance * unitCost)}
+            {unitCost === 0 ? t('counts.review.noCost') : formatMoneyDelta(variance * unitCost)}
           </Text>
         </VStack>
       )}
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible style={groupRowStyle}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable onPress={() => onPress(entry)} style={groupRowStyle}>
       {content}

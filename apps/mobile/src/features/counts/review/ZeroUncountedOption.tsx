@@ -16,7 +16,7 @@ export interface ApplyOptionProps {
   onOptionsChange: (options: ApplyOptions) => void;
 }
 
-/** The "Zero uncounted" checkbox with its effect. It is absent if every line is counted. */
+/** The "Zero uncounted" checkbox with its effect. It is absent if no uncounted title has stock. */
 export function ZeroUncountedOption({
   reviews,
   options,
@@ -25,7 +25,7 @@ export function ZeroUncountedOption({
   const { t } = useTranslation();
   const { formatMoneyDelta } = useFormatters();
   const results = reviews
-    .filter(({ line }) => line.firstScannedAt === null)
+    .filter(({ line, product }) => line.firstScannedAt === null && product.onHand !== 0)
     .map((review) => calculateLineResult(review, { zeroUncounted: true }));
   if (results.length === 0) return null;
 

@@ -21,9 +21,9 @@ export interface ResultEntry {
 
 export const RESULT_FILTERS = [
   'differences',
+  'misplaced',
   'uncounted',
   'matching',
-  'misplaced',
   'skipped',
 ] as const;
 export type ResultFilter = (typeof RESULT_FILTERS)[number];
@@ -68,13 +68,14 @@ export async function readRecordEntries(
   return entries.sort(compareEntries);
 }
 
-/** Orders by the largest amount at cost, then the largest variance, then the title. */
+/** The largest differences come first, and lines with no expected stock come last. */
 function compareEntries(first: ResultEntry, second: ResultEntry): number {
   const firstVariance = Math.abs(first.result.variance);
   const secondVariance = Math.abs(second.result.variance);
   return (
     secondVariance * second.result.unitCost - firstVariance * first.result.unitCost ||
     secondVariance - firstVariance ||
+    Number(second.line.expected !== 0) - Number(first.line.expected !== 0) ||
     compareTitles(first.product.title, second.product.title)
   );
 }

@@ -7,6 +7,7 @@ import { ProductScanPanel } from '@/features/scanning/ProductScanPanel';
 import { useAccount } from '@/features/session/AccountContext';
 import { spacing } from '@/theme';
 import { useCountSyncInterval } from '../count-hooks';
+import { CloseCountFooter } from './CloseCountFooter';
 import { LastEntryButtons } from './LastEntryButtons';
 import { LastEntryPanel } from './LastEntryPanel';
 import type { SessionLine, SessionSegment } from './session-queries';
@@ -32,10 +33,11 @@ export function CountSession({
   onSearchTextChange,
 }: CountSessionProps): ReactNode {
   const { t } = useTranslation();
-  const { isReadOnly } = useAccount();
+  const { isAdmin, isReadOnly } = useAccount();
   const entries = useCountEntries(count.id);
   const [segment, setSegment] = useState(initialSegment);
   const [selectedLine, setSelectedLine] = useState<SessionLine | null>(null);
+  const listName = searchText === null ? segment : 'search';
   useKeepAwake();
   useCountSyncInterval();
 
@@ -53,20 +55,24 @@ export function CountSession({
             onChangeText={onSearchTextChange}
           />
         )}
-        {searchText === null && !isReadOnly && (
-          <ProductScanPanel
-            newProductLocation={count.scopeLocation}
-            onProduct={(product) => entries.addEntry(product.id, 1, 'scan')}
-          />
+        {searchText === null && (
+          <>
+            {!isReadOnly && (
+              <ProductScanPanel
+                newProductLocation={count.scopeLocation}
+                onProduct={(product) => entries.addEntry(product.id, 1, 'scan')}
+              />
+            )}
+            <SessionProgress countId={count.id} />
+            <SessionSegments countId={count.id} value={segment} onChange={setSegment} />
+          </>
         )}
-        {searchText === null && <SessionProgress countId={count.id} />}
-        <SessionSegments countId={count.id} value={segment} onChange={setSegment} />
       </VStack>
       <VStack isFlexible style={styles.list}>
         <SessionLineList
-          key={segment}
+          key={listName}
           count={count}
-          segment={segment}
+          listName={listName}
           searchText={searchText ?? ''}
           onLinePress={setSelectedLine}
         />
@@ -79,6 +85,9 @@ export function CountSession({
         >
           <LastEntryButtons productId={entries.lastAction.productId} entries={entries} />
         </LastEntryPanel>
+      )}
+      {!entries.lastAction && isAdmin && !isReadOnly && searchText === null && (
+        <CloseCountFooter count={count} />
       )}
       <SetQuantitySheet
         count={count}

@@ -1,7 +1,7 @@
 import type { Count } from '@spineout/logic';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { VStack } from '@/components';
+import { useToastAnchor, VStack } from '@/components';
 import { useLocalQuery } from '@/features/session/useLocalQuery';
 import { createThemedStyles, radii, sizes, spacing, useIsShortWindow } from '@/theme';
 import { LastEntrySummary } from './LastEntrySummary';
@@ -24,6 +24,8 @@ export function LastEntryPanel({
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   const isShortWindow = useIsShortWindow();
+  const [height, setHeight] = useState(0);
+  useToastAnchor(height);
   const { data: line } = useLocalQuery({
     queryKey: ['sessionLine', count.id, productId],
     tables: ['count_lines', 'products'],
@@ -33,7 +35,11 @@ export function LastEntryPanel({
   if (!line) return null;
 
   return (
-    <VStack gap={isShortWindow ? 'sm' : 'md'} style={[styles.panel, { paddingBottom }]}>
+    <VStack
+      gap={isShortWindow ? 'sm' : 'md'}
+      style={[styles.panel, { paddingBottom }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <LastEntrySummary
         count={count}
         line={line}

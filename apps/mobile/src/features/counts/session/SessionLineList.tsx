@@ -6,7 +6,7 @@ import { PageRowSeparator } from '@/components';
 import { QueryContent } from '@/features/errors/QueryContent';
 import { usePagedLocalQuery } from '@/features/session/usePagedLocalQuery';
 import { EmptyLineList } from './EmptyLineList';
-import { searchSessionLines, type SessionLine, type SessionSegment } from './session-queries';
+import { searchSessionLines, type SessionLine, type SessionListName } from './session-queries';
 import { SessionLineRow } from './SessionLineRow';
 
 // Each scan moves every mounted row, so fewer rows than FlashList's default stay mounted.
@@ -14,19 +14,19 @@ const DRAW_DISTANCE = 100;
 
 interface SessionLineListProps {
   count: Count;
-  segment: SessionSegment;
+  listName: SessionListName;
   searchText: string;
   onLinePress: (line: SessionLine) => void;
 }
 
 export const SessionLineList = memo(function SessionLineList({
   count,
-  segment,
+  listName,
   searchText,
   onLinePress,
 }: SessionLineListProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const search = { countId: count.id, segment, text: searchText };
+  const search = { countId: count.id, listName, text: searchText };
   const { query, loadMore } = usePagedLocalQuery({
     queryKey: ['sessionLines', search],
     tables: ['count_lines', 'products'],
@@ -54,9 +54,7 @@ export const SessionLineList = memo(function SessionLineList({
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
-          ListEmptyComponent={
-            <EmptyLineList count={count} list={searchText === '' ? segment : 'search'} />
-          }
+          ListEmptyComponent={<EmptyLineList count={count} listName={listName} />}
         />
       )}
     </QueryContent>

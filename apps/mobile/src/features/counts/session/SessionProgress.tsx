@@ -41,7 +41,6 @@ function SyncIndicator(): ReactNode {
     <Pressable
       role="button"
       aria-label={t('sync.buttonLabel', { state })}
-
       onPress={() => navigation.navigate('SyncStatus')}
       style={({ pressed }) => [styles.indicator, pressed && styles.pressed]}
     >

@@ -56,7 +56,7 @@ function SetQuantityContent({
       />
       <CountQuantityForm
         label={t('counts.session.qtyLabel')}
-        submitLabel={t('counts.session.setQuantity')}
+        submitLabel={t('counts.session.saveQuantity')}
         initialQty={line.lastScannedAt === null ? 1 : line.counted}
         minQty={0}
         onSubmit={async (qty) => {

@@ -4,13 +4,15 @@ import { selectAll } from '@/database/sql';
 
 export const SESSION_SEGMENTS = ['counted', 'uncounted'] as const;
 export type SessionSegment = (typeof SESSION_SEGMENTS)[number];
+/** `search` lists the uncounted lines, followed by the counted ones. */
+export type SessionListName = SessionSegment | 'search';
 
 export type SessionLine = Pick<CountLine, 'productId' | 'counted' | 'lastScannedAt' | 'resetAt'> &
   Pick<Product, 'kind' | 'code' | 'title' | 'author' | 'category' | 'location'>;
 
 export interface LineSearch {
   countId: string;
-  segment: SessionSegment;
+  listName: SessionListName;
   text: string;
 }
 
@@ -37,31 +39,32 @@ const LINE_GROUPS = {
   },
 };
 
+const GROUPS_BY_LIST: Record<SessionListName, (keyof typeof LINE_GROUPS)[]> = {
+  counted: ['counted'],
+  uncounted: ['reset', 'neverCounted'],
+  search: ['reset', 'neverCounted', 'counted'],
+};
+
 /** Counted lines are newest first. Uncounted lines are by title, after those sent for a recount. */
 export async function searchSessionLines(
   executor: SqlExecutor,
-  { countId, segment, text }: LineSearch,
+  { countId, listName, text }: LineSearch,
   limit: number,
 ): Promise<SessionLine[]> {
   const terms = splitSearchTerms(text);
-
-  function selectGroup(
-    group: keyof typeof LINE_GROUPS,
-    groupLimit: number,
-  ): Promise<SessionLine[]> {
+  const lines: SessionLine[] = [];
+  for (const group of GROUPS_BY_LIST[listName]) {
     const { source, condition, order } = LINE_GROUPS[group];
     const conditions = [condition, ...terms.map(() => 'instr(searchText, ?)')];
-    return selectAll(
+    const groupLines = await selectAll<SessionLine>(
       executor,
       `SELECT ${LINE_COLUMNS} FROM ${source} ON products.id = productId
        WHERE countId = ? AND ${conditions.join(' AND ')} ORDER BY ${order} LIMIT ?`,
-      [countId, ...terms, groupLimit],
+      [countId, ...terms, limit - lines.length],
     );
+    lines.push(...groupLines);
   }
-
-  if (segment === 'counted') return selectGroup('counted', limit);
-  const resetLines = await selectGroup('reset', limit);
-  return [...resetLines, ...(await selectGroup('neverCounted', limit - resetLines.length))];
+  return lines;
 }
 
 /** `productId` may have become an alias since it was scanned. */

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { HStack, Text, TitledRowGroup } from '@/components';
+import { spacing } from '@/theme';
+
+const ROW_NAMES = ['header', 'first', 'second'] as const;
+
+/** A miniature of a file that can be imported. */
+export function ExampleSheet({ kind }: { kind: 'products' | 'sales' }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TitledRowGroup title={t('imports.example.title')}>
+      {ROW_NAMES.map((rowName) => {
+        const color = rowName === 'header' ? 'accentText' : 'textSecondary';
+        return (
+          <HStack key={rowName} accessible gap="md" style={styles.row}>
+            <Text variant="code" color={color} numberOfLines={1} style={styles.codeCell}>
+              {t(`imports.example.${rowName}.code`)}
+            </Text>
+            <Text variant="code" color={color} numberOfLines={1} style={styles.titleCell}>
+              {t(`imports.example.${rowName}.title`)}
+            </Text>
+            <Text variant="code" color={color} align="right" style={styles.qtyCell}>
+              {t(`imports.example.${rowName}.${kind}`)}
+            </Text>
+          </HStack>
+        );
+      })}
+    </TitledRowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  codeCell: { flex: 5 },
+  titleCell: { flex: 3 },
+  qtyCell: { flex: 2 },
+});
