@@ -27,11 +27,15 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const isShortWindow = useIsShortWindow();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const columnStyle = [
+    styles.column,
+    { maxWidth: Math.min(COLUMN_WIDTH, width - 2 * spacing.gutter) },
+  ];
   return (
     <View style={[styles.container, isShortWindow && styles.compact]}>
       <IconTile icon={icon} size={isShortWindow ? 'medium' : 'large'} color={iconColor} />
-      <VStack gap="sm" style={styles.column}>
+      <VStack gap="sm" style={columnStyle}>
         <Text
           role="heading"
           variant="figure"
@@ -47,7 +51,7 @@ export function EmptyState({
         )}
       </VStack>
       {!!children && (
-        <VStack gap="md" style={styles.column}>
+        <VStack gap="md" style={columnStyle}>
           {children}
         </VStack>
       )}
@@ -61,9 +65,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.gutter,
-    padding: spacing.gutter,
+    paddingVertical: spacing.gutter,
   },
   compact: { gap: spacing.md, paddingVertical: spacing.sm },
-  column: { width: '100%', maxWidth: COLUMN_WIDTH },
+  column: { width: '100%' },
   title: { width: '100%', alignSelf: 'center' },
 });

@@ -51,7 +51,14 @@ export function GroupRow({
     </>
   );
 
-  if (!onPress) return <View style={groupRowStyle}>{content}</View>;
+  if (!onPress) {
+    // A screen reader reads a title and its value together.
+    return (
+      <View accessible={value !== undefined && !trailing} style={groupRowStyle}>
+        {content}
+      </View>
+    );
+  }
   return (
     <Touchable onPress={onPress} style={groupRowStyle}>
       {content}

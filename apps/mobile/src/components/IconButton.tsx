@@ -35,9 +35,9 @@ export function IconButton({
         aria-label={label}
         isDisabled={isDisabled}
         onPress={onPress}
-        style={[styles.button, styles[variant]]}
+        style={[styles.button, styles[variant], isDisabled && styles.disabled]}
       >
-        <Icon source={icon} color={isDisabled ? 'border' : color} />
+        <Icon source={icon} color={color} />
       </Touchable>
       {badgeCount > 0 && (
         <View aria-hidden style={styles.badge}>
@@ -60,6 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   raised: { backgroundColor: colors.raised, borderWidth: sizes.border, borderColor: colors.border },
   plain: {},
+  disabled: { opacity: 0.32 },
   selected: { backgroundColor: colors.accent },
   badge: {
     position: 'absolute',

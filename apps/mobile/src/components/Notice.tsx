@@ -36,13 +36,12 @@ export function Notice({ tone, message, icon = TONE_ICONS[tone], action }: Notic
       <Icon source={icon} size={18} color="onStatusFill" />
       <Text variant="label" color="onStatusFill" style={styles.message}>
         {message}
-        {action && ' '}
-        {action && (
-          <Text variant="label" color="onStatusFill" style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        )}
       </Text>
+      {action && (
+        <Text variant="label" color="onStatusFill" align="right" style={styles.actionLabel}>
+          {action.label}
+        </Text>
+      )}
     </>
   );
 
@@ -71,5 +70,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.group,
   },
   message: { flex: 1 },
-  actionLabel: { textDecorationLine: 'underline' },
+  actionLabel: { maxWidth: '34%', textDecorationLine: 'underline' },
 });

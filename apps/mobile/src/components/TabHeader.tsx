@@ -13,7 +13,7 @@ interface TabHeaderProps extends PropsWithChildren {
 export function TabHeader({ caption, title, children }: TabHeaderProps): ReactNode {
   return (
     <HStack gap="sm" style={styles.header}>
-      <VStack isFlexible>
+      <VStack isFlexible style={styles.texts}>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {caption}
         </Text>
@@ -34,4 +34,5 @@ export function TabHeader({ caption, title, children }: TabHeaderProps): ReactNo
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  texts: { gap: spacing.xs / 2 },
 });

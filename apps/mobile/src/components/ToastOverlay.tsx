@@ -1,11 +1,19 @@
-import { useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useAppStores } from '@/state/AppStoresContext';
-import { createThemedStyles, durationsMs, radii, sizes, spacing } from '@/theme';
+import type { Toast } from '@/state/toast';
+import {
+  ColorSchemeContext,
+  createThemedStyles,
+  durationsMs,
+  radii,
+  sizes,
+  spacing,
+} from '@/theme';
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
 import { HStack } from './Stack';
@@ -19,6 +27,8 @@ const MIN_BOTTOM_OFFSET = 78;
 
 export function ToastOverlay(): ReactNode {
   const styles = useStyles();
+  // The opposite scheme sets a toast apart from the cards below it.
+  const inverseScheme = useContext(ColorSchemeContext) === 'dark' ? 'light' : 'dark';
   const insets = useSafeAreaInsets();
   const { toast, anchors, dismissToast } = useStore(useAppStores().toastStore);
 
@@ -31,7 +41,6 @@ export function ToastOverlay(): ReactNode {
   }, [toast, dismissToast]);
 
   if (!toast) return null;
-  const { message, action, tone = 'success' } = toast;
   const bottom = Math.max(
     Math.max(insets.bottom, spacing.md) + MIN_BOTTOM_OFFSET,
     ...anchors.map((anchor) => anchor.height + spacing.md),
@@ -39,24 +48,34 @@ export function ToastOverlay(): ReactNode {
 
   return (
     <KeyboardStickyView style={[styles.overlay, { bottom }]}>
-      <Animated.View entering={FadeInDown.duration(durationsMs.toast)} style={styles.toast}>
-        <HStack gap="md" isFlexible style={styles.content}>
-          <Icon source={TONE_ICONS[tone]} size={18} color={tone} />
-          <Text role="status" variant="label" numberOfLines={4} style={styles.message}>
-            {message}
-          </Text>
-        </HStack>
-        {action && (
-          <TextButton
-            label={action.label}
-            onPress={() => {
-              dismissToast();
-              action.onPress();
-            }}
-          />
-        )}
-      </Animated.View>
+      <ColorSchemeContext value={inverseScheme}>
+        <ToastCard toast={toast} onDismiss={dismissToast} />
+      </ColorSchemeContext>
     </KeyboardStickyView>
+  );
+}
+
+function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
+  const styles = useStyles();
+  const { message, action, tone = 'success' } = toast;
+  return (
+    <Animated.View entering={FadeInDown.duration(durationsMs.toast)} style={styles.toast}>
+      <HStack gap="md" isFlexible style={styles.content}>
+        <Icon source={TONE_ICONS[tone]} size={18} color={tone} />
+        <Text role="status" variant="label" numberOfLines={4} style={styles.message}>
+          {message}
+        </Text>
+      </HStack>
+      {action && (
+        <TextButton
+          label={action.label}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        />
+      )}
+    </Animated.View>
   );
 }
 
@@ -74,8 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.group,
-    borderWidth: sizes.border,
-    borderColor: colors.border,
     backgroundColor: colors.raised,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },

@@ -37,7 +37,7 @@ export * from './sheet/PickerSheet';
 export * from './sheet/SheetHost';
 export * from './sheet/useAndroidBackButton';
 export * from './sheet/useSheet';
-export * from './SkeletonRows';
+export * from './Skeleton';
 export * from './Stack';
 export * from './StatusSteps';
 export * from './Stepper';

@@ -37,7 +37,7 @@ test('acceptance check 11: an inactive subscription shows the notice and blocks 
   const { page, submitSignIn } = await openDevice();
 
   await submitSignIn(store.admin);
-  await expect(getHeading(page, 'Your subscription has ended')).toBeVisible();
+  await expect(getHeading(page, 'Your subscription is inactive')).toBeVisible();
 
   await pressButton(page, 'View saved data');
   await pressButton(page, /^Emma/);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createErrorResponse, defineFakeRoute } from '../../dev/fake-server';
 import { fillFields, openSettings } from '../support/account-actions';
 import { advanceTime, pressButton, pressControl, renderApp } from '../support/render-app';
 
@@ -160,4 +161,24 @@ describe.each(AUTHENTICATED_REQUESTS)('refusal of $path from $buttonName', (requ
 
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['Create store', 'email_taken', 'E-mail', /^This e-mail already has an account/],
+  ['Join store', 'email_taken', 'E-mail', /^This e-mail already has an account/],
+  ['Join store', 'invalid_code', 'Invite code', /^This code is mistyped/],
+  ['Save and sign in', 'invalid_code', 'Sign-in code', /^This code is mistyped/],
+  ['Save new password', 'invalid_password', 'Current password', /^That isn’t your current/],
+  ['Request deletion', 'invalid_password', 'Password', /^That isn’t your current/],
+])('after %s shows %s beside %s', async (buttonName, errorCode, label, expectedMessage) => {
+  const { role, path, prepareRequest } = [...PUBLIC_REQUESTS, ...AUTHENTICATED_REQUESTS].find(
+    (request) => request.buttonName === buttonName,
+  );
+  const { server } = await renderApp({ role });
+  await prepareRequest();
+  server.overrideRoute(defineFakeRoute('post', path, () => createErrorResponse(400, errorCode)));
+
+  await pressButton(buttonName);
+
+  expect(screen.getByHintText(expectedMessage)).toHaveAccessibleName(label);
 });

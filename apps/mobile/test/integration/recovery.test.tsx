@@ -20,7 +20,7 @@ describe('database that does not open', () => {
   it('shows the recovery screen', async () => {
     await restartWithOpenFailure();
 
-    expect(screen.getByText('Couldn’t open your saved data')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t open your data')).toBeOnTheScreen();
   });
 
   it('keeps the outbox for Retry', async () => {

@@ -75,7 +75,28 @@ it('warns when a quantity exceeds the stock', async () => {
 
   await pressButton('One more: Emma');
 
-  expect(screen.getByText('More than in stock')).toBeOnTheScreen();
+  expect(screen.getByText('Only 2 in stock')).toBeOnTheScreen();
+});
+
+it('adds a product from the search', async () => {
+  await renderSellMode();
+
+  await pressButtons('Search', /^Dracula/);
+
+  expect(screen.getByTestId('order-total')).toHaveTextContent('$53.24');
+});
+
+it("uses a price that is entered from the product's line", async () => {
+  const emma = buildStockedProduct({ title: 'Emma', retailPrice: 0 });
+  const { services } = await renderApp({ mutations: emma.mutations });
+  await pressButtons('Scan', 'Sell or refund');
+  await scanCode(services, emma.code);
+
+  await pressButtons(/No price/, 'Edit product');
+  await fillField('Retail price', '10');
+  await pressButtons('Save changes', 'Back');
+
+  expect(screen.getByTestId('order-total')).toHaveTextContent('$11.00');
 });
 
 it('restores cleared items on Undo', async () => {

@@ -8,6 +8,7 @@ import {
   defineFakeRoute,
   MEMBER_IDS,
 } from '../../dev/fake-server';
+import { createFakeServices } from '../fakes/fake-services';
 import {
   fillFields,
   getRequestBodies,
@@ -66,6 +67,16 @@ describe('sign-in', () => {
         password: 'test-password',
       },
     ]);
+  });
+
+  it('suggests a 10% tax rate on a phone whose currency is JPY', async () => {
+    const services = createFakeServices();
+    services.locale.currency = 'JPY';
+    await renderApp({ role: null, services });
+
+    await pressButton('Create a store');
+
+    expect(screen.getByLabelText('Default tax rate')).toHaveDisplayValue('10');
   });
 
   it('restores a saved session offline', async () => {

@@ -119,7 +119,7 @@ describe('store deletion', () => {
 
     await pressButton('Request deletion');
 
-    expect(screen.getByRole('heading', { name: /^Deletion is set for/ })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: /^Scheduled for/ })).toBeOnTheScreen();
   });
 
   it('shows staff a banner while a request is pending', async () => {

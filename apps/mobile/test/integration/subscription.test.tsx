@@ -9,10 +9,19 @@ import { advanceTime, buildStockedProduct, pressButton } from '../support/render
 
 const INACTIVE = { subscriptionStatus: 'inactive' };
 
-it('shows the notice while inactive', async () => {
-  await renderAppWithStore(INACTIVE);
+it.each([
+  ['2030-01-01T12:00:00.000Z', 'Your subscription has ended'],
+  ['2030-02-01T12:00:00.000Z', 'Your subscription is inactive'],
+])('while inactive with subscriptionEndsAt %s shows "%s"', async (subscriptionEndsAt, name) => {
+  await renderAppWithStore({ ...INACTIVE, subscriptionEndsAt });
 
-  expect(screen.getByRole('heading', { name: 'Your subscription has ended' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+});
+
+it('shows the end date with its year', async () => {
+  await renderAppWithStore({ ...INACTIVE, subscriptionEndsAt: '2030-01-01T12:00:00.000Z' });
+
+  expect(screen.getByText('Jan 1, 2030')).toBeOnTheScreen();
 });
 
 it('shows no tab with the notice', async () => {
@@ -90,7 +99,10 @@ it('shows the grace end date in a banner', async () => {
 
 it('shows the notice when the grace period ends offline', async () => {
   const graceEndsAt = new Date(Date.now() + 90_000).toISOString();
-  const { services } = await renderAppWithStore({ graceEndsAt });
+  const { services } = await renderAppWithStore({
+    subscriptionEndsAt: '2030-01-01T12:00:00.000Z',
+    graceEndsAt,
+  });
   await setOnline(services, false);
 
   await advanceTime(150_000);

@@ -10,6 +10,14 @@ test('sign-in and store creation', async ({ openDevice }) => {
   await captureScreen(page, 'create-store-currency', 'AED');
 });
 
+test('sign-in errors', async ({ openDevice }) => {
+  const { page, submitSignIn } = await openDevice();
+  await pressButton(page, 'Sign in');
+  await captureScreen(page, 'sign-in-errors', 'Fill in this field.');
+  await submitSignIn({ email: 'owner@store.example', password: 'wrong-password' });
+  await captureScreen(page, 'sign-in-refused', 'isn’t right');
+});
+
 test('first sync', async ({ openDevice, store }) => {
   const { page, submitSignIn, setOnline } = await openDevice();
   // The handler never answers, so the request stays in flight.

@@ -78,3 +78,23 @@ test('slow database', async ({ openDevice, store }) => {
   await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'product-loading');
 });
+
+test('failing database', async ({ openDevice, store }) => {
+  await store.pushItems([buildProductInsert()]);
+  const { page, signIn, setOnline } = await openDevice();
+  await signIn(store.admin);
+  await page.getByText('Middlemarch').waitFor();
+  await setOnline(false);
+  await page.evaluate(() => {
+    for (const { prototype } of [Worker, MessagePort]) {
+      const { postMessage } = prototype;
+      prototype.postMessage = function (message) {
+        // React's scheduler posts null.
+        if (message !== null) throw new Error('SQLITE_IOERR');
+        postMessage.call(this, message);
+      };
+    }
+  });
+  await pressButton(page, /^Middlemarch/);
+  await captureScreen(page, 'product-load-error', 'Couldn’t load this');
+});

@@ -27,6 +27,9 @@ test('scanner without a camera', async ({ openDevice }) => {
   await captureScreen(page, 'scanner-denied', 'Camera access is off');
   await setCameraSource('none');
   await captureScreen(page, 'scanner-no-camera', 'No camera found');
+  await page.getByLabel('ISBN or barcode number').fill('4006381333931');
+  await pressButton(page, 'Look up');
+  await captureScreen(page, 'scanner-typed-unknown', 'Type another code');
 });
 
 test('archived code', async ({ openDevice, store }) => {
@@ -41,4 +44,16 @@ test('archived code', async ({ openDevice, store }) => {
   await pressButton(page, 'Scan');
   await scanCode(code);
   await captureScreen(page, 'scanner-archived', /^Restore$/);
+});
+
+test('unrecorded sale', async ({ openDevice }) => {
+  const { page, signIn, scanCode } = await openDevice();
+  await signIn(DEMO_ADMIN);
+  for (const name of ['Scan', 'Sell or refund', 'Search', /^Animal Farm/])
+    await pressButton(page, name);
+  await captureScreen(page, 'sell-no-stock', 'None in stock');
+  await scanCode('9780169238674');
+  await captureScreen(page, 'sell-unknown-code', 'book catalog');
+  await page.reload();
+  await captureScreen(page, 'stock-unrecorded-sale', 'isn’t recorded');
 });

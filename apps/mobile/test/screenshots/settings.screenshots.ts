@@ -3,8 +3,8 @@ import { fillField, openTab, pressButton } from '../e2e/support/actions';
 import { setSubscription } from '../e2e/support/operator';
 import { captureScreen, DEMO_ADMIN, DEMO_STAFF, test } from './support/fixtures';
 
-async function openSettings(openDevice, credentials) {
-  const device = await openDevice();
+async function openSettings(openDevice, credentials, deviceOptions = {}) {
+  const device = await openDevice(deviceOptions);
   await device.signIn(credentials);
   await openTab(device.page, 'Settings');
   return device;
@@ -35,6 +35,17 @@ test('settings of an administrator', async ({ openDevice }) => {
   await captureScreen(page, 'sign-out', 'Sign out?');
 });
 
+test('active subscription and currency change', async ({ openDevice }) => {
+  const { page } = await openSettings(openDevice, DEMO_ADMIN);
+  await pressButton(page, /^Subscription/);
+  await captureScreen(page, 'subscription-active', 'is active');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Name/);
+  await pressButton(page, /^Currency/);
+  await page.getByRole('radio', { name: /^AUD/ }).click();
+  await captureScreen(page, 'store-currency-warning', 'aren’t converted');
+});
+
 test('settings of a staff member', async ({ openDevice }) => {
   const { page } = await openSettings(openDevice, DEMO_STAFF);
   await captureScreen(page, 'settings-staff-role', 'Default tax rate');
@@ -42,9 +53,9 @@ test('settings of a staff member', async ({ openDevice }) => {
   await captureScreen(page, 'staff-staff-role', 'Only an administrator');
 });
 
-test('staff management', async ({ openDevice, store }) => {
+test('invites', async ({ openDevice, store }) => {
   await store.addStaffMember('Weekend Bookseller');
-  const { page, setOnline } = await openSettings(openDevice, store.admin);
+  const { page } = await openSettings(openDevice, store.admin);
   await pressButton(page, 'Staff');
   await captureScreen(page, 'staff', 'No open invites');
   await pressButton(page, 'Invite someone');
@@ -53,8 +64,22 @@ test('staff management', async ({ openDevice, store }) => {
   await captureScreen(page, 'staff-invite-code', 'Share code');
   await pressSheetButton(page, 'Close');
   await captureScreen(page, 'staff-open-invite', 'Revoke');
-  await pressButton(page, /^Weekend/);
+  await pressButton(page, 'Revoke');
+  await captureScreen(page, 'staff-revoke-invite', 'stops working');
+});
+
+test('member management', async ({ openDevice }) => {
+  const { page, setOnline } = await openSettings(openDevice, DEMO_ADMIN, { server: 'fake' });
+  await pressButton(page, 'Staff');
+  await pressButton(page, /^Bookseller/);
   await captureScreen(page, 'member', 'Last synced');
+  await page.getByRole('radio', { name: /^Administrator/ }).click();
+  await captureScreen(page, 'member-role', 'Change role');
+  await pressSheetButton(page, 'Cancel');
+  await pressButton(page, /^Sign-in code/);
+  await pressButton(page, 'Create sign-in code');
+  await captureScreen(page, 'member-sign-in-code', 'Share code');
+  await pressSheetButton(page, 'Close');
   await pressButton(page, 'Deactivate');
   await captureScreen(page, 'member-deactivate', 'signed out at once');
   await pressSheetButton(page, 'Deactivate');

@@ -1,5 +1,5 @@
 import { buildProductInsert, buildStockLevelInsert } from '@spineout/logic/dev/sample-rows';
-import { pressButton } from '../e2e/support/actions';
+import { openTab, pressButton } from '../e2e/support/actions';
 import { captureScreen, DEMO_ADMIN, DEMO_STAFF, test } from './support/fixtures';
 
 test('stock list', async ({ openDevice }) => {
@@ -16,6 +16,8 @@ test('stock list', async ({ openDevice }) => {
   await captureScreen(page, 'stock-low', /^Low$/);
   await page.getByRole('searchbox').fill('zzz');
   await captureScreen(page, 'stock-no-results', 'Nothing found');
+  await pressButton(page, 'Clear filters');
+  await captureScreen(page, 'stock-no-search-results', 'Create product');
 });
 
 test('empty store and product creation', async ({ openDevice, store }) => {
@@ -38,11 +40,10 @@ test('product as administrator', async ({ openDevice }) => {
   await page.getByRole('searchbox').fill('midnight library');
   await pressButton(page, /^The Midnight Library/);
   await captureScreen(page, 'product-detail', 'See all');
-  await pressButton(page, 'See all');
-  await captureScreen(page, 'product-history', 'Received');
-  await pressButton(page, 'Back');
   await pressButton(page, 'Adjust');
   await captureScreen(page, 'product-adjust', 'Adjust stock');
+  await openTab(page, 'Write off');
+  await captureScreen(page, 'product-write-off', 'Copies to write off');
   await pressButton(page, 'Close');
   await setOnline(false);
   await pressButton(page, 'Sell one');
@@ -52,16 +53,44 @@ test('product as administrator', async ({ openDevice }) => {
   await captureScreen(page, 'product-edit', 'Archive product');
   await pressButton(page, /^Archive product/);
   await captureScreen(page, 'product-archived', 'Restore');
+  await page.getByText('Copies sold').evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'product-sales');
+  await pressButton(page, 'See all');
+  await captureScreen(page, 'product-history', 'Received');
 });
 
 test('product as staff', async ({ openDevice }) => {
-  const { page, signIn } = await openDevice();
+  const { page, signIn, setOnline } = await openDevice();
   await signIn(DEMO_STAFF);
   await page.getByRole('searchbox').fill('tote');
   await pressButton(page, /^Canvas tote bag/);
   await captureScreen(page, 'product-detail-staff', 'Refund');
   await pressButton(page, 'Edit product');
   await captureScreen(page, 'product-edit-staff', 'An administrator can');
+  await pressButton(page, 'Close');
+  await setOnline(false);
+  await pressButton(page, 'Sell one');
+  await captureScreen(page, 'product-sold-staff', 'Undo');
+});
+
+test('empty store as staff', async ({ openDevice, store }) => {
+  const { page, signIn } = await openDevice();
+  await signIn(await store.addStaffMember());
+  await captureScreen(page, 'stock-empty-staff', 'Add by hand');
+  await pressButton(page, 'Add by hand');
+  await pressButton(page, 'Scan a barcode');
+  await captureScreen(page, 'product-create-camera', 'No barcode?');
+});
+
+test('product deletion', async ({ openDevice, store }) => {
+  await store.pushItems([buildProductInsert()]);
+  const { page, signIn } = await openDevice();
+  await signIn(store.admin);
+  for (const name of [/^Middlemarch/, 'Edit product', 'Delete product'])
+    await pressButton(page, name);
+  await captureScreen(page, 'product-delete', 'can’t be undone');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'product-deleted', 'No products yet');
 });
 
 test('long values', async ({ openDevice, store }) => {

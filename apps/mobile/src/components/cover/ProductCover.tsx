@@ -7,8 +7,8 @@ import { COVER_COLORS, coverTextStyles, createThemedStyles, radii, spacing } fro
 import { Icon } from '../Icon';
 import { getCoverDesign } from './cover-design';
 
-const COVER_WIDTHS = { tiny: 26, row: 38, medium: 56, detail: 118 };
-const ASPECT_RATIO = 1.5;
+export const COVER_WIDTHS = { tiny: 26, row: 38, medium: 56, detail: 118 };
+export const COVER_ASPECT_RATIO = 1.5;
 
 export type CoverProduct = Pick<Product, 'kind' | 'code' | 'title'> &
   Partial<Pick<Product, 'author'>>;
@@ -22,7 +22,7 @@ interface ProductCoverProps {
 export function ProductCover({ product, size = 'row' }: ProductCoverProps): ReactNode {
   const styles = useStyles();
   const width = COVER_WIDTHS[size];
-  const height = width * ASPECT_RATIO;
+  const height = width * COVER_ASPECT_RATIO;
 
   if (product.kind === 'merchandise') {
     return (

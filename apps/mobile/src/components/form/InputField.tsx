@@ -55,7 +55,7 @@ export function InputField({
         {...inputProps}
       />
       {unit !== undefined && (
-        <Text variant="code" color="textSecondary" style={styles.unit}>
+        <Text variant="secondary" color="textSecondary" style={styles.unit}>
           {unit}
         </Text>
       )}

@@ -26,9 +26,9 @@ export function MenuSheet({ actions, ...sheetProps }: MenuSheetProps): ReactNode
   return (
     <BottomSheet {...sheetProps}>
       <RowGroup>
-        {visibleActions.map((action) => (
+        {visibleActions.map((action, index) => (
           <GroupRow
-            key={action.label}
+            key={index}
             title={action.label}
             titleColor={action.isDestructive ? 'error' : 'text'}
             subtitle={action.description}

@@ -61,7 +61,7 @@ export function PickerSheet<Value extends string | number | null>({
     <BottomSheet {...sheetProps} layout="list">
       <VStack gap="md" isFlexible style={styles.searchableList}>
         <SearchableOptions options={options} renderOption={renderOption} />
-        {!!children && <VStack>{children}</VStack>}
+        {!!children && <VStack style={styles.listEnd}>{children}</VStack>}
       </VStack>
     </BottomSheet>
   );
@@ -89,6 +89,7 @@ function SearchableOptions<Value>({
       <FlashList
         data={matchingOptions}
         keyExtractor={(option) => String(option.value)}
+        contentContainerStyle={styles.listEnd}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
@@ -103,5 +104,6 @@ function SearchableOptions<Value>({
 }
 
 const styles = StyleSheet.create({
-  searchableList: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  searchableList: { paddingHorizontal: spacing.gutter },
+  listEnd: { paddingBottom: spacing.md },
 });

@@ -1,6 +1,4 @@
-import X from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -13,10 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, durationsMs, radii, sizes, spacing } from '@/theme';
-import { IconButton } from '../IconButton';
-import { HStack } from '../Stack';
-import { Text } from '../Text';
-import { useAnnouncement } from '../useAnnouncement';
+import { SheetHeader } from './SheetHeader';
 import { useIsTopSheet } from './SheetHost';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -44,13 +39,11 @@ export function SheetPanel({
   children,
 }: SheetPanelProps & { sheetId: string }): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const openFraction = useSharedValue(0);
   const dragOffset = useSharedValue(0);
   const isTopSheet = useIsTopSheet(sheetId);
-  useAnnouncement(title);
 
   useEffect(() => {
     const config = isOpen
@@ -97,19 +90,7 @@ export function SheetPanel({
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
-              <View style={styles.handle} />
-              <HStack gap="sm" style={styles.header}>
-                <Text role="heading" variant="figure" numberOfLines={3} style={styles.flexible}>
-                  {title}
-                </Text>
-                <IconButton
-                  variant="plain"
-                  icon={X}
-                  color="textSecondary"
-                  label={t('common.close')}
-                  onPress={onClose}
-                />
-              </HStack>
+              <SheetHeader title={title} isTopSheet={isTopSheet} onClose={onClose} />
             </View>
           </GestureDetector>
           {layout === 'list' ? (
@@ -145,15 +126,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 5,
-    marginTop: spacing.sm,
-    borderRadius: radii.round,
-    backgroundColor: colors.border,
-  },
-  header: { paddingLeft: spacing.gutter, paddingRight: spacing.sm, paddingVertical: spacing.xs },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,

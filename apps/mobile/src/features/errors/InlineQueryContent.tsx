@@ -1,9 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { Card, Notice } from '@/components';
-import { useColors } from '@/theme';
+import { groupRowStyle, Notice, RowGroup, Skeleton, SkeletonTexts } from '@/components';
 import { getErrorMessage } from './error-message';
 
 interface InlineQueryContentProps<Data> {
@@ -17,7 +15,6 @@ export function InlineQueryContent<Data>({
   children,
 }: InlineQueryContentProps<Data>): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   if (query.isSuccess) return children(query.data);
   if (query.isError && !query.isFetching) {
     return (
@@ -29,8 +26,10 @@ export function InlineQueryContent<Data>({
     );
   }
   return (
-    <Card>
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />
-    </Card>
+    <RowGroup>
+      <Skeleton style={groupRowStyle}>
+        <SkeletonTexts />
+      </Skeleton>
+    </RowGroup>
   );
 }

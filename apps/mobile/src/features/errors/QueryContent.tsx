@@ -7,13 +7,18 @@ import { getErrorMessage } from './error-message';
 
 interface QueryContentProps<Data> {
   query: UseQueryResult<Data>;
+  skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows the loading state or the error state of `query`, and otherwise its data. */
-export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
+export function QueryContent<Data>({
+  query,
+  skeleton = <SkeletonRows />,
+  children,
+}: QueryContentProps<Data>): ReactNode {
   const { t } = useTranslation();
-  if (query.isPending) return <SkeletonRows />;
+  if (query.isPending) return skeleton;
   if (query.isError) {
     return (
       <EmptyState

@@ -10,6 +10,8 @@ export interface DateFormatters {
   formatDate: (isoText: string) => string;
   /** "4 Jan", never with the year. */
   formatDayAndMonth: (timestamp: string) => string;
+  /** "4 Jan 2027". */
+  formatFullDate: (timestamp: string) => string;
   formatTime: (timestamp: string) => string;
   /** "Today, 11:20", "Yesterday, 9:05", and the date alone for earlier days. */
   formatRecentTime: (timestamp: string) => string;
@@ -31,6 +33,10 @@ export function createDateFormatters(languageTag: string, t: TFunction): DateFor
     return dayFormat.format(new Date(timestamp));
   }
 
+  function formatFullDate(timestamp: string): string {
+    return yearFormat.format(new Date(timestamp));
+  }
+
   function formatTime(timestamp: string): string {
     return timeFormat.format(new Date(timestamp));
   }
@@ -41,5 +47,5 @@ export function createDateFormatters(languageTag: string, t: TFunction): DateFor
     return formatDate(timestamp);
   }
 
-  return { formatDate, formatDayAndMonth, formatTime, formatRecentTime };
+  return { formatDate, formatDayAndMonth, formatFullDate, formatTime, formatRecentTime };
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { calculateAvailableQty, MAX_LINE_QTY } from '@spineout/logic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,11 +15,15 @@ interface SaleLineRowProps {
 
 export function SaleLineRow({ line, mode, onStep }: SaleLineRowProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatCount, formatMoney } = useFormatters();
   const exceedsAvailableQty = mode === 'sale' && line.qty > calculateAvailableQty(line);
+  const stockWarning =
+    line.onHand > 0 ? t('sales.stockWarning', { qty: line.onHand }) : t('sales.noStockWarning');
   return (
     <LineRow
       product={line}
+      onPress={() => navigation.navigate('ProductDetail', { productId: line.id })}
       trailing={
         <Stepper
           subject={line.title}
@@ -39,7 +44,7 @@ export function SaleLineRow({ line, mode, onStep }: SaleLineRowProps): ReactNode
       )}
       {exceedsAvailableQty && (
         <Text variant="secondary" color="warning">
-          {t(line.reserved > 0 ? 'sales.reservedWarning' : 'sales.stockWarning')}
+          {line.reserved > 0 ? t('sales.reservedWarning') : stockWarning}
         </Text>
       )}
     </LineRow>

@@ -3,7 +3,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components';
-import { useAction } from '@/features/errors/useAction';
+import { useErrorToast } from '@/features/errors/useErrorToast';
 import { useAccount } from '@/features/session/AccountContext';
 import { EMPTY_BASKET, useUpdateBasket } from './basket-hooks';
 
@@ -13,13 +13,15 @@ export function SellModeButton({ variant }: { variant?: 'secondary' }): ReactNod
   const navigation = useNavigation();
   const { store } = useAccount();
   const updateBasket = useUpdateBasket();
-  const openSellMode = useAction(async () => {
-    // An empty basket starts as a sale, even if it was left as a refund.
-    await updateBasket((basket) => (basket.lines.length === 0 ? EMPTY_BASKET : basket));
-    navigation.dispatch(StackActions.replace('Sell'));
-  });
-
+  const showError = useErrorToast();
   if (store.salesSource !== 'app') return null;
+
+  function openSellMode(): void {
+    // An empty basket starts as a sale, even if it was left as a refund.
+    updateBasket((basket) => (basket.lines.length === 0 ? EMPTY_BASKET : basket)).catch(showError);
+    navigation.dispatch(StackActions.replace('Sell'));
+  }
+
   return (
     <Button
       variant={variant}

@@ -32,7 +32,7 @@ export function FullScreenViewfinder({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const frameWidth = Math.min(300, window.width * 0.72);
+  const frameWidth = Math.min(300, Math.round(window.width * 0.72));
   const isShortWindow = useIsShortWindow();
   const hasRoomForFrame = !children || !isShortWindow;
 
@@ -51,7 +51,7 @@ export function FullScreenViewfinder({
             </Text>
             <ViewfinderFrame
               width={frameWidth}
-              height={frameWidth * 0.54}
+              height={Math.round(frameWidth * 0.54)}
               outcome={scanInput.recentOutcome}
             />
           </>

@@ -10,7 +10,6 @@ import { findProductByCode } from '@/features/products/product-queries';
 import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
 import { QuickCreateSheet } from '@/features/products/QuickCreateSheet';
 import { useSession } from '@/features/session/SessionContext';
-import type { ScanOutcome } from '@/platform/services';
 import { CodeEntrySheet } from './CodeEntrySheet';
 import { HardwareScannerInput } from './HardwareScannerInput';
 import { ScanPanel } from './ScanPanel';
@@ -19,9 +18,9 @@ import { useScanInput } from './useScanInput';
 interface ProductScanPanelProps {
   /**
    * Called once per scan, possibly before the previous call has settled. The success feedback plays
-   * when it resolves, unless it returns `error`. A rejection shows as an error toast.
+   * when it resolves. A rejection shows as an error toast.
    */
-  onProduct: (product: Product) => Promise<ScanOutcome | void>;
+  onProduct: (product: Product) => Promise<void>;
   /** Pass true while another text field of the screen has the focus. */
   isTextFieldFocused?: boolean;
   /** The location of a product that is created from an unknown code. */
@@ -54,9 +53,9 @@ export function ProductScanPanel({
       setArchivedProduct(product);
       return 'error';
     }
-    const outcome = (await onProduct(product)) ?? 'success';
-    if (outcome === 'success') AccessibilityInfo.announceForAccessibility(product.title);
-    return outcome;
+    await onProduct(product);
+    AccessibilityInfo.announceForAccessibility(product.title);
+    return 'success';
   });
 
   // A fast hardware scanner can deliver several unknown codes before the sheet opens.

@@ -44,8 +44,8 @@ function ScanPanelContent({ scanInput, children }: ScanPanelProps): ReactNode {
       <View style={styles.center}>
         {state === 'ready' && (
           <ViewfinderFrame
-            width={Math.min(230, window.width * 0.56)}
-            height={minHeight * 0.72}
+            width={Math.min(230, Math.round(window.width * 0.56))}
+            height={Math.round(minHeight * 0.72)}
             outcome={scanInput.recentOutcome}
           />
         )}

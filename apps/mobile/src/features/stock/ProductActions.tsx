@@ -30,7 +30,7 @@ export function ProductActions({ product }: { product: Product }): ReactNode {
     reservedSheet.close();
     recordMovements(
       [{ productId: product.id, delta: -1, reason: 'sale_adjust' }],
-      t(`stock.soldOne.${product.kind}`),
+      t('stock.soldOne', { title: product.title }),
     ).catch(showError);
   }
 

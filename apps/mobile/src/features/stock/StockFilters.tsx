@@ -55,13 +55,6 @@ export function StockFilters({ search, onChange }: StockFiltersProps): ReactNode
         }
       />
       <FilterChipRow>
-        <FilterChip
-          role="button"
-          icon={MapPin}
-          label={selectedLocation?.location ?? t('products.fields.location')}
-          isSelected={search.locationKey !== null}
-          onPress={locationSheet.open}
-        />
         {filters.map((filter) => (
           <FilterChip
             key={filter}
@@ -71,6 +64,15 @@ export function StockFilters({ search, onChange }: StockFiltersProps): ReactNode
             onPress={() => onChange({ ...search, filter })}
           />
         ))}
+        {(locations.length > 0 || search.locationKey !== null) && (
+          <FilterChip
+            role="button"
+            icon={MapPin}
+            label={selectedLocation?.location ?? t('products.fields.location')}
+            isSelected={search.locationKey !== null}
+            onPress={locationSheet.open}
+          />
+        )}
       </FilterChipRow>
 
       <PickerSheet

@@ -55,7 +55,7 @@ function RenewalInstructions(): ReactNode {
     <InlineQueryContent query={query}>
       {({ renewalInstructions, renewalUrl }) => (
         <>
-          <Text selectable>{renewalInstructions}</Text>
+          <Text selectable>{renewalInstructions ?? t('subscription.defaultInstructions')}</Text>
           <Text color="textSecondary">{t('subscription.afterRenewal')}</Text>
           {renewalUrl !== null && (
             <Button

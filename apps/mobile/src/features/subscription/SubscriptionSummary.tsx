@@ -1,4 +1,5 @@
 import type { SubscriptionStatus } from '@spineout/logic';
+import { isFuture } from 'date-fns/isFuture';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
@@ -29,19 +30,20 @@ const STATUS_STYLES: Record<SubscriptionStatus, { icon: IconSource; tone: Status
 /** The subscription's status and dates, explained for the member's role. */
 export function SubscriptionSummary(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatFullDate } = useFormatters();
   const { member, store, subscriptionStatus: status, isReadOnly } = useAccount();
   const { pendingCount } = useSyncState();
   const isShortWindow = useIsShortWindow();
   const { icon, tone } = STATUS_STYLES[status];
+  const isSuspended = status === 'inactive' && isFuture(store.subscriptionEndsAt);
 
   return (
-    <VStack gap={isShortWindow ? 'sm' : 'gutter'} style={styles.summary}>
+    <VStack gap={isShortWindow ? 'md' : 'gutter'} style={styles.summary}>
       <VStack gap="gutter" style={styles.introduction}>
         {!isShortWindow && <IconTile icon={icon} size="large" color="accentText" />}
         <VStack gap="sm">
           <Text role="heading" variant="figure" align="center">
-            {t(`subscription.headings.${status}`)}
+            {t(`subscription.headings.${isSuspended ? 'suspended' : status}`)}
           </Text>
           <Text color="textSecondary" align="center">
             {t(`subscription.messages.${member.role}.${status}`)}
@@ -54,9 +56,15 @@ export function SubscriptionSummary(): ReactNode {
           title={t('subscription.status')}
           trailing={<Pill label={t(`subscription.statuses.${status}`)} tone={tone} />}
         />
-        <GroupRow title={t('subscription.endDate')} value={formatDate(store.subscriptionEndsAt)} />
+        <GroupRow
+          title={t('subscription.endDate')}
+          value={formatFullDate(store.subscriptionEndsAt)}
+        />
         {status === 'grace' && (
-          <GroupRow title={t('subscription.graceEndDate')} value={formatDate(store.graceEndsAt)} />
+          <GroupRow
+            title={t('subscription.graceEndDate')}
+            value={formatFullDate(store.graceEndsAt)}
+          />
         )}
       </RowGroup>
       {isReadOnly && pendingCount > 0 && (

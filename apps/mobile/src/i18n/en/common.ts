@@ -42,7 +42,7 @@ export const common = {
   },
   recovery: {
     storage: {
-      title: 'Couldn’t open your saved data',
+      title: 'Couldn’t open your data',
       message:
         'Nothing has been deleted. Check that the phone has free space and that Spineout is up to date, then retry.',
     },

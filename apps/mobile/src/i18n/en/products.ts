@@ -1,7 +1,7 @@
 export const products = {
   add: 'Add product',
   create: 'Create product',
-  createInstead: 'Create a new product instead',
+  createInstead: 'Create as new',
   new: 'New product',
   edit: 'Edit product',
   save: 'Save product',
@@ -36,6 +36,7 @@ export const products = {
     pricesSection: 'Prices before tax',
     skuHint: 'Matches this product in your till’s sales files.',
     shelfSection: 'On the shelf',
+    reorderLevelHint: 'Low stock at or below this.',
     removalSection: 'No longer stocked?',
     locationPlaceholder: 'Shelf, table or window',
     duplicateCode: '“{{title}}” already has this code.',

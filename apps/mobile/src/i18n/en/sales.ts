@@ -10,7 +10,8 @@ export const sales = {
   reservedWarning: 'Held for a customer',
   reservedMessage:
     '“{{title}}” is held for a customer. If you sell it, the newest reservation is released and that customer will be short.',
-  stockWarning: 'More than in stock',
+  stockWarning: 'Only {{qty, number}} in stock',
+  noStockWarning: 'None in stock',
   itemCount_one: '{{count, number}} item',
   itemCount_other: '{{count, number}} items',
   sale: {

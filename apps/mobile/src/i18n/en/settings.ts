@@ -37,7 +37,7 @@ export const settings = {
       'After 30 days, every product, order, count and staff account is erased for good. Until then the store works as usual, and any administrator can cancel.',
     passwordHint: 'Enter your password to confirm.',
     submit: 'Request deletion',
-    pendingHeading: 'Deletion is set for {{date}}',
+    pendingHeading: 'Scheduled for {{date}}',
     pendingMessage:
       'On that day every product, order, count and staff account of {{storeName}} is erased for good.',
     cancel: 'Keep this store',

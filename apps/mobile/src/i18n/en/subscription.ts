@@ -5,6 +5,7 @@ export const subscription = {
     active: 'Your subscription is active',
     grace: 'It’s time to renew',
     inactive: 'Your subscription has ended',
+    suspended: 'Your subscription is inactive',
   },
   messages: {
     admin: {
@@ -28,6 +29,8 @@ export const subscription = {
   unsentChanges_other:
     '{{count, number}} changes are saved on this phone and will be sent after renewal.',
   howToRenew: 'How to renew',
+  defaultInstructions:
+    'To renew, contact the provider of your Spineout store account and give them your store name.',
   openStoreAccount: 'Open store account',
   checkAgain: 'Check again',
   afterRenewal: 'Once you’ve renewed, come back and tap “Check again”.',
@@ -36,7 +39,7 @@ export const subscription = {
   viewSavedData: 'View saved data',
   banners: {
     grace: 'Subscription due by {{date}}.',
-    inactive: 'Read-only: the subscription has ended.',
+    inactive: 'Read-only until renewal.',
     action: 'Details',
   },
 };

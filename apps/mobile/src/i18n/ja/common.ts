@@ -34,18 +34,18 @@ export const common = {
   yesterdayAt: '昨日 {{time}}',
   unsavedChanges: {
     title: '変更を破棄しますか？',
-    message: '入力した内容はまだ保存されていません。',
+    message: '入力内容はまだ保存されていません。',
     discard: '変更を破棄',
     keepEditing: '編集を続ける',
   },
   recovery: {
     storage: {
-      title: '保存データを開けませんでした',
+      title: '保存データを開けません',
       message:
         'データは削除されていません。端末の空き容量とSpineoutが最新版であることを確認して、再試行してください。',
     },
     render: {
-      title: '画面を表示できませんでした',
+      title: '画面を表示できません',
       message: '在庫データと未送信の変更は、この端末に保存されています。',
     },
   },

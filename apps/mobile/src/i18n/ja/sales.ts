@@ -10,7 +10,8 @@ export const sales = {
   reservedWarning: '取り置き中',
   reservedMessage:
     '「{{title}}」は取り置き中です。販売すると最新の取り置きが解除され、そのお客様の分が不足します。',
-  stockWarning: '在庫数を超えています',
+  stockWarning: '在庫は残り{{qty, number}}',
+  noStockWarning: '在庫なし',
   itemCount_other: '{{count, number}}点',
   sale: {
     label: '販売',

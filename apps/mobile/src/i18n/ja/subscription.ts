@@ -1,10 +1,11 @@
 export const subscription = {
   title: 'ご契約',
-  statuses: { active: '契約中', grace: '要更新', inactive: '終了' },
+  statuses: { active: '契約中', grace: '要更新', inactive: '利用停止' },
   headings: {
     active: 'ご契約は有効です',
     grace: '更新の時期です',
     inactive: 'ご契約が終了しました',
+    suspended: 'ご契約は停止中です',
   },
   messages: {
     admin: {
@@ -28,6 +29,7 @@ export const subscription = {
   unsentChanges_other:
     '{{count, number}}件の変更がこの端末に保存されており、更新後に送信されます。',
   howToRenew: '更新方法',
+  defaultInstructions: '店舗名を添えて、Spineoutの店舗アカウントの提供元にお問い合わせください。',
   openStoreAccount: '店舗アカウントを開く',
   checkAgain: '再確認',
   afterRenewal: '更新が済んだら、「再確認」をタップしてください。',
@@ -36,7 +38,7 @@ export const subscription = {
   viewSavedData: '保存データを見る',
   banners: {
     grace: '{{date}}までにご契約を更新してください。',
-    inactive: '閲覧のみ：ご契約が終了しています。',
+    inactive: '契約更新まで閲覧のみ',
     action: '詳細',
   },
 };

@@ -5,13 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { FieldRow, FormInput, Page, PageScrollView, Text, TopBar } from '@/components';
 import { NewAccountFields } from '@/features/auth/NewAccountFields';
 import { useStartSession } from '@/features/auth/useStartSession';
-import { useAction } from '@/features/errors/useAction';
 import { CurrencyField } from '@/features/forms/CurrencyField';
 import { createRateInputSchema } from '@/features/forms/input-schemas';
 import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
+import { useSubmitAction } from '@/features/forms/useSubmitAction';
 import { useUnsavedChangesGuard } from '@/features/forms/useUnsavedChangesGuard';
 import { useServices } from '@/platform/ServicesContext';
+
+const JAPANESE_TAX_PERCENT = '10';
 
 export function CreateStoreScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,18 +28,18 @@ export function CreateStoreScreen(): ReactNode {
     {
       storeName: '',
       currency: isCurrencyCode(currency) ? currency : 'USD',
-      defaultTaxRate: '',
+      defaultTaxRate: currency === 'JPY' ? JAPANESE_TAX_PERCENT : '',
       displayName: '',
       email: '',
       password: '',
     },
   );
   const { promptSheet } = useUnsavedChangesGuard(form.formState.isDirty);
-  const createStore = useAction(
-    form.handleSubmit((values) =>
+  const createStore = useSubmitAction(
+    form,
+    (values) =>
       startSession((api) => api.POST('/auth/register', { body: { ...values, timeZone } })),
-    ),
-    'inline',
+    { email_taken: 'email' },
   );
 
   return (

@@ -6,9 +6,9 @@ import { FormInput, Page, PageScrollView, Text, TextButton, TopBar } from '@/com
 import { SINGLE_USE_CODE_INPUT_PROPS } from '@/features/auth/input-props';
 import { NewAccountFields } from '@/features/auth/NewAccountFields';
 import { useStartSession } from '@/features/auth/useStartSession';
-import { useAction } from '@/features/errors/useAction';
 import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
+import { useSubmitAction } from '@/features/forms/useSubmitAction';
 import { useUnsavedChangesGuard } from '@/features/forms/useUnsavedChangesGuard';
 import type { ScreenProps } from '@/navigation/root-stack';
 
@@ -26,9 +26,10 @@ export function JoinStoreScreen({ navigation }: ScreenProps<'JoinStore'>): React
     password: '',
   });
   const { promptSheet } = useUnsavedChangesGuard(form.formState.isDirty);
-  const joinStore = useAction(
-    form.handleSubmit((body) => startSession((api) => api.POST('/auth/invite/accept', { body }))),
-    'inline',
+  const joinStore = useSubmitAction(
+    form,
+    (body) => startSession((api) => api.POST('/auth/invite/accept', { body })),
+    { invalid_code: 'inviteCode', email_taken: 'email' },
   );
 
   return (

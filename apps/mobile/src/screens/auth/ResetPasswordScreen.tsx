@@ -6,9 +6,9 @@ import { FormInput, Page, PageScrollView, Text, TopBar } from '@/components';
 import { SINGLE_USE_CODE_INPUT_PROPS } from '@/features/auth/input-props';
 import { NewPasswordInput } from '@/features/auth/NewPasswordInput';
 import { useStartSession } from '@/features/auth/useStartSession';
-import { useAction } from '@/features/errors/useAction';
 import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
+import { useSubmitAction } from '@/features/forms/useSubmitAction';
 import { useUnsavedChangesGuard } from '@/features/forms/useUnsavedChangesGuard';
 
 const resetPasswordSchema = z.object({
@@ -21,11 +21,10 @@ export function ResetPasswordScreen(): ReactNode {
   const startSession = useStartSession();
   const form = useSchemaForm(resetPasswordSchema, { signInCode: '', newPassword: '' });
   const { promptSheet } = useUnsavedChangesGuard(form.formState.isDirty);
-  const resetPassword = useAction(
-    form.handleSubmit((body) =>
-      startSession((api) => api.POST('/auth/sign-in-code/accept', { body })),
-    ),
-    'inline',
+  const resetPassword = useSubmitAction(
+    form,
+    (body) => startSession((api) => api.POST('/auth/sign-in-code/accept', { body })),
+    { invalid_code: 'signInCode' },
   );
 
   return (

@@ -20,9 +20,9 @@ import {
 } from '@/components';
 import { EMAIL_INPUT_PROPS } from '@/features/auth/input-props';
 import { useStartSession } from '@/features/auth/useStartSession';
-import { useAction } from '@/features/errors/useAction';
 import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
+import { useSubmitAction } from '@/features/forms/useSubmitAction';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { useAppStores } from '@/state/AppStoresContext';
 import { spacing, useIsShortWindow } from '@/theme';
@@ -37,9 +37,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     sessionState.status === 'signedOut' ? sessionState : { reason: null, email: '' };
   const startSession = useStartSession();
   const form = useSchemaForm(signInSchema, { email, password: '' });
-  const signIn = useAction(
-    form.handleSubmit((body) => startSession((api) => api.POST('/auth/login', { body }))),
-    'inline',
+  const signIn = useSubmitAction(form, (body) =>
+    startSession((api) => api.POST('/auth/login', { body })),
   );
 
   return (

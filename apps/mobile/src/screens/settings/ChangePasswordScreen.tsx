@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormInput, Page, PageScrollView, Text, TopBar } from '@/components';
 import { NewPasswordInput } from '@/features/auth/NewPasswordInput';
-import { useAction } from '@/features/errors/useAction';
 import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
+import { useSubmitAction } from '@/features/forms/useSubmitAction';
 import { useUnsavedChangesGuard } from '@/features/forms/useUnsavedChangesGuard';
 import { useSession } from '@/features/session/SessionContext';
 import type { ScreenProps } from '@/navigation/root-stack';
@@ -23,15 +23,16 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const showToast = useShowToast();
   const form = useSchemaForm(changePasswordSchema, { currentPassword: '', newPassword: '' });
   const { allowNavigation, promptSheet } = useUnsavedChangesGuard(form.formState.isDirty);
-  const changePassword = useAction(
-    form.handleSubmit(async (body) => {
+  const changePassword = useSubmitAction(
+    form,
+    async (body) => {
       await api.POST('/auth/password', { body });
       showToast({ message: t('settings.password.changed') });
       allowNavigation();
       // The user may have left during a slow request.
       if (navigation.isFocused()) navigation.goBack();
-    }),
-    'inline',
+    },
+    { invalid_password: 'currentPassword' },
   );
 
   return (

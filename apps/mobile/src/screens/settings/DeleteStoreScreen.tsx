@@ -11,6 +11,7 @@ import { useAction } from '@/features/errors/useAction';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
+import { useSubmitAction } from '@/features/forms/useSubmitAction';
 import { useAccount } from '@/features/session/AccountContext';
 import { useSession } from '@/features/session/SessionContext';
 import { useShowToast } from '@/state/AppStoresContext';
@@ -38,13 +39,14 @@ function DeletionRequestForm({ storeName }: { storeName: string }): ReactNode {
   const { formatDate } = useFormatters();
   const { api, syncScheduler } = useSession();
   const form = useSchemaForm(deletionRequestSchema, { password: '' });
-  const requestDeletion = useAction(
-    form.handleSubmit(async (body) => {
+  const requestDeletion = useSubmitAction(
+    form,
+    async (body) => {
       const { purgeAt } = await getResponseData(api.POST('/store/deletion-request', { body }));
       await syncScheduler.syncNow();
       showToast({ message: t('settings.deletion.banner', { date: formatDate(purgeAt) }) });
-    }),
-    'inline',
+    },
+    { invalid_password: 'password' },
   );
 
   return (

@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormInput, Notice, Page, PageScrollView, TopBar } from '@/components';
-import { useAction } from '@/features/errors/useAction';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { CurrencyField } from '@/features/forms/CurrencyField';
 import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useInputSchemas } from '@/features/forms/useInputSchemas';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
+import { useSubmitAction } from '@/features/forms/useSubmitAction';
 import { useUnsavedChangesGuard } from '@/features/forms/useUnsavedChangesGuard';
 import { useAccount } from '@/features/session/AccountContext';
 import { useSession } from '@/features/session/SessionContext';
@@ -36,18 +36,15 @@ export function StoreDetailsScreen({ navigation }: ScreenProps<'StoreDetails'>):
     },
   );
   const { allowNavigation, promptSheet } = useUnsavedChangesGuard(form.formState.isDirty);
-  const saveStore = useAction(
-    form.handleSubmit(async (values) => {
-      const payload = buildFieldUpdate(initialStore, values);
-      if (Object.keys(payload.changes).length > 0) {
-        await executeMutations([{ table: 'stores', op: 'update', payload }]);
-        showToast({ message: t('settings.store.saved') });
-      }
-      allowNavigation();
-      navigation.goBack();
-    }),
-    'inline',
-  );
+  const saveStore = useSubmitAction(form, async (values) => {
+    const payload = buildFieldUpdate(initialStore, values);
+    if (Object.keys(payload.changes).length > 0) {
+      await executeMutations([{ table: 'stores', op: 'update', payload }]);
+      showToast({ message: t('settings.store.saved') });
+    }
+    allowNavigation();
+    navigation.goBack();
+  });
 
   return (
     <Page>

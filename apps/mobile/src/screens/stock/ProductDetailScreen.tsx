@@ -22,6 +22,7 @@ import { ProductSalesCard } from '@/features/sales/ProductSalesCard';
 import { useAccount } from '@/features/session/AccountContext';
 import { MissingProductState } from '@/features/stock/MissingProductState';
 import { ProductActions } from '@/features/stock/ProductActions';
+import { ProductDetailSkeleton } from '@/features/stock/ProductDetailSkeleton';
 import { ProductHero } from '@/features/stock/ProductHero';
 import { RecentHistory } from '@/features/stock/RecentHistory';
 import { StockCard } from '@/features/stock/StockCard';
@@ -53,7 +54,7 @@ export function ProductDetailScreen({
           </>
         )}
       </TopBar>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<ProductDetailSkeleton />}>
         {(product) => (product ? <ProductDetail product={product} /> : <MissingProductState />)}
       </QueryContent>
     </Page>
@@ -79,8 +80,6 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
           { label: t('products.tax'), value: formatRate(product.taxRate) },
         ]}
       />
-      <ProductSalesCard productId={product.id} />
-      <UsualSupplierRow product={product} />
       {product.notes !== null && (
         <VStack>
           <SectionHeader title={t('products.fields.notes')} />
@@ -90,6 +89,8 @@ function ProductDetail({ product }: { product: Product }): ReactNode {
         </VStack>
       )}
       <RecentHistory productId={product.id} />
+      <ProductSalesCard productId={product.id} />
+      <UsualSupplierRow product={product} />
     </PageScrollView>
   );
 }

@@ -38,3 +38,19 @@ export function findSmallTargets(page: Page) {
       MIN_TARGET_SIZE,
     );
 }
+
+/** Returns the texts that extend past a side of the window, except in a horizontal scroll view. */
+export function findOverflowingTexts(page: Page) {
+  return page.locator('[dir="auto"]:visible').evaluateAll((elements) => {
+    const isInHorizontalScrollView = (element) =>
+      element !== null &&
+      (getComputedStyle(element).overflowX === 'auto' ||
+        isInHorizontalScrollView(element.parentElement));
+    return elements
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return (left < 0 || right > window.innerWidth) && !isInHorizontalScrollView(element);
+      })
+      .map((element) => `overflow: ${element.textContent}`);
+  });
+}

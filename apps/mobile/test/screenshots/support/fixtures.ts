@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { createDevice } from '../../e2e/support/device';
 import { expect, test as endToEndTest } from '../../e2e/support/fixtures';
+import { buildFontScaleCss } from '../../e2e/support/font-scale';
 import { DEFAULT_VIEWPORT, getVariants, type Variant } from './variants';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../../../screenshots');
@@ -48,18 +49,6 @@ async function captureVariant(page: Page, name: string, variant: Variant) {
   });
   if (styleTag) await styleTag.evaluate((element: Element) => element.remove());
   if (languageTag) await setLanguageTag(null);
-}
-
-/**
- * react-native-web has no font scale. Decoration and the iOS tab bar are excluded, as on a phone,
- * where they set `allowFontScaling={false}`.
- */
-function buildFontScaleCss(fontScale: number) {
-  return `
-    [dir='auto']:not(input, textarea, [aria-hidden='true'] *, [role='tab']:has(svg) *) {
-      zoom: ${fontScale};
-    }
-    input, textarea { font-size: ${16 * fontScale}px !important; }`;
 }
 
 /** A size or scheme change takes a media event, a React render and a list layout to settle. */

@@ -57,6 +57,7 @@ export function ShelfFields({ form, product }: ShelfFieldsProps): ReactNode {
             name="reorderLevel"
             nextName="notes"
             label={t('products.fields.reorderLevel')}
+            hint={t('products.form.reorderLevelHint')}
             placeholder={t('common.none')}
             inputMode="numeric"
           />
