@@ -1,11 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { CameraView } from '@/platform/native/CameraView';
+import { useBarcodeOutput } from '@/platform/native/useBarcodeOutput';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
   useCameraDevice: jest.fn(),
-  useObjectOutput: jest.fn(),
 }));
+jest.mock('@/platform/native/useBarcodeOutput');
 
 const { useCameraDevice } = jest.requireMock('react-native-vision-camera');
 
@@ -26,6 +27,16 @@ it('stops the capture session when isActive is false', () => {
   renderCameraView({ hasTorch: true }, false);
 
   expect(screen.root.props.isActive).toBe(false);
+});
+
+it('scans only the part of the frame that a low view shows', () => {
+  renderCameraView({ hasTorch: true });
+
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 300, height: 160 } } });
+
+  expect(useBarcodeOutput).toHaveBeenLastCalledWith(
+    expect.objectContaining({ visibleFraction: 0.4 }),
+  );
 });
 
 it('sets no torch mode before the session starts', () => {

@@ -7,20 +7,28 @@ jest.mock('react-native-vision-camera', () => ({
   isScannedCode: (object: object) => 'value' in object,
 }));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
-  useBarcodeScannerOutput: jest.fn(),
+  useBarcodeScannerOutput: jest.fn(() => ({ currentResolution: { width: 1280, height: 720 } })),
 }));
 
 const { useObjectOutput } = jest.requireMock('react-native-vision-camera');
 const { useBarcodeScannerOutput } = jest.requireMock('react-native-vision-camera-barcode-scanner');
 
-function emitIosFrame(value: string | undefined, format: string) {
+function emitIosFrame(value: string | undefined, format: string, centerY = 0.5) {
   const [options] = useObjectOutput.mock.lastCall;
-  options.onObjectsScanned([{ value, type: format }]);
+  options.onObjectsScanned([
+    { value, type: format, boundingBox: { x: centerY - 0.05, width: 0.1 } },
+  ]);
 }
 
-function emitAndroidFrame(value: string | undefined, format: string) {
+function emitAndroidFrame(value: string | undefined, format: string, centerY = 0.5) {
   const [options] = useBarcodeScannerOutput.mock.lastCall;
-  options.onBarcodeScanned([{ rawValue: value, format }]);
+  options.onBarcodeScanned([
+    {
+      rawValue: value,
+      format,
+      boundingBox: { top: centerY * 1280 - 64, bottom: centerY * 1280 + 64 },
+    },
+  ]);
 }
 
 describe.each([
@@ -29,7 +37,7 @@ describe.each([
 ])('on %s', (_platform, useOutput, emitFrame) => {
   function renderOutput() {
     const onBarcodesDetected = jest.fn();
-    renderHook(() => useOutput({ onBarcodesDetected, onError: jest.fn() }));
+    renderHook(() => useOutput({ visibleFraction: 0.4, onBarcodesDetected, onError: jest.fn() }));
     return onBarcodesDetected;
   }
 
@@ -40,6 +48,22 @@ describe.each([
 
     expect(onBarcodesDetected).toHaveBeenCalledWith([{ value: '9780306406157', format: 'ean-13' }]);
   });
+
+  it.each([
+    [0.28, 0],
+    [0.32, 1],
+    [0.68, 1],
+    [0.72, 0],
+  ])(
+    'with visibleFraction 0.4, reports a barcode at centerY %d %i times',
+    (centerY, expectedCallCount) => {
+      const onBarcodesDetected = renderOutput();
+
+      emitFrame('9780306406157', 'ean-13', centerY);
+
+      expect(onBarcodesDetected).toHaveBeenCalledTimes(expectedCallCount);
+    },
+  );
 
   it.each([
     ['an undecoded barcode', undefined, 'ean-13'],

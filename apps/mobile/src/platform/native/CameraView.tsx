@@ -4,6 +4,9 @@ import { Camera, useCameraDevice } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../camera';
 import { useBarcodeOutput } from './useBarcodeOutput';
 
+// Height ÷ width of the upright sensor. A 16:9 frame is cropped more, which leaves a margin.
+const FRAME_ASPECT_RATIO = 4 / 3;
+
 export function CameraView({
   isActive,
   isTorchOn,
@@ -11,7 +14,8 @@ export function CameraView({
   onError,
 }: CameraViewProps): ReactElement | null {
   const device = useCameraDevice('back');
-  const barcodeOutput = useBarcodeOutput({ onBarcodesDetected, onError });
+  const [visibleFraction, setVisibleFraction] = useState(1);
+  const barcodeOutput = useBarcodeOutput({ visibleFraction, onBarcodesDetected, onError });
   const [isSessionRunning, setIsSessionRunning] = useState(false);
   if (!device) return null;
 
@@ -28,6 +32,9 @@ export function CameraView({
       torchMode={canSetTorchMode ? torchMode : undefined}
       orientationSource="interface"
       enableNativeTapToFocusGesture
+      onLayout={({ nativeEvent: { layout } }) =>
+        setVisibleFraction(layout.height / (layout.width * FRAME_ASPECT_RATIO))
+      }
       onStarted={() => setIsSessionRunning(true)}
       onStopped={() => setIsSessionRunning(false)}
       onError={onError}

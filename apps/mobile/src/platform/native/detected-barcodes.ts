@@ -3,22 +3,39 @@ import type { CameraViewProps, DetectedBarcode } from '../camera';
 
 export const BARCODE_FORMATS: BarcodeFormat[] = ['ean-13', 'ean-8', 'upc-a', 'upc-e'];
 
-export type BarcodeCallbacks = Pick<CameraViewProps, 'onBarcodesDetected' | 'onError'>;
+export interface BarcodeOutputOptions extends Pick<
+  CameraViewProps,
+  'onBarcodesDetected' | 'onError'
+> {
+  /** The fraction of the upright frame's height, around its center, that the preview shows. */
+  visibleFraction: number;
+}
 
 interface ScannerResult {
   value: string | undefined;
   format: string;
+  /** The barcode's center, as a fraction of the upright frame's height. */
+  centerY: number;
 }
 
-/** Calls `onBarcodesDetected` if one frame's `results` contain a decoded, supported barcode. */
+/**
+ * Reports the decoded, supported barcodes in one frame's `results`. The scanner also reads the part
+ * of the frame that the preview crops, where a book that was already counted may lie.
+ */
 export function reportBarcodes(
   results: ScannerResult[],
-  onBarcodesDetected: CameraViewProps['onBarcodesDetected'],
+  { visibleFraction, onBarcodesDetected }: BarcodeOutputOptions,
 ): void {
-  const barcodes = results.filter(isDetectedBarcode);
+  const barcodes: DetectedBarcode[] = [];
+  for (const { value, format, centerY } of results) {
+    const isVisible = Math.abs(centerY - 0.5) <= visibleFraction / 2;
+    if (isVisible && value !== undefined && isSupportedFormat(format)) {
+      barcodes.push({ value, format });
+    }
+  }
   if (barcodes.length > 0) onBarcodesDetected(barcodes);
 }
 
-function isDetectedBarcode(result: ScannerResult): result is DetectedBarcode {
-  return result.value !== undefined && BARCODE_FORMATS.some((format) => format === result.format);
+function isSupportedFormat(format: string): format is BarcodeFormat {
+  return BARCODE_FORMATS.some((supportedFormat) => supportedFormat === format);
 }

@@ -1,5 +1,6 @@
 import {
   ACCESSIBLE,
+  ERROR_CODE,
   getGenericPassword,
   resetGenericPassword,
   setGenericPassword,
@@ -12,8 +13,14 @@ const ACCOUNT = 'token';
 
 export const tokenStorage: TokenStorage = {
   async getToken() {
-    const credentials = await getGenericPassword({ service: SERVICE });
-    return credentials ? credentials.password : null;
+    try {
+      const credentials = await getGenericPassword({ service: SERVICE });
+      return credentials ? credentials.password : null;
+    } catch (error) {
+      // Android can lose the Keystore key. Signing in again replaces the unreadable token.
+      if (isPermanentError(error)) return null;
+      throw error;
+    }
   },
 
   async setToken(token) {
@@ -31,3 +38,8 @@ export const tokenStorage: TokenStorage = {
     await resetGenericPassword({ service: SERVICE });
   },
 };
+
+function isPermanentError(error: unknown): boolean {
+  const code = error instanceof Error && 'code' in error ? error.code : undefined;
+  return code === ERROR_CODE.INTERNAL_ERROR || code === ERROR_CODE.STORAGE_ACCESS_ERROR;
+}

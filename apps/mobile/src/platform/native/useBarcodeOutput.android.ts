@@ -1,15 +1,23 @@
 import type { CameraOutput } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
-import { BARCODE_FORMATS, reportBarcodes, type BarcodeCallbacks } from './detected-barcodes';
+import { BARCODE_FORMATS, reportBarcodes, type BarcodeOutputOptions } from './detected-barcodes';
 
 /** Reads barcodes with ML Kit, whose model is part of the app and works offline. */
-export function useBarcodeOutput({ onBarcodesDetected, onError }: BarcodeCallbacks): CameraOutput {
-  return useBarcodeScannerOutput({
+export function useBarcodeOutput(options: BarcodeOutputOptions): CameraOutput {
+  const output: CameraOutput = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned(barcodes) {
-      const results = barcodes.map(({ rawValue, format }) => ({ value: rawValue, format }));
-      reportBarcodes(results, onBarcodesDetected);
+      // `boundingBox` is in pixels of the upright frame, and `currentResolution` is not rotated.
+      const resolution = output.currentResolution;
+      const frameHeight = resolution && Math.max(resolution.width, resolution.height);
+      const results = barcodes.map(({ rawValue, format, boundingBox: { top, bottom } }) => ({
+        value: rawValue,
+        format,
+        centerY: frameHeight ? (top + bottom) / 2 / frameHeight : 0.5,
+      }));
+      reportBarcodes(results, options);
     },
-    onError,
+    onError: options.onError,
   });
+  return output;
 }
