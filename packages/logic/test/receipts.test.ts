@@ -38,12 +38,21 @@ it.each([
   expect(await store.getOutcome(buildReceiptInsert(line, 6, { allowOverReceipt }))).toBe(expected);
 });
 
-it('increases onHand once when two phones receive one delivery', async () => {
+it('rejects the second receipt of one delivery', async () => {
   const store = await createOrderStore();
   const line = await store.createPurchaseLine();
   await store.applyMutation(buildReceiptInsert(line, 5));
 
   expect(await store.getOutcome(buildReceiptInsert(line, 5))).toBe('receipt_conflict');
+});
+
+it('increases onHand once when two phones receive one delivery', async () => {
+  const store = await createOrderStore();
+  const line = await store.createPurchaseLine();
+  await store.applyMutation(buildReceiptInsert(line, 5));
+
+  await store.getOutcome(buildReceiptInsert(line, 5));
+
   expect(store.getProduct().onHand).toBe(5);
 });
 

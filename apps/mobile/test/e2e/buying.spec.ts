@@ -30,7 +30,7 @@ test('unsold stock becomes a return that is confirmed offline', async ({ openDev
   await pressButton(page, /^1 title unsold/);
   await setOnline(false);
 
-  for (const name of ['Start a return', /^Harbor/, 'Confirm return', 'Take out of stock']) {
+  for (const name of ['Start a return', /^Harbor/, 'Confirm return', 'Return 4 copies']) {
     await pressButton(page, name);
   }
   await expect(page.getByRole('button', { name: 'Mark credited' })).toBeVisible();

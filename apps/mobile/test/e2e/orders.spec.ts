@@ -76,7 +76,7 @@ test('acceptance check 6: receiving 3 of 5 gives partly_received and 3 on hand',
   await pressButton(page, 'Add to stock');
   await pressButton(page, 'Done');
 
-  await expect(page.getByText('Partly received · 3 of 5 copies received')).toBeVisible();
+  await expect(page.getByText('Partly received · 3 of 5 copies')).toBeVisible();
   await expectServerRows(store, 'purchase_orders', [{ status: 'partly_received' }]);
   await expectServerRows(store, 'products', [{ onHand: 3 }]);
 });

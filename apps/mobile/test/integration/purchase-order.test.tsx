@@ -60,12 +60,64 @@ it('shows "Connection needed" for an offline approval', async () => {
   expect(screen.getByText(/^Connection needed/)).toBeOnTheScreen();
 });
 
-it('shows staff no Approve button', async () => {
+it.each([
+  [200, 'Submit'],
+  [1_000, 'Approve'],
+])('%i ms after Submit is pressed, shows %s', async (elapsedMs, expectedName) => {
+  await renderOrders();
+  await pressButtons(/^Harbor/);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+  await advanceTime(elapsedMs);
+
+  expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
+});
+
+it('names the customer of a linked line', async () => {
+  await renderOrders({ customerQty: 5, isLinked: true });
+
+  await pressButtons(/^Harbor/);
+
+  expect(screen.getByText('For Tuesday book club')).toBeOnTheScreen();
+});
+
+it('cancels a draft after confirmation', async () => {
+  const { listServerRows } = await renderOrders();
+
+  await pressButtons(/^Harbor/, 'More actions', 'Cancel order', 'Cancel order');
+
+  expect(listServerRows('purchase_orders')).toMatchObject([{ status: 'cancelled' }]);
+});
+
+it('returns an approved order to draft', async () => {
+  const { listServerRows } = await renderOrders({ status: 'approved' });
+
+  await pressButtons(/^Harbor/, 'More actions', 'Return to draft');
+
+  expect(listServerRows('purchase_orders')).toMatchObject([{ status: 'draft' }]);
+});
+
+it('replaces a menu of one action with that action', async () => {
+  await renderOrders({ status: 'sent', role: 'staff' });
+
+  await pressButtons(/^Harbor/);
+
+  expect(screen.getByRole('button', { name: 'Share order' })).toBeOnTheScreen();
+});
+
+it('tells staff who approves the order', async () => {
   await renderOrders({ status: 'submitted', role: 'staff' });
 
   await pressButtons(/^Harbor/);
 
   expect(screen.getByText('Waiting for an administrator to approve.')).toBeOnTheScreen();
+});
+
+it('shows staff no Approve button', async () => {
+  await renderOrders({ status: 'submitted', role: 'staff' });
+
+  await pressButtons(/^Harbor/);
+
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
 });
 
@@ -130,16 +182,18 @@ it.each([
 ])('finds for the search text %s %i orders', async (text, expectedCount) => {
   await renderOrders();
 
-  fireEvent.changeText(screen.getByPlaceholderText('Supplier, number or title'), text);
+  fireEvent.changeText(screen.getByPlaceholderText('Supplier, no. or title'), text);
   await advanceTime();
 
   expect(screen.queryAllByText('Harbor Book Supply')).toHaveLength(expectedCount);
 });
 
-it('archives a supplier that has orders', async () => {
-  const { listServerRows } = await renderOrders();
+it.each([
+  [{}, '1 open'],
+  [{ status: 'submitted' }, '1 to approve'],
+  [{ onHand: 1, customerQty: 1 }, '1 to collect'],
+])('captions the Orders tab for %j with "%s"', async (options, expectedCaption) => {
+  await renderOrders(options);
 
-  await pressButtons('New order or delivery', 'Suppliers', /^Harbor/, /^Archive supplier/);
-
-  expect(listServerRows('suppliers')).toMatchObject([{ archived: true }]);
+  expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
 });

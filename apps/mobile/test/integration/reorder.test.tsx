@@ -1,6 +1,7 @@
 import {
   buildCustomerLineInsert,
   buildCustomerOrderInsert,
+  buildPurchaseOrderInsert,
 } from '@spineout/logic/dev/sample-orders';
 import { buildProductInsert } from '@spineout/logic/dev/sample-rows';
 import { screen } from '@testing-library/react-native';
@@ -18,9 +19,27 @@ async function renderSuggestions(mutations = buildSalesHistory().mutations) {
 it('suggests nothing after the drafts are created', async () => {
   await renderSuggestions();
 
-  await pressButtons('Create 1 draft', 'New order or delivery', 'Reorder suggestions');
+  await pressButtons('Create 1 draft', 'Back', 'New order or delivery', 'Reorder suggestions');
 
   expect(screen.getByText('Nothing to reorder')).toBeOnTheScreen();
+});
+
+it('opens the draft if there is only one', async () => {
+  await renderSuggestions();
+
+  await pressButtons('Create 1 draft');
+
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeOnTheScreen();
+});
+
+it("adds to the supplier's existing draft", async () => {
+  const { mutations, supplierId } = buildSalesHistory();
+  const draft = buildPurchaseOrderInsert(supplierId);
+  const { listServerLines } = await renderSuggestions([...mutations, draft]);
+
+  await pressButtons('Create 1 draft');
+
+  expect(listServerLines()).toMatchObject([{ poId: draft.payload.id }]);
 });
 
 it('orders an adjusted quantity', async () => {

@@ -52,17 +52,22 @@ it('disables Confirm while a line includes a reserved copy', async () => {
   expect(screen.getByRole('button', { name: 'Confirm return' })).toBeDisabled();
 });
 
-it('shows staff no Confirm button', async () => {
+it('tells staff who confirms the return', async () => {
   await renderReturn({ role: 'staff' });
 
   expect(screen.getByText('An administrator confirms this return.')).toBeOnTheScreen();
+});
+
+it('shows staff no Confirm button', async () => {
+  await renderReturn({ role: 'staff' });
+
   expect(screen.queryByRole('button', { name: 'Confirm return' })).toBeNull();
 });
 
 it('marks a confirmed return as credited', async () => {
   const { listServerRows } = await renderReturn();
 
-  await pressButtons('Confirm return', 'Take out of stock', 'Mark credited');
+  await pressButtons('Confirm return', 'Return 2 copies', 'Mark credited');
 
   expect(listServerRows('supplier_returns')).toMatchObject([{ status: 'credited' }]);
 });
@@ -85,4 +90,12 @@ it('shares a CSV note with the invoice number', async () => {
   expect(services.shareSheet.sharedFiles[0].content).toMatch(
     /9780141439846,Dracula,Shelf 2,2,7\.00,14\.00,USD,\d{4}-\d\d-\d\d,INV-204/,
   );
+});
+
+it('cancels a draft after confirmation', async () => {
+  const { listServerRows } = await renderReturn();
+
+  await pressButtons('More actions', 'Cancel return', 'Cancel return');
+
+  expect(listServerRows('supplier_returns')).toMatchObject([{ status: 'cancelled' }]);
 });

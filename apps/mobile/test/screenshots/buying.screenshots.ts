@@ -17,7 +17,6 @@ async function openDemoStore(openDevice) {
 test('reorder', async ({ openDevice }) => {
   const page = await openDemoStore(openDevice);
   await openTab(page, 'Orders');
-  await captureScreen(page, 'reorder-banner', 'to reorder');
   await pressButton(page, /to reorder/);
   await captureScreen(page, 'reorder-suggestions', /^Sold \d/);
   await page.getByRole('button', { name: 'Skip all' }).first().click();
@@ -35,9 +34,11 @@ test('returns', async ({ openDevice }) => {
   await captureScreen(page, 'returns-line', 'Credit per copy');
   await pressButton(page, 'Close');
   await pressButton(page, 'Confirm return');
-  await captureScreen(page, 'returns-confirm', 'Take out of stock');
-  await pressButton(page, 'Take out of stock');
+  await captureScreen(page, 'returns-confirm', 'Return 6 copies');
+  await pressButton(page, 'Return 6 copies');
   await captureScreen(page, 'returns-confirmed', 'Mark credited');
+  for (const name of ['More actions', 'Authorization number']) await pressButton(page, name);
+  await captureScreen(page, 'returns-reference', 'Some suppliers give one');
 });
 
 test('reports', async ({ openDevice }) => {
@@ -54,7 +55,9 @@ test('reports', async ({ openDevice }) => {
     await captureScreen(page, name, visibleText);
     await pressButton(page, 'Back');
   }
-  await pressButton(page, /^Stock value/);
+  for (const name of [/titles unsold/, 'Start a return']) await pressButton(page, name);
+  await captureScreen(page, 'reports-start-return', 'Return to which supplier?');
+  for (const name of ['Close', 'Back', /^Stock value/]) await pressButton(page, name);
   await captureScreen(page, 'reports-stock-value', 'By category');
   await pressButton(page, /^Fiction/);
   await captureScreen(page, 'reports-stock-value-products', '×');
@@ -92,18 +95,29 @@ test('store without history', async ({ openDevice, store }) => {
   await captureScreen(page, 'reports-product-no-sales', 'No sales in the last');
   for (const name of ['Back', 'Reports']) await pressButton(page, name);
   await captureScreen(page, 'reports-no-history', 'No sales in this period');
-  await pressButton(page, /^Nothing unsold/);
-  await captureScreen(page, 'reports-unsold-empty', 'that long');
+  await pressButton(page, /^Unsold stock/);
+  await captureScreen(page, 'reports-unsold-empty', 'without a sale');
+  for (const name of ['Back', /^Count differences/]) await pressButton(page, name);
+  await captureScreen(page, 'reports-counts-empty', 'No applied counts');
   for (const name of ['Back', 'Back']) await pressButton(page, name);
   await openTab(page, 'Orders');
+  await pressButton(page, 'New order or delivery');
   for (const [buttonName, name, visibleText] of [
     ['Reorder suggestions', 'reorder-empty', 'Nothing to reorder'],
     ['Supplier returns', 'returns-empty', 'No returns yet'],
     ['Print labels', 'labels-empty', 'No labels yet'],
   ]) {
-    await pressButton(page, 'New order or delivery');
     await pressButton(page, buttonName);
     await captureScreen(page, name, visibleText);
     await pressButton(page, 'Back');
   }
+});
+
+test('reorder without a supplier', async ({ openDevice, store }) => {
+  await store.pushItems([buildProductInsert({ reorderLevel: 2 })]);
+  const { page, signIn } = await openDevice();
+  await signIn(store.admin);
+  await openTab(page, 'Orders');
+  await pressButton(page, /to reorder/);
+  await captureScreen(page, 'reorder-no-supplier', 'Choose supplier');
 });

@@ -18,7 +18,7 @@ const LONG_TITLE =
 const LARGE_AMOUNT = 9_999_999;
 
 /** Stores one reserved copy that is also on a submitted purchase order and a draft return. */
-async function seedOrders(store) {
+async function seedOrders(store, { customerQty = 2 } = {}) {
   const product = buildProductInsert({
     code: PRODUCT_CODE,
     title: LONG_TITLE,
@@ -38,7 +38,7 @@ async function seedOrders(store) {
     buildPurchaseStatusUpdate(purchaseOrder.payload.id, 'submitted'),
     customerOrder,
     buildCustomerLineInsert(customerOrder.payload.id, productId, {
-      qty: 2,
+      qty: customerQty,
       unitPrice: LARGE_AMOUNT,
     }),
     supplierReturn,
@@ -73,6 +73,36 @@ test('read-only orders', async ({ openDevice, store }) => {
   await submitSignIn(store.admin);
   await pressButton(page, 'View saved data');
   await captureOrderScreens(page, 'read-only');
+});
+
+test('sending and a short delivery', async ({ openDevice, store }) => {
+  await seedOrders(store, { customerQty: 3 });
+  const { page, signIn, scanCode } = await openDevice();
+  await signIn(store.admin);
+  await openTab(page, 'Orders');
+  for (const name of [/^Harbor/, 'Approve']) await pressButton(page, name);
+  await captureScreen(page, 'orders-purchase-approved', 'Mark sent');
+  await pressButton(page, 'Mark sent');
+  await captureScreen(page, 'orders-purchase-mark-sent', 'Have you sent');
+  for (const name of ['Yes, it’s sent', 'Receive']) await pressButton(page, name);
+  await scanCode(PRODUCT_CODE);
+  await captureScreen(page, 'orders-receiving-scanned', /^Hold 1/);
+  for (const name of ['Confirm 1 copy', 'Add to stock']) await pressButton(page, name);
+  await captureScreen(page, 'orders-receiving-short', 'Hold until the rest arrives');
+});
+
+test('delivery without an order', async ({ openDevice, store }) => {
+  await seedOrders(store);
+  const { page, signIn, scanCode } = await openDevice();
+  await signIn(store.admin);
+  await openTab(page, 'Orders');
+  for (const name of ['New order or delivery', 'Receive without an order']) {
+    await pressButton(page, name);
+  }
+  await captureScreen(page, 'orders-receiving-empty', 'Scan each copy');
+  await scanCode(PRODUCT_CODE);
+  await pressButton(page, 'Confirm 1 copy');
+  await captureScreen(page, 'orders-receiving-no-order', 'Invoice number');
 });
 
 test('Sell mode warnings', async ({ openDevice, store }) => {

@@ -23,6 +23,9 @@ test('order lists', async ({ openDevice }) => {
     .first()
     .click();
   await captureScreen(page, 'orders-product-detail', 'Tuesday book club');
+  for (const name of ['Order', /^For a customer/]) await pressButton(page, name);
+  await captureScreen(page, 'orders-customer-form-product', 'Contact note');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await page.getByText('Customer orders').click();
@@ -34,6 +37,13 @@ test('order lists', async ({ openDevice }) => {
 test('empty store', async ({ openDevice, store }) => {
   const { page } = await openOrders(openDevice, store.admin);
   await captureScreen(page, 'orders-empty', 'No open purchase orders');
+  await pressButton(page, 'Suppliers');
+  await captureScreen(page, 'orders-suppliers-empty', 'No suppliers yet');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Customer orders');
+  await captureScreen(page, 'orders-customer-list-empty', 'No open customer orders');
+  await pressButton(page, 'New order or delivery');
+  await captureScreen(page, 'orders-new-menu', 'Receive without an order');
   await pressButton(page, 'New purchase order');
   await pressButton(page, 'Add supplier');
   await fillField(page, 'Name', 'Harbor Book Supply');
@@ -72,6 +82,11 @@ test('receiving', async ({ openDevice }) => {
   await pressButton(page, 'Receive');
   await pressButton(page, 'One more: Frankenstein');
   await captureScreen(page, 'orders-receiving', /^Hold 1/);
+  await pressButton(page, /^Jane Eyre/);
+  await captureScreen(page, 'orders-receiving-line', 'Copies in this delivery');
+  for (const name of ['Close', 'Back', 'Back']) await pressButton(page, name);
+  await captureScreen(page, 'orders-unconfirmed-scans', 'Continue receiving');
+  await pressButton(page, /Continue receiving/);
   await pressButton(page, 'All arrived');
   await pressButton(page, 'One more: Jane Eyre');
   await pressButton(page, 'Confirm 18 copies');
@@ -94,6 +109,16 @@ test('customer order', async ({ openDevice }) => {
   await captureScreen(page, 'orders-customer-open', '3 needed');
   await pressButton(page, /^Order \d/);
   await captureScreen(page, 'orders-customer-link', 'Add to which order?');
+  await pressButton(page, /^Small Press/);
+  await captureScreen(page, 'orders-customer-unsent', 'Not sent to the supplier');
+  await pressButton(page, /^Circe/);
+  await captureScreen(page, 'orders-customer-line', 'Open purchase order');
+  for (const name of ['Close', 'Back', /^High school/]) await pressButton(page, name);
+  await captureScreen(page, 'orders-customer-ordered', /^Expected/);
+  for (const name of ['More actions', 'Cancel order']) await pressButton(page, name);
+  await captureScreen(page, 'orders-customer-cancel', 'Cancel this order?');
+  await pressButton(page, 'Cancel order');
+  await captureScreen(page, 'orders-customer-cancelled', 'was cancelled');
 });
 
 test('customer order form', async ({ openDevice }) => {
@@ -109,7 +134,6 @@ test('customer order form', async ({ openDevice }) => {
 for (const [role, credentials] of Object.entries({ admin: DEMO_ADMIN, staff: DEMO_STAFF })) {
   test(`suppliers as ${role}`, async ({ openDevice }) => {
     const { page } = await openOrders(openDevice, credentials);
-    await pressButton(page, 'New order or delivery');
     await pressButton(page, 'Suppliers');
     await captureScreen(page, `orders-suppliers-${role}`, 'off retail');
     await pressButton(page, /^Harbor/);

@@ -24,6 +24,8 @@ export async function renderOrders({
   role = 'admin',
   onHand = 0,
   customerQty = 0,
+  isLinked = false,
+  sentAt = null,
 } = {}) {
   const emma = buildStockedProduct({ title: 'Emma', code: '9780141439587', onHand });
   const dracula = buildStockedProduct({ title: 'Dracula', retailPrice: 1000 });
@@ -47,7 +49,11 @@ export async function renderOrders({
   ]);
   if (customerQty > 0) await store.applyMutations([customerLine]);
   const draft = store.database.getRow('purchase_orders', purchaseOrder.payload.id);
-  store.putRow('purchase_orders', { ...draft, status, number: 38 });
+  store.putRow('purchase_orders', { ...draft, status, sentAt, number: 38 });
+  if (isLinked) {
+    const line = store.database.getRow('purchase_lines', purchaseLine.payload.id);
+    store.putRow('purchase_lines', { ...line, customerOrderLineId: customerLine.payload.id });
+  }
 
   const { services } = await renderApp({ role, server });
   await pressControl('tab', 'Orders');

@@ -5,7 +5,6 @@ import { Pill, Text, VStack } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
 import { LineRow } from '@/features/orders/LineRow';
-import { spacing } from '@/theme';
 import type { CustomerLineDetail } from './customer-order-queries';
 
 export function CustomerLineRow({
@@ -18,14 +17,18 @@ export function CustomerLineRow({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { qty, unitPrice, reserved, onOrderQty, uncoveredQty, linkedLines } = line;
-  const number = linkedLines[0]?.number;
-  const price = unitPrice === 0 ? t('products.noPrice') : formatMoney(unitPrice);
+
+  function formatSource(): string | null {
+    if (linkedLines.length === 0) return reserved === qty ? t('orders.customer.fromStock') : null;
+    const number = linkedLines.find(({ qtyOrdered }) => qtyOrdered >= qty)?.number;
+    return number ? t('orders.customer.fromOrder', { number }) : null;
+  }
 
   return (
     <LineRow
       product={line}
       onPress={onPress}
-      trailing={
+      status={
         <VStack gap="xs" style={styles.pills}>
           {reserved > 0 && (
             <Pill tone="success" label={t('orders.customer.reservedCount', { count: reserved })} />
@@ -42,17 +45,18 @@ export function CustomerLineRow({
         </VStack>
       }
     >
-      <Text variant="secondary" color="textSecondary">
-        {joinDetails(
-          t('orders.lines.qtyAtPrice', { qty, price }),
-          !!number && t('orders.customer.fromOrder', { number }),
-          linkedLines.length === 0 && reserved === qty && t('orders.customer.fromStock'),
-        )}
+      <Text variant="secondary" color={unitPrice === 0 ? 'warning' : 'textSecondary'}>
+        {unitPrice === 0
+          ? t('orders.customer.setPrice')
+          : joinDetails(
+              t('orders.lines.qtyAtPrice', { qty, price: formatMoney(unitPrice) }),
+              formatSource(),
+            )}
       </Text>
     </LineRow>
   );
 }
 
 const styles = StyleSheet.create({
-  pills: { alignItems: 'flex-end', paddingVertical: spacing.sm },
+  pills: { alignItems: 'flex-end' },
 });

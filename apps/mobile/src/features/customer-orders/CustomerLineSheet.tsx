@@ -5,10 +5,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, GroupRow, IconTile, RowGroup, useSheet } from '@/components';
-import { joinDetails } from '@/features/format/join-details';
 import { LineForm } from '@/features/orders/LineForm';
 import { AddToOrderSheet } from '@/features/purchase-orders/AddToOrderSheet';
-import { formatOrderName } from '@/features/purchase-orders/purchase-order-display';
+import { formatOrderStatus } from '@/features/purchase-orders/purchase-order-display';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
 import { buildCustomerLineUpdate } from './customer-order-mutations';
@@ -72,10 +71,7 @@ export function CustomerLineSheet({ line, onClose, onRemove }: CustomerLineSheet
               <GroupRow
                 key={id}
                 title={t('orders.customer.openPurchaseOrder')}
-                subtitle={joinDetails(
-                  formatOrderName(t, number),
-                  t(`orders.purchase.statuses.${status}`),
-                )}
+                subtitle={formatOrderStatus(t, { number, status })}
                 leading={<IconTile icon={Package} />}
                 onPress={() => openPurchaseOrder(poId)}
               />

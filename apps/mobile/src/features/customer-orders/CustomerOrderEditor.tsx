@@ -1,15 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { calculateOrderTotals, isCustomerOrderActive, type Product } from '@spineout/logic';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupRow, IconTile, RowGroup } from '@/components';
+import { useFormatters } from '@/features/format/FormattersProvider';
+import { joinDetails } from '@/features/format/join-details';
 import { AddLineButtons } from '@/features/orders/AddLineButtons';
 import { LineList } from '@/features/orders/LineList';
-import { LineScanner, type ScanNotice } from '@/features/orders/LineScanner';
+import { LineScanner } from '@/features/orders/LineScanner';
 import { sumBy } from '@/features/orders/quantities';
+import type { ScanResult } from '@/features/orders/ScanResultRow';
 import { StopScanningFooter } from '@/features/orders/StopScanningFooter';
-import { TotalsCard } from '@/features/orders/TotalsCard';
 import { useLineEditor } from '@/features/orders/useLineEditor';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
@@ -17,18 +16,18 @@ import { buildCustomerAddition, buildCustomerLineRemoval } from './customer-orde
 import type { CustomerOrderDetail } from './customer-order-queries';
 import { CustomerLineRow } from './CustomerLineRow';
 import { CustomerLineSheet } from './CustomerLineSheet';
+import { CustomerOrderDetails } from './CustomerOrderDetails';
 import { CustomerOrderFooter } from './CustomerOrderFooter';
 import { CustomerOrderHeader } from './CustomerOrderHeader';
 
 export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const session = useSession();
-  const { lines } = order;
+  const { formatMoney } = useFormatters();
+  const { lines, deposit } = order;
   const isActive = isCustomerOrderActive(order.status);
   const editor = useLineEditor(isActive, buildCustomerLineRemoval);
   const { isEditable, isScanning, editedLine } = editor;
-  const [contactTitle, ...contactDetails] = order.contactNote?.split('\n') ?? [];
 
   function addProduct(product: Product): Promise<void> {
     return executeDerivedMutations(session, (executor) =>
@@ -36,18 +35,21 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
     );
   }
 
-  function describeProduct(productId: string): ScanNotice | null {
+  function describeProduct(productId: string): ScanResult | null {
     const line = lines.find((candidate) => candidate.productId === productId);
     if (!line) return null;
     return {
       tone: 'success',
-      message: t('orders.lines.scanned', { title: line.title, qty: line.qty }),
+      title: line.title,
+      details: t('orders.lines.scanned', { qty: line.qty }),
     };
   }
 
-  function openDetails(): void {
-    navigation.navigate('CustomerOrderEdit', { orderId: order.id });
-  }
+  // At collection, the balance matters more than adding a line.
+  const isReady = order.status === 'ready';
+  const addLineButtons = isEditable && !isScanning && (
+    <AddLineButtons onScan={editor.startScanning} onProduct={addProduct} />
+  );
 
   return (
     <>
@@ -57,32 +59,17 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
         renderLine={(line) => <CustomerLineRow line={line} onPress={() => editor.openLine(line)} />}
         onRemove={isEditable ? editor.removeLine : undefined}
         header={!isScanning && <CustomerOrderHeader order={order} />}
-        sectionTitle={t('orders.customer.itemCount', { count: sumBy(lines, (line) => line.qty) })}
+        sectionTitle={joinDetails(
+          t('orders.customer.itemCount', { count: sumBy(lines, (line) => line.qty) }),
+          deposit > 0 && lines.length > 0 && formatMoney(calculateOrderTotals(lines).total),
+        )}
         emptyTitle={t('orders.lines.empty')}
         emptyHint={isEditable ? t('orders.lines.emptyHint') : undefined}
-        controls={
-          isEditable &&
-          !isScanning && <AddLineButtons onScan={editor.startScanning} onProduct={addProduct} />
-        }
+        controls={!isReady && addLineButtons}
         footer={
           <>
-            {contactTitle !== undefined && (
-              <RowGroup>
-                <GroupRow
-                  title={contactTitle}
-                  subtitle={contactDetails.join('\n')}
-                  leading={<IconTile icon={Phone} />}
-                  onPress={isEditable ? openDetails : undefined}
-                />
-              </RowGroup>
-            )}
-            {order.status !== 'cancelled' && lines.length > 0 && (
-              <TotalsCard
-                totals={calculateOrderTotals(lines)}
-                deposit={order.deposit}
-                balanceLabel={t(isActive ? 'orders.customer.toPay' : 'orders.customer.balance')}
-              />
-            )}
+            <CustomerOrderDetails order={order} isEditable={isEditable} />
+            {isReady && addLineButtons}
           </>
         }
       />

@@ -1,14 +1,14 @@
-import { calculateOrderTotals } from '@spineout/logic';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet, PageFooter, type SheetProps, Text, useSheet } from '@/components';
+import { Button, PageFooter, useSheet } from '@/components';
 import { useAction } from '@/features/errors/useAction';
+import { FooterMessage } from '@/features/orders/FooterMessage';
 import { sumBy } from '@/features/orders/quantities';
-import { TotalsCard } from '@/features/orders/TotalsCard';
 import { AddToOrderSheet } from '@/features/purchase-orders/AddToOrderSheet';
 import { useSession } from '@/features/session/SessionContext';
-import { buildPickup, buildReservations, listCollectableLines } from './customer-order-mutations';
+import { CollectSheet } from './CollectSheet';
+import { buildReservations } from './customer-order-mutations';
 import type { CustomerOrderDetail } from './customer-order-queries';
 
 /** The actions that advance an active `order`. */
@@ -36,11 +36,7 @@ export function CustomerOrderFooter({ order }: { order: CustomerOrderDetail }): 
       const count = sumBy(uncoveredLines, (line) => line.uncoveredQty);
       return <Button label={t('orders.customer.order', { count })} onPress={orderSheet.open} />;
     }
-    return (
-      <Text variant="secondary" color="textSecondary" align="center">
-        {t('orders.customer.waiting')}
-      </Text>
-    );
+    return <FooterMessage message={t('orders.customer.waiting')} />;
   }
 
   return (
@@ -64,35 +60,5 @@ export function CustomerOrderFooter({ order }: { order: CustomerOrderDetail }): 
       />
       <CollectSheet {...collectSheet.props} order={order} />
     </PageFooter>
-  );
-}
-
-function CollectSheet({
-  order,
-  ...sheetProps
-}: SheetProps & { order: CustomerOrderDetail }): ReactNode {
-  const { t } = useTranslation();
-  const { executeMutations } = useSession();
-  const collect = useAction(() => executeMutations([buildPickup(order)]), 'inline');
-  const lines = listCollectableLines(order);
-  const totals = calculateOrderTotals(lines);
-  const isComplete = order.status === 'ready';
-  // The unused part of the deposit moves to the remainder order.
-  const deposit = isComplete ? order.deposit : Math.min(order.deposit, totals.total);
-
-  return (
-    <ConfirmSheet
-      {...sheetProps}
-      title={t('orders.customer.collectTitle', { count: sumBy(lines, (line) => line.qty) })}
-      message={t(
-        isComplete ? 'orders.customer.collectMessage' : 'orders.customer.collectPartMessage',
-      )}
-      confirmLabel={t('orders.customer.confirmCollection')}
-      isBusy={collect.isBusy}
-      errorMessage={collect.errorMessage}
-      onConfirm={collect.run}
-    >
-      <TotalsCard totals={totals} deposit={deposit} balanceLabel={t('orders.customer.toPay')} />
-    </ConfirmSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { type CustomerOrder, customerOrderSchema } from '@spineout/logic';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, DateField, FormInput, PageScrollView } from '@/components';
@@ -15,7 +15,7 @@ export type CustomerOrderValues = Pick<
   'customerLabel' | 'contactNote' | 'deposit' | 'dueDate'
 >;
 
-interface CustomerOrderFormProps {
+interface CustomerOrderFormProps extends PropsWithChildren {
   initialValues: CustomerOrderValues;
   submitLabel: string;
   saveValues: (values: CustomerOrderValues) => Promise<unknown>;
@@ -23,11 +23,13 @@ interface CustomerOrderFormProps {
   onSaved: () => void;
 }
 
+/** `children` precede the fields. */
 export function CustomerOrderForm({
   initialValues,
   submitLabel,
   saveValues,
   onSaved,
+  children,
 }: CustomerOrderFormProps): ReactNode {
   const { t } = useTranslation();
   const { currency } = useAccount().store;
@@ -59,6 +61,7 @@ export function CustomerOrderForm({
 
   return (
     <PageScrollView footer={<Button label={submitLabel} isBusy={save.isBusy} onPress={save.run} />}>
+      {children}
       <FormInput
         form={form}
         name="customerLabel"

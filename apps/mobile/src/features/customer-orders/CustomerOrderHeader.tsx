@@ -3,13 +3,14 @@ import { type CustomerOrderStatus, isCustomerOrderActive } from '@spineout/logic
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
-import { selectRows } from '@/database/row-reader';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
 import { countDaysUntil } from '@/features/orders/due-dates';
 import { OrderHeading } from '@/features/orders/OrderHeading';
-import { useLocalQuery } from '@/features/session/useLocalQuery';
+import { sumBy } from '@/features/orders/quantities';
+import { AwaitedOrderRows } from './AwaitedOrderRows';
 import type { CustomerOrderDetail } from './customer-order-queries';
+import { LostReservationNotice } from './LostReservationNotice';
 import { useTellCustomer } from './useTellCustomer';
 
 const STEPS: CustomerOrderStatus[] = ['open', 'ordered', 'ready', 'collected'];
@@ -21,32 +22,35 @@ export function CustomerOrderHeader({ order }: { order: CustomerOrderDetail }): 
   const tellCustomer = useTellCustomer(order);
   const { status, dueDate, deposit, remainderOrderId } = order;
   const isActive = isCustomerOrderActive(status);
+  const reservedQty = sumBy(order.lines, (line) => line.reserved);
   const isOverdue = isActive && dueDate !== null && countDaysUntil(dueDate) < 0;
 
-  function formatDueDate(): string {
+  function formatSubtitle(): string {
+    if (!isActive) return t('orders.customer.placedOn', { date: formatDate(order.createdAt) });
     if (dueDate === null) return t('orders.customer.noDueDate');
     const relativeText = isOverdue
       ? t('orders.overdue')
       : t('orders.customer.dueIn', { count: countDaysUntil(dueDate) });
-    return joinDetails(
-      t('orders.customer.dueOn', { date: formatDate(dueDate) }),
-      isActive && relativeText,
-    );
+    return joinDetails(t('orders.customer.dueOn', { date: formatDate(dueDate) }), relativeText);
   }
 
   return (
     <>
       <OrderHeading
         title={order.customerLabel}
-        subtitle={formatDueDate()}
+        subtitle={formatSubtitle()}
         subtitleColor={isOverdue ? 'error' : undefined}
         stepLabels={STEPS.map((step) => t(`orders.customer.statuses.${step}`))}
         stepIndex={STEPS.indexOf(status)}
       />
-      {status === 'ready' && (
+      {reservedQty > 0 && (
         <Notice
-          tone="success"
-          message={t('orders.customer.readyNotice')}
+          tone={status === 'ready' ? 'success' : 'info'}
+          message={
+            status === 'ready'
+              ? t('orders.customer.readyNotice')
+              : t('orders.customer.partlyReadyNotice', { count: reservedQty })
+          }
           action={{ label: t('orders.customer.tellCustomer'), onPress: tellCustomer }}
         />
       )}
@@ -73,24 +77,8 @@ export function CustomerOrderHeader({ order }: { order: CustomerOrderDetail }): 
           }}
         />
       )}
+      <AwaitedOrderRows order={order} />
       <LostReservationNotice order={order} />
     </>
-  );
-}
-
-/** Explains an uncovered line that a phone showed as reserved before the server decided. */
-function LostReservationNotice({ order }: { order: CustomerOrderDetail }): ReactNode {
-  const { t } = useTranslation();
-  const { data: conflicts = [] } = useLocalQuery({
-    queryKey: ['lostReservations'],
-    tables: ['edit_conflicts'],
-    read: (executor) => selectRows(executor, 'edit_conflicts', "WHERE kind = 'lost_reservation'"),
-  });
-  const line = order.lines.find(
-    ({ id, uncoveredQty }) => uncoveredQty > 0 && conflicts.some(({ rowId }) => rowId === id),
-  );
-  if (!line) return null;
-  return (
-    <Notice tone="warning" message={joinDetails(line.title, t('orders.changes.lostReservation'))} />
   );
 }

@@ -2,10 +2,11 @@ import {
   buildFieldUpdate,
   calculateAvailableQty,
   calculateReservableQty,
-  type CustomerOrderLine,
   isPurchaseOrderEditable,
-  type Mutation,
   MutationError,
+  type CustomerOrder,
+  type CustomerOrderLine,
+  type Mutation,
   type OutboxItem,
   type PricedLine,
 } from '@spineout/logic';
@@ -17,6 +18,15 @@ import { findProductById } from '@/features/products/product-queries';
 import type { CustomerLineDetail, CustomerOrderDetail } from './customer-order-queries';
 
 type PickupItem = Extract<OutboxItem, { table: 'customer_pickups' }>;
+
+export function buildCustomerOrderUpdate(
+  order: CustomerOrder,
+  values: Partial<
+    Pick<CustomerOrder, 'status' | 'customerLabel' | 'contactNote' | 'deposit' | 'dueDate'>
+  >,
+): Mutation {
+  return { table: 'customer_orders', op: 'update', payload: buildFieldUpdate(order, values) };
+}
 
 /** Adds one copy: to the product's line if the order has one, or else as a new line. */
 export async function buildCustomerAddition(

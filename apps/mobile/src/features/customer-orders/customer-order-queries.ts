@@ -114,8 +114,10 @@ export function listIncomingLines(
 ): Promise<IncomingLine[]> {
   return selectAll(
     executor,
-    `SELECT line.*, status, number FROM purchase_lines AS line
-     JOIN purchase_orders AS parent ON parent.id = line.poId WHERE productId ${IN_JSON_ARRAY}`,
+    `SELECT line.*, status, number, sentAt, leadDays FROM purchase_lines AS line
+     JOIN purchase_orders AS parent ON parent.id = line.poId
+     JOIN suppliers ON suppliers.id = parent.supplierId
+     WHERE productId ${IN_JSON_ARRAY}`,
     [JSON.stringify(productIds)],
   );
 }

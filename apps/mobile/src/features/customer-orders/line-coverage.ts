@@ -1,14 +1,17 @@
 import {
   calculateOutstandingQty,
-  type CustomerOrderLine,
   isAwaitingDelivery,
+  type CustomerOrderLine,
   type PurchaseLine,
   type PurchaseOrder,
+  type Supplier,
 } from '@spineout/logic';
 import { sumBy } from '@/features/orders/quantities';
 
 /** A purchase line with the fields of its order that other screens show. */
-export type IncomingLine = PurchaseLine & Pick<PurchaseOrder, 'status' | 'number'>;
+export type IncomingLine = PurchaseLine &
+  Pick<PurchaseOrder, 'status' | 'number' | 'sentAt'> &
+  Pick<Supplier, 'leadDays'>;
 
 export interface LineCoverage {
   /** The unreserved copies that a purchase order will deliver. */

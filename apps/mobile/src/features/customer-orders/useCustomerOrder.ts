@@ -9,7 +9,7 @@ import {
 export function useCustomerOrder(orderId: string): UseQueryResult<CustomerOrderDetail | null> {
   return useLocalQuery({
     queryKey: ['customerOrder', orderId],
-    tables: [...CUSTOMER_ORDER_TABLES, 'purchase_orders', 'purchase_lines'],
+    tables: [...CUSTOMER_ORDER_TABLES, 'purchase_orders', 'purchase_lines', 'suppliers'],
     read: (executor) => findCustomerOrder(executor, orderId),
   });
 }

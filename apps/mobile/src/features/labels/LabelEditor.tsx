@@ -10,10 +10,11 @@ import { joinDetails } from '@/features/format/join-details';
 import { useUnsavedChangesGuard } from '@/features/forms/useUnsavedChangesGuard';
 import { AddLineButtons } from '@/features/orders/AddLineButtons';
 import { LineList } from '@/features/orders/LineList';
-import { LineScanner, type ScanNotice } from '@/features/orders/LineScanner';
-import { addLineCopy, changeLineQty, sumBy } from '@/features/orders/quantities';
+import { LineScanner } from '@/features/orders/LineScanner';
+import { changeLineQty, sumBy } from '@/features/orders/quantities';
+import type { ScanResult } from '@/features/orders/ScanResultRow';
 import { useAccount } from '@/features/session/AccountContext';
-import type { LabelLine, LabelProduct } from './label-lines';
+import { addLabel, type LabelLine, type LabelProduct } from './label-lines';
 import { type LabelLayout, LabelLayoutRows } from './LabelLayoutRows';
 import { LabelLineRow } from './LabelLineRow';
 
@@ -60,16 +61,17 @@ export function LabelEditor({ initialLines }: { initialLines: LabelLine[] }): Re
   }
 
   function addProduct(product: LabelProduct): Promise<void> {
-    updateLines((currentLines) => addLineCopy(currentLines, product));
+    updateLines((currentLines) => addLabel(currentLines, product));
     return Promise.resolve();
   }
 
-  function describeProduct(productId: string): ScanNotice | null {
+  function describeProduct(productId: string): ScanResult | null {
     const line = lines.find(({ id }) => id === productId);
     if (!line) return null;
     return {
       tone: 'success',
-      message: joinDetails(line.title, t('labels.labelCount', { count: line.qty })),
+      title: line.title,
+      details: t('labels.labelCount', { count: line.qty }),
     };
   }
 

@@ -2,6 +2,7 @@ import type { Product } from '@spineout/logic';
 import type { SqlExecutor } from '@/database/local-database';
 import { selectAll } from '@/database/sql';
 import { LINE_PRODUCT_COLUMNS, type LineProduct } from '@/features/orders/line-product';
+import { clampLineQty } from '@/features/orders/quantities';
 import { findProductById } from '@/features/products/product-queries';
 
 export type LabelSource = { productId: string } | { receiptId: string } | undefined;
@@ -28,4 +29,10 @@ export async function listInitialLabelLines(
      WHERE receiptId = ? GROUP BY product.id ORDER BY searchText`,
     [source.receiptId],
   );
+}
+
+/** Adds one label for `product` and moves its line to the top, directly below the camera. */
+export function addLabel(lines: LabelLine[], product: LabelProduct): LabelLine[] {
+  const qty = clampLineQty((lines.find((line) => line.id === product.id)?.qty ?? 0) + 1);
+  return [{ ...product, qty }, ...lines.filter((line) => line.id !== product.id)];
 }

@@ -15,7 +15,7 @@ import {
 } from '@/components';
 import { spacing } from '@/theme';
 
-const MAX_SHORT_LIST_LENGTH = 5;
+export const MAX_SHORT_LIST_LENGTH = 5;
 
 interface LineListProps<Line> {
   lines: readonly Line[];

@@ -7,13 +7,15 @@ import { RowCover } from './RowCover';
 
 interface LineRowProps extends PropsWithChildren {
   product: LineProduct;
-  /** A control or a status at the end of the row. It is not part of the pressable area. */
-  trailing: ReactNode;
+  /** Pills at the end of the pressable area. */
+  status?: ReactNode;
+  /** A control that follows the pressable area. */
+  trailing?: ReactNode;
   onPress?: () => void;
 }
 
 /** A product on an order or a delivery. `children` are the details below its title. */
-export function LineRow({ product, trailing, onPress, children }: LineRowProps): ReactNode {
+export function LineRow({ product, status, trailing, onPress, children }: LineRowProps): ReactNode {
   const content = (
     <>
       <RowCover product={product} />
@@ -23,16 +25,18 @@ export function LineRow({ product, trailing, onPress, children }: LineRowProps):
         </Text>
         {children}
       </VStack>
+      {status}
     </>
   );
+  const contentStyle = [styles.content, !!trailing && styles.contentBeforeControl];
   return (
-    <HStack style={styles.row}>
+    <HStack style={!!trailing && styles.rowWithControl}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View accessible style={styles.content}>
+        <View accessible style={contentStyle}>
           {content}
         </View>
       )}
@@ -42,6 +46,7 @@ export function LineRow({ product, trailing, onPress, children }: LineRowProps):
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: spacing.md },
-  content: { ...groupRowStyle, flex: 1, paddingRight: spacing.sm },
+  rowWithControl: { paddingRight: spacing.md },
+  content: { ...groupRowStyle, flex: 1 },
+  contentBeforeControl: { paddingRight: spacing.sm },
 });

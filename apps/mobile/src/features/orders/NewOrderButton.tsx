@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
 import PackageCheck from 'lucide-react-native/icons/package-check';
-import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Tag from 'lucide-react-native/icons/tag';
-import Truck from 'lucide-react-native/icons/truck';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,17 +37,6 @@ export function NewOrderButton(): ReactNode {
             label: t('reorder.open'),
             icon: RefreshCw,
             onPress: () => navigation.navigate('Reorder'),
-          },
-          {
-            label: t('returns.title'),
-            icon: PackageMinus,
-            onPress: () => navigation.navigate('SupplierReturns'),
-          },
-          { label: t('labels.print'), icon: Tag, onPress: () => navigation.navigate('Labels') },
-          {
-            label: t('orders.suppliers.title'),
-            icon: Truck,
-            onPress: () => navigation.navigate('Suppliers'),
           },
         ]}
       />

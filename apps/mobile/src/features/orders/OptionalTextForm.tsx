@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, FormInput, type InputFieldProps, Notice } from '@/components';
+import { FormInput, type InputFieldProps } from '@/components';
 import { useAction } from '@/features/errors/useAction';
 import { createTextInputSchema } from '@/features/forms/input-schemas';
+import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
 
 interface OptionalTextFormProps extends InputFieldProps {
@@ -32,8 +33,7 @@ export function OptionalTextForm({
   return (
     <>
       <FormInput {...inputProps} form={form} name="text" autoFocus />
-      {save.errorMessage !== null && <Notice tone="error" message={save.errorMessage} />}
-      <Button label={t('common.saveChanges')} isBusy={save.isBusy} onPress={save.run} />
+      <SubmitButton label={t('common.saveChanges')} action={save} />
     </>
   );
 }

@@ -65,7 +65,6 @@ export function OrderList<Order extends { id: string }>({
   const isUnfiltered = text === '' && !isClosed;
   const header = (
     <VStack gap="xs">
-      {isUnfiltered && banner}
       {isSearchable && (
         <SearchInput
           placeholder={searchPlaceholder}
@@ -73,6 +72,7 @@ export function OrderList<Order extends { id: string }>({
           onChangeText={(newText) => onSearchChange({ text: newText, isClosed })}
         />
       )}
+      {isUnfiltered && banner}
       <SectionHeader
         title={t(isClosed ? 'orders.filters.closed' : 'orders.filters.open')}
         action={{

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { FigureRow, GroupRow, IconTile, RowGroup } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
-import { formatOrderName } from '@/features/purchase-orders/purchase-order-display';
+import { formatOrderStatus } from '@/features/purchase-orders/purchase-order-display';
 import { useLocalQuery } from '@/features/session/useLocalQuery';
 import { listProductOrders } from './product-orders';
 import { sumBy } from './quantities';
@@ -66,8 +66,7 @@ export function ProductOrderSection({ product }: { product: Product }): ReactNod
               key={id}
               title={supplierName}
               subtitle={joinDetails(
-                formatOrderName(t, number),
-                t(`orders.purchase.statuses.${status}`),
+                formatOrderStatus(t, { number, status }),
                 t('orders.receiving.toComeCount', { count: outstandingQty }),
               )}
               leading={<IconTile icon={Package} />}

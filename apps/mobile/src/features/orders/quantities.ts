@@ -18,12 +18,3 @@ export function changeLineQty<Line extends { id: string; qty: number }>(
     .map((line) => (line.id === id ? { ...line, qty: line.qty + delta } : line))
     .filter((line) => line.qty > 0);
 }
-
-/** Adds one copy of `product` and moves its line to the top, where it is visible below the camera. */
-export function addLineCopy<Item extends { id: string }>(
-  lines: (Item & { qty: number })[],
-  product: Item,
-): (Item & { qty: number })[] {
-  const qty = clampLineQty((lines.find((line) => line.id === product.id)?.qty ?? 0) + 1);
-  return [{ ...product, qty }, ...lines.filter((line) => line.id !== product.id)];
-}

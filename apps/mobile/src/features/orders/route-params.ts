@@ -1,4 +1,5 @@
 import type { LabelSource } from '@/features/labels/label-lines';
+import type { CustomerHold } from '@/features/receiving/customer-holds';
 
 export type OrderRouteParams = {
   Suppliers: undefined;
@@ -6,7 +7,12 @@ export type OrderRouteParams = {
   PurchaseOrder: { orderId: string };
   /** A null `orderId` receives a delivery that has no purchase order. */
   Receiving: { orderId: string | null };
-  ReceiptResult: { receiptId: string; receivedQty: number; readyOrderIds: string[] };
+  ReceiptResult: {
+    receiptId: string;
+    receivedQty: number;
+    remainingQty: number;
+    holds: CustomerHold[];
+  };
   CustomerOrder: { orderId: string };
   CustomerOrderCreate: { productId: string } | undefined;
   CustomerOrderEdit: { orderId: string };

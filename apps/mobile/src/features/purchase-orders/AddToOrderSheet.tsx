@@ -6,25 +6,16 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v7 as uuidV7 } from 'uuid';
-import {
-  BottomSheet,
-  GroupRow,
-  IconTile,
-  type MenuAction,
-  RowGroup,
-  type SheetProps,
-  useSheet,
-} from '@/components';
+import { MenuSheet, useSheet, type MenuAction, type SheetProps } from '@/components';
 import { selectRows } from '@/database/row-reader';
 import { useAction } from '@/features/errors/useAction';
-import { joinDetails } from '@/features/format/join-details';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
 import { useLocalQuery } from '@/features/session/useLocalQuery';
 import { useSuppliers } from '@/features/suppliers/supplier-hooks';
 import { SupplierPickerSheet } from '@/features/suppliers/SupplierPickerSheet';
 import { useShowToast } from '@/state/AppStoresContext';
-import { formatOrderName } from './purchase-order-display';
+import { formatOrderStatus } from './purchase-order-display';
 import {
   buildDraftInsert,
   buildPurchaseAdditions,
@@ -78,14 +69,10 @@ export function AddToOrderSheet({
   const actions = orders.flatMap((order): MenuAction[] => {
     const supplier = suppliers.find(({ id }) => id === order.supplierId);
     if (!supplier) return [];
-    const description = joinDetails(
-      formatOrderName(t, order.number),
-      t(`orders.purchase.statuses.${order.status}`),
-    );
     return [
       {
         label: supplier.name,
-        description,
+        description: formatOrderStatus(t, order),
         icon: Package,
         onPress: () => addRequests.run(supplier, order.id),
       },
@@ -94,7 +81,8 @@ export function AddToOrderSheet({
   const usualSupplier = suppliers.find(({ id, archived }) => id === usualSupplierId && !archived);
   if (usualSupplier) {
     actions.push({
-      label: t('orders.purchase.destination.newOrderFor', { supplier: usualSupplier.name }),
+      label: t('orders.purchase.create'),
+      description: usualSupplier.name,
       icon: Plus,
       onPress: () => addRequests.run(usualSupplier),
     });
@@ -109,23 +97,7 @@ export function AddToOrderSheet({
 
   return (
     <>
-      <BottomSheet {...sheetProps} title={t('orders.purchase.destination.title')}>
-        <RowGroup>
-          {/* Two drafts can have the same label, so the key is the index. */}
-          {actions.map(({ label, description, icon, onPress }, index) => (
-            <GroupRow
-              key={index}
-              title={label}
-              subtitle={description}
-              leading={<IconTile icon={icon} />}
-              onPress={() => {
-                sheetProps.onClose();
-                onPress();
-              }}
-            />
-          ))}
-        </RowGroup>
-      </BottomSheet>
+      <MenuSheet {...sheetProps} title={t('orders.purchase.destination.title')} actions={actions} />
       <SupplierPickerSheet {...supplierSheet.props} onSelect={addRequests.run} />
     </>
   );

@@ -3,7 +3,7 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupRow, IconButton, IconTile, RowGroup, SectionHeader, VStack } from '@/components';
+import { GroupRow, IconButton, IconTile, TitledRowGroup } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
 import { useAccount } from '@/features/session/AccountContext';
@@ -23,30 +23,27 @@ export function DeliveryRows({ orderId }: { orderId: string }): ReactNode {
   if (deliveries.length === 0) return null;
 
   return (
-    <VStack>
-      <SectionHeader title={t('orders.purchase.deliveries')} />
-      <RowGroup>
-        {deliveries.map(({ id, qty, occurredAt, invoiceNumber }) => (
-          <GroupRow
-            key={id}
-            title={t('common.copyCount', { count: qty })}
-            subtitle={joinDetails(
-              formatRecentTime(occurredAt),
-              invoiceNumber && t('orders.purchase.invoice', { invoiceNumber }),
-            )}
-            leading={<IconTile icon={PackageCheck} />}
-            trailing={
-              !isReadOnly && (
-                <IconButton
-                  icon={Tag}
-                  label={t('labels.print')}
-                  onPress={() => navigation.navigate('Labels', { receiptId: id })}
-                />
-              )
-            }
-          />
-        ))}
-      </RowGroup>
-    </VStack>
+    <TitledRowGroup title={t('orders.purchase.deliveries')}>
+      {deliveries.map(({ id, qty, occurredAt, invoiceNumber }) => (
+        <GroupRow
+          key={id}
+          title={t('common.copyCount', { count: qty })}
+          subtitle={joinDetails(
+            formatRecentTime(occurredAt),
+            invoiceNumber && t('orders.purchase.invoice', { invoiceNumber }),
+          )}
+          leading={<IconTile icon={PackageCheck} />}
+          trailing={
+            !isReadOnly && (
+              <IconButton
+                icon={Tag}
+                label={t('labels.print')}
+                onPress={() => navigation.navigate('Labels', { receiptId: id })}
+              />
+            )
+          }
+        />
+      ))}
+    </TitledRowGroup>
   );
 }

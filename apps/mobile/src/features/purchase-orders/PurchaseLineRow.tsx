@@ -37,17 +37,17 @@ export function PurchaseLineRow({
     ).catch(showError);
   }
 
-  function renderQty(): ReactNode {
-    if (isEditable)
-      return (
-        <Stepper
-          subject={line.title}
-          valueText={formatCount(qtyOrdered)}
-          canDecrement={qtyOrdered > 1}
-          canIncrement={qtyOrdered < MAX_LINE_QTY}
-          onStep={stepQty}
-        />
-      );
+  const stepper = (
+    <Stepper
+      subject={line.title}
+      valueText={formatCount(qtyOrdered)}
+      canDecrement={qtyOrdered > 1}
+      canIncrement={qtyOrdered < MAX_LINE_QTY}
+      onStep={stepQty}
+    />
+  );
+
+  function renderPill(): ReactNode {
     if (!isSent) return <Pill label={t('common.copyCount', { count: qtyOrdered })} />;
     return (
       <Pill
@@ -58,7 +58,12 @@ export function PurchaseLineRow({
   }
 
   return (
-    <LineRow product={line} trailing={renderQty()} onPress={onPress}>
+    <LineRow
+      product={line}
+      status={!isEditable && renderPill()}
+      trailing={isEditable && stepper}
+      onPress={onPress}
+    >
       <Text variant="secondary" color={unitCost === 0 ? 'warning' : 'textSecondary'}>
         {unitCost === 0
           ? t('orders.purchase.noCost')
@@ -67,9 +72,9 @@ export function PurchaseLineRow({
               formatMoney(unitCost * qtyOrdered),
             )}
       </Text>
-      {line.customerOrderLineId !== null && (
-        <Text variant="secondary" color="accentText">
-          {t('orders.purchase.forCustomer')}
+      {line.customerLabel !== null && (
+        <Text variant="secondary" color="accentText" numberOfLines={1}>
+          {t('orders.purchase.forCustomer', { customer: line.customerLabel })}
         </Text>
       )}
     </LineRow>

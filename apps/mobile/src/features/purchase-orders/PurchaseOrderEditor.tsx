@@ -8,12 +8,14 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, GroupRow, IconTile, RowGroup } from '@/components';
+import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
 import { AddLineButtons } from '@/features/orders/AddLineButtons';
 import { LineForm } from '@/features/orders/LineForm';
-import { LineList } from '@/features/orders/LineList';
-import { LineScanner, type ScanNotice } from '@/features/orders/LineScanner';
+import { LineList, MAX_SHORT_LIST_LENGTH } from '@/features/orders/LineList';
+import { LineScanner } from '@/features/orders/LineScanner';
 import { sumBy } from '@/features/orders/quantities';
+import type { ScanResult } from '@/features/orders/ScanResultRow';
 import { StopScanningFooter } from '@/features/orders/StopScanningFooter';
 import { TotalsCard } from '@/features/orders/TotalsCard';
 import { useLineEditor } from '@/features/orders/useLineEditor';
@@ -34,7 +36,9 @@ import { PurchaseOrderHeader } from './PurchaseOrderHeader';
 export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
+  const { formatMoney } = useFormatters();
   const { lines } = order;
+  const totals = calculatePurchaseTotals(lines);
   const editor = useLineEditor(isPurchaseOrderEditable(order.status), buildPurchaseLineRemoval);
   const { isEditable, isScanning, editedLine } = editor;
 
@@ -44,14 +48,15 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
     );
   }
 
-  function describeProduct(productId: string): ScanNotice | null {
+  function describeProduct(productId: string): ScanResult | null {
     const line = lines.find(
       (candidate) => candidate.productId === productId && candidate.customerOrderLineId === null,
     );
     if (!line) return null;
     return {
       tone: 'success',
-      message: t('orders.lines.scanned', { title: line.title, qty: line.qtyOrdered }),
+      title: line.title,
+      details: t('orders.lines.scanned', { qty: line.qtyOrdered }),
     };
   }
 
@@ -83,6 +88,7 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
         sectionTitle={joinDetails(
           t('common.titleCount', { count: countTitles(lines) }),
           t('common.copyCount', { count: sumBy(lines, (line) => line.qtyOrdered) }),
+          lines.length > MAX_SHORT_LIST_LENGTH && formatMoney(totals.total),
         )}
         emptyTitle={t('orders.lines.empty')}
         emptyHint={isEditable ? t('orders.lines.emptyHint') : undefined}
@@ -92,7 +98,7 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
         }
         footer={
           <>
-            <TotalsCard totals={calculatePurchaseTotals(lines)} balanceLabel={t('orders.total')} />
+            {lines.length > 0 && <TotalsCard totals={totals} balanceLabel={t('orders.total')} />}
             {order.note !== null && (
               <RowGroup>
                 <GroupRow

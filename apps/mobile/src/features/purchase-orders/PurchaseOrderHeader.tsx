@@ -15,26 +15,24 @@ const STEPS: PurchaseOrderStatus[] = ['draft', 'submitted', 'approved', 'sent', 
 export function PurchaseOrderHeader({ order }: { order: PurchaseOrderDetail }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { status, supplier, lines } = order;
-  const expectedAt = getExpectedDeliveryTime(order, supplier);
+  const { status, sentAt, supplier, lines } = order;
+  const expectedAt = getExpectedDeliveryTime(order, supplier.leadDays);
   const isOverdue = expectedAt !== null && countDaysUntil(expectedAt) < 0;
-  const progressText = t('orders.purchase.receivedProgress', {
-    received: sumBy(lines, (line) => line.qtyReceived),
-    count: sumBy(lines, (line) => line.qtyOrdered),
-  });
-  const subtitle =
-    expectedAt === null
-      ? t('orders.suppliers.leadTime', { count: supplier.leadDays })
-      : joinDetails(
-          isOverdue && t('orders.overdue'),
-          t('orders.purchase.expectedOn', { date: formatDate(expectedAt) }),
-        );
+
+  function formatSubtitle(): string {
+    if (sentAt === null) return t('orders.suppliers.leadTime', { count: supplier.leadDays });
+    if (expectedAt === null) return t('orders.purchase.sentOn', { date: formatDate(sentAt) });
+    return joinDetails(
+      isOverdue && t('orders.overdue'),
+      t('orders.purchase.expectedOn', { date: formatDate(expectedAt) }),
+    );
+  }
 
   return (
     <>
       <OrderHeading
         title={supplier.name}
-        subtitle={subtitle}
+        subtitle={formatSubtitle()}
         subtitleColor={isOverdue ? 'error' : undefined}
         stepLabels={STEPS.map((step) => t(`orders.purchase.statuses.${step}`))}
         stepIndex={STEPS.indexOf(status === 'partly_received' ? 'sent' : status)}
@@ -42,7 +40,10 @@ export function PurchaseOrderHeader({ order }: { order: PurchaseOrderDetail }): 
       {status === 'partly_received' && (
         <Notice
           tone="info"
-          message={joinDetails(t('orders.purchase.statuses.partly_received'), progressText)}
+          message={t('orders.purchase.partlyReceivedNotice', {
+            received: sumBy(lines, (line) => line.qtyReceived),
+            ordered: sumBy(lines, (line) => line.qtyOrdered),
+          })}
         />
       )}
       {status === 'closed' && <Notice tone="info" message={t('orders.purchase.closedNotice')} />}

@@ -6,7 +6,6 @@ import {
   type Supplier,
 } from '@spineout/logic';
 import Ban from 'lucide-react-native/icons/ban';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PackageX from 'lucide-react-native/icons/package-x';
 import Share from 'lucide-react-native/icons/share';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -14,14 +13,15 @@ import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, ConfirmSheet, IconButton, MenuSheet, useSheet } from '@/components';
+import { BottomSheet, useSheet } from '@/components';
 import { useAction } from '@/features/errors/useAction';
+import { ConfirmMutationSheet } from '@/features/orders/ConfirmMutationSheet';
+import { MoreActionsButton } from '@/features/orders/MoreActionsButton';
 import { OptionalTextForm } from '@/features/orders/OptionalTextForm';
 import { useAccount } from '@/features/session/AccountContext';
 import { useSession } from '@/features/session/SessionContext';
 import { SupplierPickerSheet } from '@/features/suppliers/SupplierPickerSheet';
 import { CloseOrderSheet } from './CloseOrderSheet';
-import { formatOrderName } from './purchase-order-display';
 import { buildPurchaseOrderUpdate } from './purchase-order-mutations';
 import type { PurchaseOrderDetail } from './purchase-order-queries';
 import { ShareOrderSheet } from './ShareOrderSheet';
@@ -31,7 +31,6 @@ export function PurchaseOrderMenu({ order }: { order: PurchaseOrderDetail }): Re
   const { t } = useTranslation();
   const { member, isReadOnly } = useAccount();
   const { executeMutations } = useSession();
-  const menu = useSheet();
   const shareSheet = useSheet();
   const noteSheet = useSheet();
   const supplierSheet = useSheet();
@@ -40,10 +39,9 @@ export function PurchaseOrderMenu({ order }: { order: PurchaseOrderDetail }): Re
   const changeSupplier = useAction(({ id }: Supplier) =>
     executeMutations([buildPurchaseOrderUpdate(order, { supplierId: id })]),
   );
-  const changeStatus = useAction((status: PurchaseOrderStatus) => {
-    cancelSheet.close();
-    return executeMutations([buildPurchaseOrderUpdate(order, { status })]);
-  });
+  const returnToDraft = useAction(() =>
+    executeMutations([buildPurchaseOrderUpdate(order, { status: 'draft' })]),
+  );
 
   const isEditable = isPurchaseOrderEditable(order.status) && !isReadOnly;
   const canChangeTo = (status: PurchaseOrderStatus): boolean =>
@@ -56,10 +54,8 @@ export function PurchaseOrderMenu({ order }: { order: PurchaseOrderDetail }): Re
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={menu.open} />
-      <MenuSheet
-        {...menu.props}
-        title={formatOrderName(t, order.number)}
+      <MoreActionsButton
+        title={order.supplier.name}
         actions={[
           { label: t('orders.purchase.share.title'), icon: Share, onPress: shareSheet.open },
           {
@@ -78,7 +74,7 @@ export function PurchaseOrderMenu({ order }: { order: PurchaseOrderDetail }): Re
             label: t('orders.purchase.returnToDraft'),
             icon: Undo2,
             isHidden: !canChangeTo('draft'),
-            onPress: () => changeStatus.run('draft'),
+            onPress: returnToDraft.run,
           },
           {
             label: t('orders.purchase.close.action'),
@@ -111,14 +107,14 @@ export function PurchaseOrderMenu({ order }: { order: PurchaseOrderDetail }): Re
         onSelect={changeSupplier.run}
       />
       <CloseOrderSheet {...closeSheet.props} order={order} />
-      <ConfirmSheet
+      <ConfirmMutationSheet
         {...cancelSheet.props}
         title={t('orders.cancelTitle')}
         message={t('orders.purchase.cancelMessage')}
         confirmLabel={t('orders.cancel')}
         cancelLabel={t('orders.keep')}
         isDestructive
-        onConfirm={() => changeStatus.run('cancelled')}
+        buildMutation={() => buildPurchaseOrderUpdate(order, { status: 'cancelled' })}
       />
     </>
   );

@@ -3,11 +3,11 @@ import {
   type PurchaseLine,
   type PurchaseOrder,
   type PurchaseOrderStatus,
-  type Supplier,
 } from '@spineout/logic';
 import { addDays } from 'date-fns/addDays';
 import type { TFunction } from 'i18next';
 import type { PillTone } from '@/components';
+import { joinDetails } from '@/features/format/join-details';
 
 export const PURCHASE_STATUS_TONES: Record<PurchaseOrderStatus, PillTone> = {
   draft: 'neutral',
@@ -26,6 +26,14 @@ export function formatOrderName(t: TFunction, number: number | null): string {
     : t('orders.purchase.numbered', { number });
 }
 
+/** Returns a text such as "Order 3 · Submitted". */
+export function formatOrderStatus(
+  t: TFunction,
+  { number, status }: Pick<PurchaseOrder, 'number' | 'status'>,
+): string {
+  return joinDetails(formatOrderName(t, number), t(`orders.purchase.statuses.${status}`));
+}
+
 /** A product has several lines if some of its copies are for customers. */
 export function countTitles(lines: readonly PurchaseLine[]): number {
   return new Set(lines.map((line) => line.productId)).size;
@@ -33,8 +41,8 @@ export function countTitles(lines: readonly PurchaseLine[]): number {
 
 /** Returns the timestamp of the expected delivery, or null if none is outstanding. */
 export function getExpectedDeliveryTime(
-  { status, sentAt }: PurchaseOrder,
-  { leadDays }: Supplier,
+  { status, sentAt }: Pick<PurchaseOrder, 'status' | 'sentAt'>,
+  leadDays: number,
 ): string | null {
   if (!isAwaitingDelivery(status) || sentAt === null) return null;
   return addDays(sentAt, leadDays).toISOString();

@@ -81,7 +81,7 @@ export async function buildPurchaseAdditions(
     );
     mutations.push(
       line
-        ? buildPurchaseLineUpdate(line, { qtyOrdered: line.qtyOrdered + qty })
+        ? buildPurchaseLineUpdate(line, { qtyOrdered: clampLineQty(line.qtyOrdered + qty) })
         : buildLineInsert({
             poId: order.id,
             productId: product.id,

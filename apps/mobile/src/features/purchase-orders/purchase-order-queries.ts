@@ -5,7 +5,7 @@ import { IN_JSON_ARRAY, selectAll } from '@/database/sql';
 import { LINE_PRODUCT_COLUMNS, type LineProduct } from '@/features/orders/line-product';
 import { filterOrders, type OrderSearch } from '@/features/orders/order-search';
 
-export type PurchaseLineDetail = PurchaseLine & LineProduct;
+export type PurchaseLineDetail = PurchaseLine & LineProduct & { customerLabel: string | null };
 
 export interface PurchaseOrderDetail extends PurchaseOrder {
   supplier: Supplier;
@@ -21,6 +21,7 @@ export const PURCHASE_ORDER_TABLES: LocalTableName[] = [
   'purchase_lines',
   'suppliers',
   'products',
+  'customer_orders',
 ];
 
 /** The SQL list of the statuses in which no further copies are expected. */
@@ -57,6 +58,19 @@ export async function searchPurchaseOrders(
   return attachDetails(executor, matchingOrders.slice(0, limit));
 }
 
+export async function findLatestDraftId(
+  executor: SqlExecutor,
+  supplierId: string,
+): Promise<string | null> {
+  const [draft] = await selectRows(
+    executor,
+    'purchase_orders',
+    "WHERE supplierId = ? AND status = 'draft' ORDER BY createdAt DESC LIMIT 1",
+    [supplierId],
+  );
+  return draft?.id ?? null;
+}
+
 export function listDeliveries(executor: SqlExecutor, orderId: string): Promise<DeliverySummary[]> {
   return selectAll(
     executor,
@@ -74,8 +88,10 @@ async function attachDetails(
   const suppliers = await selectRows(executor, 'suppliers');
   const lines = await selectAll<PurchaseLineDetail>(
     executor,
-    `SELECT line.*, ${LINE_PRODUCT_COLUMNS}
+    `SELECT line.*, ${LINE_PRODUCT_COLUMNS}, customerLabel
      FROM purchase_lines AS line JOIN products AS product ON product.id = line.productId
+     LEFT JOIN customer_order_lines AS link ON link.id = line.customerOrderLineId
+     LEFT JOIN customer_orders ON customer_orders.id = link.orderId
      WHERE line.poId ${IN_JSON_ARRAY} ORDER BY line.createdAt, line.id`,
     [JSON.stringify(orders.map((order) => order.id))],
   );

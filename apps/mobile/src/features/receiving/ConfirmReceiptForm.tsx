@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
-  Button,
   FilterChip,
   FilterChipRow,
   FormInput,
@@ -14,18 +13,26 @@ import {
   VStack,
 } from '@/components';
 import { useAction } from '@/features/errors/useAction';
+import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
 import { sumBy } from '@/features/orders/quantities';
 import { useSession } from '@/features/session/SessionContext';
 import { useSuppliers } from '@/features/suppliers/supplier-hooks';
-import { confirmReceipt, hasReceivableOrder } from './confirm-receipt';
+import { buildReceiptMutation, hasReceivableOrder } from './confirm-receipt';
+import type { CustomerHold } from './customer-holds';
 import { calculateExcessQty, type ReceiptDraft, sumDraftQuantities } from './receipt-draft';
+import { deleteDraftScans } from './receipt-scans';
+
+interface ConfirmReceiptFormProps {
+  draft: ReceiptDraft;
+  holds: CustomerHold[];
+}
 
 /** The content of the sheet that states what `draft` will do, and posts it. */
-export function ConfirmReceiptForm({ draft }: { draft: ReceiptDraft }): ReactNode {
+export function ConfirmReceiptForm({ draft, holds }: ConfirmReceiptFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const session = useSession();
+  const { database, executeMutations } = useSession();
   const form = useSchemaForm(z.object({ invoiceNumber: nullableTextSchema }), {
     invoiceNumber: '',
   });
@@ -33,18 +40,19 @@ export function ConfirmReceiptForm({ draft }: { draft: ReceiptDraft }): ReactNod
   const [supplierId, setSupplierId] = useState(draft.order?.supplierId ?? null);
   const hasOrder = hasReceivableOrder(draft);
   const excessQty = hasOrder ? sumBy(draft.lines, calculateExcessQty) : 0;
-  const { scannedQty, remainingQty } = sumDraftQuantities(draft);
+  const quantities = sumDraftQuantities(draft);
+  const remainingQty = hasOrder ? quantities.remainingQty : 0;
 
   const confirm = useAction(
     form.handleSubmit(async ({ invoiceNumber }) => {
-      const readyOrderIds = await confirmReceipt(session, draft, { invoiceNumber, supplierId });
-      navigation.dispatch(
-        StackActions.replace('ReceiptResult', {
-          receiptId: draft.firstScan?.receiptId,
-          receivedQty: scannedQty,
-          readyOrderIds,
-        }),
-      );
+      const receipt = buildReceiptMutation(draft, { invoiceNumber, supplierId });
+      if (!receipt) return;
+      await executeMutations([receipt]);
+      const receiptId = receipt.payload.id;
+      const result = { receiptId, receivedQty: quantities.scannedQty, remainingQty, holds };
+      navigation.dispatch(StackActions.replace('ReceiptResult', result));
+      // Queries ignore the scans of a stored receipt, so the result need not wait for this.
+      await deleteDraftScans(database, draft.orderId);
     }),
     'inline',
   );
@@ -60,7 +68,7 @@ export function ConfirmReceiptForm({ draft }: { draft: ReceiptDraft }): ReactNod
       {excessQty > 0 && (
         <Notice tone="warning" message={t('orders.receiving.overReceipt', { count: excessQty })} />
       )}
-      {hasOrder && remainingQty > 0 && (
+      {remainingQty > 0 && (
         <Text color="textSecondary">
           {t('orders.receiving.remaining', { count: remainingQty })}
         </Text>
@@ -87,11 +95,9 @@ export function ConfirmReceiptForm({ draft }: { draft: ReceiptDraft }): ReactNod
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {confirm.errorMessage !== null && <Notice tone="error" message={confirm.errorMessage} />}
-      <Button
+      <SubmitButton
         label={t(excessQty > 0 ? 'orders.receiving.postWithExtras' : 'orders.receiving.post')}
-        isBusy={confirm.isBusy}
-        onPress={confirm.run}
+        action={confirm}
       />
     </>
   );

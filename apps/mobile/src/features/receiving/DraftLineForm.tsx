@@ -2,10 +2,11 @@ import { MAX_LINE_QTY, stockQtySchema } from '@spineout/logic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, FormInput } from '@/components';
+import { FormInput } from '@/components';
 import { useAction } from '@/features/errors/useAction';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { QuantityInput } from '@/features/forms/QuantityInput';
+import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useInputSchemas } from '@/features/forms/useInputSchemas';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
 import { ProductHeading } from '@/features/products/ProductHeading';
@@ -26,7 +27,10 @@ export function DraftLineForm({ line, onSave }: DraftLineFormProps): ReactNode {
     z.object({ qty: createInteger(stockQtySchema.max(MAX_LINE_QTY)), unitCost: price }),
     { qty: String(line.scannedQty), unitCost: formatMoneyInput(line.unitCost) },
   );
-  const save = useAction(form.handleSubmit(({ qty, unitCost }) => onSave(qty, unitCost)));
+  const save = useAction(
+    form.handleSubmit(({ qty, unitCost }) => onSave(qty, unitCost)),
+    'inline',
+  );
   return (
     <>
       <ProductHeading product={line} details={null} />
@@ -38,7 +42,7 @@ export function DraftLineForm({ line, onSave }: DraftLineFormProps): ReactNode {
         unit={currency}
         inputMode="decimal"
       />
-      <Button label={t('orders.lines.save')} isBusy={save.isBusy} onPress={save.run} />
+      <SubmitButton label={t('orders.lines.save')} action={save} />
     </>
   );
 }

@@ -1,12 +1,12 @@
 import { MAX_LINE_QTY } from '@spineout/logic';
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProgressTrack, Stepper, Text, VStack } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { LineRow } from '@/features/orders/LineRow';
 import { type CustomerHold, formatHolds } from './customer-holds';
-import { calculateRemainingQty, type DraftLine } from './receipt-draft';
+import { describeLineStatus } from './line-status';
+import type { DraftLine } from './receipt-draft';
 
 interface DraftLineRowProps {
   line: DraftLine;
@@ -14,29 +14,6 @@ interface DraftLineRowProps {
   hasOrder: boolean;
   onStep: (delta: number) => void;
   onPress: () => void;
-}
-
-interface LineStatus {
-  text: string;
-  color: 'textSecondary' | 'success' | 'warning';
-}
-
-export function describeLineStatus(t: TFunction, line: DraftLine, hasOrder: boolean): LineStatus {
-  const remainingQty = calculateRemainingQty(line);
-  if (!hasOrder) {
-    return { text: t('common.copyCount', { count: line.scannedQty }), color: 'textSecondary' };
-  }
-  if (line.purchaseLineId === null) {
-    return { text: t('orders.receiving.notOrdered'), color: 'warning' };
-  }
-  if (remainingQty < 0) {
-    return { text: t('orders.receiving.extraCount', { count: -remainingQty }), color: 'warning' };
-  }
-  if (remainingQty === 0) return { text: t('orders.receiving.complete'), color: 'success' };
-  return {
-    text: t('orders.receiving.toComeCount', { count: remainingQty }),
-    color: 'textSecondary',
-  };
 }
 
 export function DraftLineRow({

@@ -13,21 +13,16 @@ import {
 import { useAction } from '@/features/errors/useAction';
 import { useErrorToast } from '@/features/errors/useErrorToast';
 import { useFormatters } from '@/features/format/FormattersProvider';
-import { joinDetails } from '@/features/format/join-details';
 import { LineList } from '@/features/orders/LineList';
-import { LineScanner, type ScanNotice } from '@/features/orders/LineScanner';
+import { LineScanner } from '@/features/orders/LineScanner';
 import { useSession } from '@/features/session/SessionContext';
 import { useIsShortWindow } from '@/theme';
 import { ConfirmReceiptForm } from './ConfirmReceiptForm';
-import { type CustomerHold, formatHolds, selectLineHolds } from './customer-holds';
+import { type CustomerHold, selectLineHolds } from './customer-holds';
 import { DraftLineForm } from './DraftLineForm';
-import { describeLineStatus, DraftLineRow } from './DraftLineRow';
-import {
-  calculateRemainingQty,
-  type DraftLine,
-  type ReceiptDraft,
-  sumDraftQuantities,
-} from './receipt-draft';
+import { DraftLineRow } from './DraftLineRow';
+import { describeScannedProduct } from './line-status';
+import { type DraftLine, type ReceiptDraft, sumDraftQuantities } from './receipt-draft';
 import {
   createAllArrivedAction,
   createEditAction,
@@ -59,23 +54,6 @@ export function ReceiptEditor({ draft, holds }: ReceiptEditorProps): ReactNode {
     recordDraftAction(session, orderId, action);
   const markAllArrived = useAction(() => recordAction(createAllArrivedAction()));
 
-  function describeProduct(productId: string): ScanNotice | null {
-    const productLines = lines.filter((line) => line.productId === productId);
-    const line =
-      productLines.find((candidate) => calculateRemainingQty(candidate) !== 0) ?? productLines[0];
-    if (!line || productLines.every((candidate) => candidate.scannedQty === 0)) return null;
-
-    const productHolds = holds.filter((hold) => hold.productId === productId);
-    if (productHolds.length > 0) {
-      return { tone: 'warning', message: joinDetails(line.title, formatHolds(t, productHolds)) };
-    }
-    const { text, color } = describeLineStatus(t, line, hasOrder);
-    return {
-      tone: color === 'warning' ? 'warning' : 'success',
-      message: joinDetails(line.title, text),
-    };
-  }
-
   async function saveLine(lineId: string, qty: number, unitCost: number): Promise<void> {
     await recordAction(createEditAction(lineId, qty, unitCost));
     setEditedLine(null);
@@ -95,7 +73,7 @@ export function ReceiptEditor({ draft, holds }: ReceiptEditorProps): ReactNode {
     <>
       <LineScanner
         onProduct={(product) => recordAction(createScanAction(product.id))}
-        describeProduct={describeProduct}
+        describeProduct={(productId) => describeScannedProduct(t, draft, holds, productId)}
       />
       <LineList
         lines={lines}
@@ -145,7 +123,7 @@ export function ReceiptEditor({ draft, holds }: ReceiptEditorProps): ReactNode {
         {...confirmSheet.props}
         title={t('orders.receiving.confirmTitle', { count: scannedQty })}
       >
-        <ConfirmReceiptForm draft={draft} />
+        <ConfirmReceiptForm draft={draft} holds={holds} />
       </BottomSheet>
       <BottomSheet
         isOpen={editedLine !== null}

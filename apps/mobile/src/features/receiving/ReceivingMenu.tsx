@@ -1,11 +1,11 @@
 import type { Product } from '@spineout/logic';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, IconButton, MenuSheet, useSheet } from '@/components';
+import { ConfirmSheet, useSheet } from '@/components';
 import { useAction } from '@/features/errors/useAction';
+import { MoreActionsButton } from '@/features/orders/MoreActionsButton';
 import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
 import { useSession } from '@/features/session/SessionContext';
 import type { ReceiptDraft } from './receipt-draft';
@@ -14,7 +14,6 @@ import { createScanAction, deleteDraftScans, recordDraftAction } from './receipt
 export function ReceivingMenu({ draft }: { draft: ReceiptDraft }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const menu = useSheet();
   const searchSheet = useSheet();
   const discardSheet = useSheet();
   const addProduct = useAction((product: Product) =>
@@ -27,9 +26,7 @@ export function ReceivingMenu({ draft }: { draft: ReceiptDraft }): ReactNode {
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={menu.open} />
-      <MenuSheet
-        {...menu.props}
+      <MoreActionsButton
         title={t('orders.receiving.title')}
         actions={[
           { label: t('orders.receiving.addBySearch'), icon: Search, onPress: searchSheet.open },

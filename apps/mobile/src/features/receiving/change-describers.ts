@@ -1,5 +1,6 @@
 import type { OutboxItem } from '@spineout/logic';
 import PackageCheck from 'lucide-react-native/icons/package-check';
+import { sumBy } from '@/features/orders/quantities';
 import { describePurchaseOrder } from '@/features/purchase-orders/change-describers';
 import type {
   DescriptionContext,
@@ -26,7 +27,7 @@ export const receiptItemDescribers = {
   'receipts.insert': {
     async describeItems(context, [item], errorCode) {
       const { poId, lines } = item.payload;
-      const count = lines.reduce((sum, line) => sum + line.qty, 0);
+      const count = sumBy(lines, (line) => line.qty);
       const order = poId ? await describePurchaseOrder(context, poId) : null;
       return {
         icon: PackageCheck,

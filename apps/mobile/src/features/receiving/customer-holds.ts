@@ -1,4 +1,10 @@
-import { type Actor, applyOutboxItems, type CustomerOrderLine, UnitOfWork } from '@spineout/logic';
+import {
+  applyOutboxItems,
+  requireRow,
+  UnitOfWork,
+  type Actor,
+  type CustomerOrderLine,
+} from '@spineout/logic';
 import type { TFunction } from 'i18next';
 import { v7 as uuidV7 } from 'uuid';
 import type { SqlExecutor } from '@/database/local-database';
@@ -10,9 +16,13 @@ import type { DraftLine, ReceiptDraft } from './receipt-draft';
 
 export interface CustomerHold {
   productId: string;
+  title: string;
+  orderId: string;
   customerOrderLineId: string;
   customerLabel: string;
   qty: number;
+  /** True if the receipt completes the customer's order. */
+  isOrderReady: boolean;
 }
 
 /** Returns the reservations that confirming `draft` would add, by a dry run of the handler. */
@@ -34,15 +44,26 @@ export async function previewCustomerHolds(
 
   const unitOfWork = new UnitOfWork(createRowReader(executor));
   const now = draft.firstScan.scannedAt;
-  await applyOutboxItems({ unitOfWork, actor, now }, [
-    { ...mutation, id: uuidV7(), createdAt: now },
-  ]);
+  const context = { unitOfWork, actor, now };
+  await applyOutboxItems(context, [{ ...mutation, id: uuidV7(), createdAt: now }]);
+  const waitingLineIds = waitingLines.map((line) => line.id);
+  await unitOfWork.preloadRows('customer_order_lines', 'id', waitingLineIds);
 
   const holds: CustomerHold[] = [];
-  for (const { id, productId, customerLabel, reserved } of waitingLines) {
-    const updatedLine = await unitOfWork.findRow('customer_order_lines', id);
-    const qty = (updatedLine?.reserved ?? 0) - reserved;
-    if (qty > 0) holds.push({ productId, customerOrderLineId: id, customerLabel, qty });
+  for (const { id, productId, orderId, customerLabel, reserved } of waitingLines) {
+    const qty = (await requireRow(context, 'customer_order_lines', id)).reserved - reserved;
+    if (qty <= 0) continue;
+    const { title } = await requireRow(context, 'products', productId);
+    const isOrderReady = (await requireRow(context, 'customer_orders', orderId)).status === 'ready';
+    holds.push({
+      productId,
+      title,
+      orderId,
+      customerOrderLineId: id,
+      customerLabel,
+      qty,
+      isOrderReady,
+    });
   }
   return holds;
 }

@@ -48,7 +48,6 @@ export const RECEIPT_DRAFT_TABLES: LocalTableName[] = [
   ...PURCHASE_ORDER_TABLES,
   'receipt_scans',
   'receipts',
-  'customer_orders',
   'customer_order_lines',
 ];
 

@@ -1,11 +1,9 @@
-import type { Mutation, OutboxItem } from '@spineout/logic';
+import type { OutboxItem } from '@spineout/logic';
 import { v7 as uuidV7 } from 'uuid';
 import type { SqlExecutor } from '@/database/local-database';
 import { findProductById } from '@/features/products/product-queries';
 import { findPurchaseOrder } from '@/features/purchase-orders/purchase-order-queries';
-import { hasReceivableOrder } from './confirm-receipt';
-
-type ReceiptInsert = Extract<Mutation, { table: 'receipts' }>;
+import { hasReceivableOrder, type ReceiptInsert } from './confirm-receipt';
 
 /**
  * Receives a rejected receipt's copies again: on top of its order's other receipts, or without an

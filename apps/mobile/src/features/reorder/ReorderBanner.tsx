@@ -8,14 +8,13 @@ import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
 import { sumBy } from '@/features/orders/quantities';
 import { createThemedStyles, radii, spacing } from '@/theme';
-import { useSuggestionGroups } from './reorder-hooks';
+import type { SuggestionGroup } from './reorder-queries';
 
-export function ReorderBanner(): ReactNode {
+export function ReorderBanner({ groups }: { groups: SuggestionGroup[] }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
-  const { data: groups = [] } = useSuggestionGroups(null);
   if (groups.length === 0) return null;
 
   const suggestions = groups.flatMap((group) => group.suggestions);
@@ -43,7 +42,7 @@ export function ReorderBanner(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   banner: {
     ...groupRowStyle,
-    marginBottom: spacing.sm,
+    marginTop: spacing.sm,
     borderRadius: radii.group,
     backgroundColor: colors.accentTonal,
   },

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stepper, Text } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
-import { joinDetails } from '@/features/format/join-details';
 import { LineRow } from '@/features/orders/LineRow';
 import type { Suggestion } from './reorder-queries';
 
@@ -19,6 +18,8 @@ export function SuggestionRow({ suggestion, qty, onStep, onPress }: SuggestionRo
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
   const { title, onOrderQty, uncoveredQty } = suggestion;
+  // Customers receive the copies that are already on order first.
+  const customerQty = uncoveredQty - onOrderQty;
   return (
     <LineRow
       product={suggestion}
@@ -34,14 +35,16 @@ export function SuggestionRow({ suggestion, qty, onStep, onPress }: SuggestionRo
       }
     >
       <Text variant="secondary" color="textSecondary">
-        {joinDetails(
-          formatReason(t, suggestion),
-          onOrderQty > 0 && t('reorder.onOrder', { qty: onOrderQty }),
-        )}
+        {formatReason(t, suggestion)}
       </Text>
-      {uncoveredQty > 0 && (
+      {onOrderQty > 0 && (
+        <Text variant="secondary" color="textSecondary">
+          {t('reorder.onOrder', { qty: onOrderQty })}
+        </Text>
+      )}
+      {customerQty > 0 && (
         <Text variant="secondary" color="accentText">
-          {t('reorder.forCustomers', { qty: uncoveredQty })}
+          {t('reorder.forCustomers', { qty: customerQty })}
         </Text>
       )}
       {qty === 0 && (

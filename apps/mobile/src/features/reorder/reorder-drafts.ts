@@ -11,6 +11,7 @@ import {
   buildPurchaseAdditions,
   type PurchaseRequest,
 } from '@/features/purchase-orders/purchase-order-mutations';
+import { findLatestDraftId } from '@/features/purchase-orders/purchase-order-queries';
 import type { Suggestion, SuggestionGroup } from './reorder-queries';
 
 /** The quantities that the user changed, by product id. 0 skips the product. */
@@ -27,13 +28,13 @@ export function selectSuggestions(
     .filter(({ qty }) => qty > 0);
 }
 
-/** Builds one draft per supplier that has a selected suggestion. */
+/** Adds the selected suggestions to each supplier's latest draft, or else to a new one. */
 export async function buildReorderDrafts(
   executor: SqlExecutor,
   groups: SuggestionGroup[],
   overrides: QtyOverrides,
 ): Promise<Mutation[]> {
-  const drafts: Mutation[][] = [];
+  const mutationLists: Mutation[][] = [];
   for (const group of groups) {
     const requests: PurchaseRequest[] = [];
     for (const suggestion of selectSuggestions(group, overrides)) {
@@ -41,11 +42,12 @@ export async function buildReorderDrafts(
     }
     if (!group.supplier || requests.length === 0) continue;
 
-    const order = { id: uuidV7(), supplier: group.supplier };
-    const lineInserts = await buildPurchaseAdditions(executor, order, requests);
-    drafts.push([buildDraftInsert(order.id, order.supplier.id), ...lineInserts]);
+    const draftId = await findLatestDraftId(executor, group.supplier.id);
+    const order = { id: draftId ?? uuidV7(), supplier: group.supplier };
+    if (draftId === null) mutationLists.push([buildDraftInsert(order.id, order.supplier.id)]);
+    mutationLists.push(await buildPurchaseAdditions(executor, order, requests));
   }
-  return drafts.flat();
+  return mutationLists.flat();
 }
 
 /** Links `qty` to uncovered customer lines, oldest order first. The rest is for the shelf. */

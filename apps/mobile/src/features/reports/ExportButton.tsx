@@ -20,7 +20,7 @@ export function ExportButton<Data>({
   const { t } = useTranslation();
   const { currency } = useAccount().store;
   const shareCsv = useShareCsv();
-  if (data === undefined) return null;
+  if (data === undefined || (Array.isArray(data) && data.length === 0)) return null;
   return (
     <IconButton
       icon={Share}

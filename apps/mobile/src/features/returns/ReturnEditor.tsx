@@ -8,12 +8,12 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, GroupRow, IconTile, Notice, RowGroup, VStack } from '@/components';
-import { joinDetails } from '@/features/format/join-details';
 import { AddLineButtons } from '@/features/orders/AddLineButtons';
 import { groupBy } from '@/features/orders/group-by';
 import { GroupedLineList } from '@/features/orders/GroupedLineList';
 import { LineForm } from '@/features/orders/LineForm';
-import { LineScanner, type ScanNotice } from '@/features/orders/LineScanner';
+import { LineScanner } from '@/features/orders/LineScanner';
+import type { ScanResult } from '@/features/orders/ScanResultRow';
 import { StopScanningFooter } from '@/features/orders/StopScanningFooter';
 import { useLineEditor } from '@/features/orders/useLineEditor';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
@@ -47,20 +47,15 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
     );
   }
 
-  function describeProduct(productId: string): ScanNotice | null {
+  function describeProduct(productId: string): ScanResult | null {
     const line = lines.find((candidate) => candidate.productId === productId);
     if (!line) return null;
+    const { title, qty } = line;
     if (!unavailableIds.includes(productId)) {
-      return {
-        tone: 'success',
-        message: t('returns.scanned', { title: line.title, qty: line.qty }),
-      };
+      return { tone: 'success', title, details: t('returns.scanned', { qty }) };
     }
     const count = Math.max(0, calculateAvailableQty(line));
-    return {
-      tone: 'warning',
-      message: joinDetails(line.title, t('returns.exceedsAvailable', { count })),
-    };
+    return { tone: 'warning', title, details: t('returns.exceedsAvailable', { count }) };
   }
 
   async function saveLine(line: ReturnLineDetail, { qty, unitPrice }: PricedLine): Promise<void> {
@@ -91,6 +86,9 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
             {!isScanning && unavailableIds.length > 0 && (
               <Notice tone="warning" message={t('returns.unavailableNotice')} />
             )}
+            {isEditable && !isScanning && (
+              <AddLineButtons onScan={editor.startScanning} onProduct={addProduct} />
+            )}
             {lines.length === 0 && (
               <RowGroup>
                 <GroupRow
@@ -99,9 +97,6 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
                   leading={<IconTile icon={ScanBarcode} />}
                 />
               </RowGroup>
-            )}
-            {isEditable && !isScanning && (
-              <AddLineButtons onScan={editor.startScanning} onProduct={addProduct} />
             )}
           </VStack>
         }

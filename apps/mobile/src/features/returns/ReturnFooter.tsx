@@ -1,15 +1,15 @@
 import { calculateReturnCredit } from '@spineout/logic';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, ConfirmSheet, PageFooter, Text, useSheet } from '@/components';
-import { useAction } from '@/features/errors/useAction';
+import { Button, ButtonRow, PageFooter, useSheet } from '@/components';
+import { ShareButton } from '@/features/documents/ShareButton';
 import { useFormatters } from '@/features/format/FormattersProvider';
+import { ConfirmMutationSheet } from '@/features/orders/ConfirmMutationSheet';
+import { FooterMessage } from '@/features/orders/FooterMessage';
 import { sumBy } from '@/features/orders/quantities';
 import { useAccount } from '@/features/session/AccountContext';
-import { useSession } from '@/features/session/SessionContext';
-import { useShowToast } from '@/state/AppStoresContext';
-import { buildReturnConfirmation, buildReturnUpdate } from './return-mutations';
+import { MarkCreditedButton } from './MarkCreditedButton';
+import { buildReturnConfirmation } from './return-mutations';
 import type { ReturnDetail } from './return-queries';
 import { ShareReturnSheet } from './ShareReturnSheet';
 
@@ -31,9 +31,7 @@ export function ReturnFooter({ supplierReturn, canConfirm }: ReturnFooterProps):
         {isAdmin ? (
           <ConfirmReturnButton supplierReturn={supplierReturn} canConfirm={canConfirm} />
         ) : (
-          <Text color="textSecondary" align="center">
-            {t('returns.waitingForAdmin')}
-          </Text>
+          <FooterMessage message={t('returns.waitingForAdmin')} />
         )}
       </PageFooter>
     );
@@ -42,12 +40,7 @@ export function ReturnFooter({ supplierReturn, canConfirm }: ReturnFooterProps):
   return (
     <PageFooter>
       <ButtonRow>
-        <Button
-          variant="secondary"
-          icon={Share}
-          label={t('orders.purchase.share.action')}
-          onPress={shareSheet.open}
-        />
+        <ShareButton onPress={shareSheet.open} />
         {isAdmin && <MarkCreditedButton supplierReturn={supplierReturn} />}
       </ButtonRow>
       <ShareReturnSheet {...shareSheet.props} supplierReturn={supplierReturn} />
@@ -57,55 +50,24 @@ export function ReturnFooter({ supplierReturn, canConfirm }: ReturnFooterProps):
 
 function ConfirmReturnButton({ supplierReturn, canConfirm }: ReturnFooterProps): ReactNode {
   const { t } = useTranslation();
-  const { executeMutations } = useSession();
   const { formatMoney } = useFormatters();
   const sheet = useSheet();
   const { id: returnId, supplier, lines } = supplierReturn;
-  const confirm = useAction(async () => {
-    await executeMutations([buildReturnConfirmation(returnId, lines)]);
-    sheet.close();
-  }, 'inline');
+  const count = sumBy(lines, (line) => line.qty);
 
   return (
     <>
       <Button label={t('returns.confirm')} isDisabled={!canConfirm} onPress={sheet.open} />
-      <ConfirmSheet
+      <ConfirmMutationSheet
         {...sheet.props}
-        title={t('returns.confirmTitle', { count: sumBy(lines, (line) => line.qty) })}
+        title={t('returns.confirmTitle')}
         message={t('returns.confirmMessage', {
           credit: formatMoney(calculateReturnCredit(lines)),
           supplier: supplier.name,
         })}
-        confirmLabel={t('returns.confirmAction')}
-        isBusy={confirm.isBusy}
-        errorMessage={confirm.errorMessage}
-        onConfirm={confirm.run}
+        confirmLabel={t('returns.confirmAction', { count })}
+        buildMutation={() => buildReturnConfirmation(returnId, lines)}
       />
     </>
-  );
-}
-
-function MarkCreditedButton({ supplierReturn }: { supplierReturn: ReturnDetail }): ReactNode {
-  const { t } = useTranslation();
-  const { executeMutations } = useSession();
-  const showToast = useShowToast();
-  const undo = useAction(() =>
-    executeMutations([
-      buildReturnUpdate({ ...supplierReturn, status: 'credited' }, { status: 'confirmed' }),
-    ]),
-  );
-  const markCredited = useAction(async () => {
-    await executeMutations([buildReturnUpdate(supplierReturn, { status: 'credited' })]);
-    showToast({
-      message: t('returns.markedCredited'),
-      action: { label: t('common.undo'), onPress: undo.run },
-    });
-  });
-  return (
-    <Button
-      label={t('returns.markCredited')}
-      isBusy={markCredited.isBusy}
-      onPress={markCredited.run}
-    />
   );
 }

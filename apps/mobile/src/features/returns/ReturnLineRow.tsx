@@ -41,8 +41,9 @@ export function ReturnLineRow({
     <LineRow
       product={line}
       onPress={onPress}
+      status={!isEditable && <Pill label={t('common.copyCount', { count: line.qty })} />}
       trailing={
-        isEditable ? (
+        isEditable && (
           <Stepper
             subject={line.title}
             valueText={formatCount(line.qty)}
@@ -50,8 +51,6 @@ export function ReturnLineRow({
             canIncrement={line.qty < availableQty}
             onStep={stepQty}
           />
-        ) : (
-          <Pill label={t('common.copyCount', { count: line.qty })} />
         )
       }
     >

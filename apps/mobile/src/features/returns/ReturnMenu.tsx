@@ -1,13 +1,14 @@
-import { nullableTextSchema, type SupplierReturnStatus } from '@spineout/logic';
+import { nullableTextSchema } from '@spineout/logic';
 import Ban from 'lucide-react-native/icons/ban';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Hash from 'lucide-react-native/icons/hash';
 import Share from 'lucide-react-native/icons/share';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, ConfirmSheet, IconButton, MenuSheet, useSheet } from '@/components';
+import { BottomSheet, useSheet } from '@/components';
 import { useAction } from '@/features/errors/useAction';
+import { ConfirmMutationSheet } from '@/features/orders/ConfirmMutationSheet';
+import { MoreActionsButton } from '@/features/orders/MoreActionsButton';
 import { OptionalTextForm } from '@/features/orders/OptionalTextForm';
 import { useAccount } from '@/features/session/AccountContext';
 import { useSession } from '@/features/session/SessionContext';
@@ -19,14 +20,12 @@ export function ReturnMenu({ supplierReturn }: { supplierReturn: ReturnDetail })
   const { t } = useTranslation();
   const { isAdmin, isReadOnly } = useAccount();
   const { executeMutations } = useSession();
-  const menu = useSheet();
   const shareSheet = useSheet();
   const referenceSheet = useSheet();
   const cancelSheet = useSheet();
-  const changeStatus = useAction((status: SupplierReturnStatus) => {
-    cancelSheet.close();
-    return executeMutations([buildReturnUpdate(supplierReturn, { status })]);
-  });
+  const markUncredited = useAction(() =>
+    executeMutations([buildReturnUpdate(supplierReturn, { status: 'confirmed' })]),
+  );
 
   async function saveReference(
     reference: string | null,
@@ -39,9 +38,7 @@ export function ReturnMenu({ supplierReturn }: { supplierReturn: ReturnDetail })
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={menu.open} />
-      <MenuSheet
-        {...menu.props}
+      <MoreActionsButton
         title={t('returns.detailTitle')}
         actions={[
           { label: t('returns.share'), icon: Share, onPress: shareSheet.open },
@@ -55,7 +52,7 @@ export function ReturnMenu({ supplierReturn }: { supplierReturn: ReturnDetail })
             label: t('returns.markUncredited'),
             icon: Undo2,
             isHidden: isReadOnly || !isAdmin || supplierReturn.status !== 'credited',
-            onPress: () => changeStatus.run('confirmed'),
+            onPress: markUncredited.run,
           },
           {
             label: t('returns.cancel'),
@@ -78,14 +75,14 @@ export function ReturnMenu({ supplierReturn }: { supplierReturn: ReturnDetail })
           onSave={saveReference}
         />
       </BottomSheet>
-      <ConfirmSheet
+      <ConfirmMutationSheet
         {...cancelSheet.props}
         title={t('returns.cancelTitle')}
         message={t('returns.cancelMessage')}
         confirmLabel={t('returns.cancel')}
         cancelLabel={t('returns.keep')}
         isDestructive
-        onConfirm={() => changeStatus.run('cancelled')}
+        buildMutation={() => buildReturnUpdate(supplierReturn, { status: 'cancelled' })}
       />
     </>
   );

@@ -1,14 +1,11 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getResponseData } from '@/api/api-client';
 import { MenuSheet, type SheetProps } from '@/components';
 import { formatCsvDate } from '@/features/documents/csv-formats';
-import { useShareCsv, useSharePdf } from '@/features/documents/share-hooks';
-import { useDocumentOptions } from '@/features/documents/useDocumentOptions';
+import { useDocumentActions } from '@/features/documents/useDocumentActions';
 import { useAccount } from '@/features/session/AccountContext';
-import { formatReturnCsv } from './return-display';
+import { formatReturnCsv } from './return-csv';
 import type { ReturnDetail } from './return-queries';
 
 export function ShareReturnSheet({
@@ -18,37 +15,18 @@ export function ShareReturnSheet({
   const { t } = useTranslation();
   const { currency } = useAccount().store;
   const { id, confirmedAt, createdAt } = supplierReturn;
-  const baseName = `return-${formatCsvDate(confirmedAt ?? createdAt)}`;
-  const documentOptions = useDocumentOptions();
-  const shareCsv = useShareCsv();
-  const sharePdf = useSharePdf(`${baseName}.pdf`, (api) =>
-    getResponseData(
-      api.GET('/supplier-returns/{id}/pdf', {
-        params: { path: { id }, query: documentOptions },
-        parseAs: 'arrayBuffer',
-      }),
-    ),
-  );
+  const actions = useDocumentActions({
+    baseName: `return-${formatCsvDate(confirmedAt ?? createdAt)}`,
+    downloadPdf: (api, query) =>
+      getResponseData(
+        api.GET('/supplier-returns/{id}/pdf', {
+          params: { path: { id }, query },
+          parseAs: 'arrayBuffer',
+        }),
+      ),
+    formatCsv: () => formatReturnCsv(t, supplierReturn, currency),
+    csvDescription: t('returns.csvHint'),
+  });
 
-  return (
-    <MenuSheet
-      {...sheetProps}
-      title={t('returns.share')}
-      actions={[
-        {
-          label: t('orders.purchase.share.pdf'),
-          description: t('orders.purchase.share.pdfHint'),
-          icon: FileText,
-          onPress: sharePdf.run,
-        },
-        {
-          label: t('orders.purchase.share.csv'),
-          description: t('returns.csvHint'),
-          icon: FileSpreadsheet,
-          onPress: () =>
-            shareCsv.run(`${baseName}.csv`, formatReturnCsv(t, supplierReturn, currency)),
-        },
-      ]}
-    />
-  );
+  return <MenuSheet {...sheetProps} title={t('returns.share')} actions={actions} />;
 }

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { FormInput } from '@/components';
 import type { SupplierForm } from './useSupplierForm';
 
-export function SupplierFields({ form }: { form: SupplierForm }): ReactNode {
+interface SupplierFieldsProps {
+  form: SupplierForm;
+  hasContactFields?: boolean;
+}
+
+export function SupplierFields({ form, hasContactFields }: SupplierFieldsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -17,33 +22,37 @@ export function SupplierFields({ form }: { form: SupplierForm }): ReactNode {
       <FormInput
         form={form}
         name="leadDays"
-        nextName="accountNumber"
+        nextName="discountRate"
         label={t('orders.suppliers.fields.leadDays')}
         inputMode="numeric"
       />
       <FormInput
         form={form}
-        name="accountNumber"
-        nextName="discountRate"
-        label={t('orders.suppliers.fields.accountNumber')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <FormInput
-        form={form}
         name="discountRate"
-        nextName="contactNote"
+        nextName={hasContactFields ? 'accountNumber' : undefined}
         label={t('orders.suppliers.fields.discountRate')}
         hint={t('orders.suppliers.discountHint')}
         unit="%"
         inputMode="decimal"
       />
-      <FormInput
-        form={form}
-        name="contactNote"
-        label={t('orders.suppliers.fields.contactNote')}
-        multiline
-      />
+      {hasContactFields && (
+        <>
+          <FormInput
+            form={form}
+            name="accountNumber"
+            nextName="contactNote"
+            label={t('orders.suppliers.fields.accountNumber')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <FormInput
+            form={form}
+            name="contactNote"
+            label={t('orders.suppliers.fields.contactNote')}
+            multiline
+          />
+        </>
+      )}
     </>
   );
 }

@@ -7,28 +7,34 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, GroupRow, IconTile, RowGroup, useSheet } from '@/components';
 import { useAction } from '@/features/errors/useAction';
 import { useSession } from '@/features/session/SessionContext';
+import { useShowToast } from '@/state/AppStoresContext';
 import { useIsSupplierReferenced } from './supplier-hooks';
 
 interface SupplierRemovalRowProps {
   supplier: Supplier;
-  onDone: () => void;
+  onDeleted: () => void;
 }
 
 /** Deletes a supplier that has no orders, and otherwise archives or restores it. */
-export function SupplierRemovalRow({ supplier, onDone }: SupplierRemovalRowProps): ReactNode {
+export function SupplierRemovalRow({ supplier, onDeleted }: SupplierRemovalRowProps): ReactNode {
   const { t } = useTranslation();
   const { executeMutations } = useSession();
   const isReferenced = useIsSupplierReferenced(supplier.id);
+  const showToast = useShowToast();
   const deleteSheet = useSheet();
   const { id, name, archived } = supplier;
   const toggleArchived = useAction(async () => {
     const payload = buildFieldUpdate(supplier, { archived: !archived });
     await executeMutations([{ table: 'suppliers', op: 'update', payload }]);
-    onDone();
+    showToast({
+      message: t(archived ? 'orders.suppliers.restoredToast' : 'orders.suppliers.archivedToast', {
+        name,
+      }),
+    });
   });
   const deleteSupplier = useAction(async () => {
     await executeMutations([{ table: 'suppliers', op: 'delete', payload: { id } }]);
-    onDone();
+    onDeleted();
   }, 'inline');
 
   if (isReferenced === undefined) return null;

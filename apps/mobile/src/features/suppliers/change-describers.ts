@@ -22,7 +22,7 @@ export async function describeSupplierField({
   executor,
   t,
 }: DescriptionContext): Promise<FieldDescription> {
-  const suppliers = await selectRows(executor, 'suppliers', '');
+  const suppliers = await selectRows(executor, 'suppliers');
   return {
     label: t('orders.suppliers.supplier'),
     formatValue: (id) =>

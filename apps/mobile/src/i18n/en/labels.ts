@@ -9,7 +9,7 @@ export const labels = {
   sheet: 'Label sheet',
   sheetNames: { A4: 'A4, {{qty}} labels', LETTER: 'US Letter, {{qty}} labels' },
   sheetDetails:
-    'Avery {{templateNumber}} · {{widthMm, number(maximumFractionDigits: 1)}} × {{heightMm, number}} mm',
+    'Avery {{templateNumber}} · {{widthMm, number(maximumFractionDigits: 1)}}\u00a0×\u00a0{{heightMm, number}}\u00a0mm',
   start: 'Start at',
   startHint: 'On a partly used sheet, tap the first label that is still there.',
   position: 'Row {{row}}, column {{column}}',

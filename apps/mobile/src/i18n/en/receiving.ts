@@ -41,5 +41,6 @@ export const receiving = {
   postWithExtras: 'Accept extra copies',
   done_one: '{{count, number}} copy added to stock',
   done_other: '{{count, number}} copies added to stock',
+  incompleteOrders: 'Hold until the rest arrives',
   readyOrders: 'Ready to collect',
 };

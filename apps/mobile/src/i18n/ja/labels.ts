@@ -7,7 +7,7 @@ export const labels = {
   sheet: 'ラベル用紙',
   sheetNames: { A4: 'A4・{{qty}}面', LETTER: 'レター・{{qty}}面' },
   sheetDetails:
-    'Avery {{templateNumber}}・{{widthMm, number(maximumFractionDigits: 1)}} × {{heightMm, number}} mm',
+    'Avery {{templateNumber}}・{{widthMm, number(maximumFractionDigits: 1)}}\u00a0×\u00a0{{heightMm, number}}\u00a0mm',
   start: '印刷開始位置',
   startHint: '使いかけの用紙では、残っている最初のラベルをタップしてください。',
   position: '{{row}}段目・{{column}}列目',

@@ -7,6 +7,9 @@ import {
   CustomerOrderForm,
   type CustomerOrderValues,
 } from '@/features/customer-orders/CustomerOrderForm';
+import { getProductByline } from '@/features/products/product-display';
+import { useProduct } from '@/features/products/product-hooks';
+import { ProductHeading } from '@/features/products/ProductHeading';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
 import type { ScreenProps } from '@/navigation/root-stack';
@@ -37,7 +40,14 @@ export function CustomerOrderCreateScreen({
         submitLabel={t('orders.customer.save')}
         saveValues={createOrder}
         onSaved={() => navigation.replace('CustomerOrder', { orderId })}
-      />
+      >
+        {productId !== undefined && <OrderedProduct productId={productId} />}
+      </CustomerOrderForm>
     </Page>
   );
+}
+
+function OrderedProduct({ productId }: { productId: string }): ReactNode {
+  const { data: product } = useProduct(productId);
+  return product && <ProductHeading product={product} details={getProductByline(product)} />;
 }

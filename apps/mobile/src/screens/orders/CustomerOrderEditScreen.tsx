@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { buildFieldUpdate, type CustomerOrder } from '@spineout/logic';
+import type { CustomerOrder } from '@spineout/logic';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, TopBar } from '@/components';
+import { buildCustomerOrderUpdate } from '@/features/customer-orders/customer-order-mutations';
 import { CustomerOrderForm } from '@/features/customer-orders/CustomerOrderForm';
 import { useCustomerOrder } from '@/features/customer-orders/useCustomerOrder';
 import { QueryContent } from '@/features/errors/QueryContent';
@@ -33,15 +34,7 @@ function DetailsForm({ order }: { order: CustomerOrder }): ReactNode {
     <CustomerOrderForm
       initialValues={initialOrder}
       submitLabel={t('common.saveChanges')}
-      saveValues={(values) =>
-        executeMutations([
-          {
-            table: 'customer_orders',
-            op: 'update',
-            payload: buildFieldUpdate(initialOrder, values),
-          },
-        ])
-      }
+      saveValues={(values) => executeMutations([buildCustomerOrderUpdate(initialOrder, values)])}
       onSaved={() => navigation.goBack()}
     />
   );

@@ -5,7 +5,7 @@ import { SegmentedControl, VStack } from '@/components';
 import { CustomerOrderList } from '@/features/customer-orders/CustomerOrderList';
 import { TabPage } from '@/features/home/TabPage';
 import { NewOrderButton } from '@/features/orders/NewOrderButton';
-import { useOrdersCaption } from '@/features/orders/useOrdersCaption';
+import { useOrdersCaption, type OrderSegment } from '@/features/orders/useOrdersCaption';
 import { PurchaseOrderList } from '@/features/purchase-orders/PurchaseOrderList';
 import { UnconfirmedScansNotice } from '@/features/receiving/UnconfirmedScansNotice';
 import { useAccount } from '@/features/session/AccountContext';
@@ -14,8 +14,8 @@ import { spacing } from '@/theme';
 export function OrdersScreen(): ReactNode {
   const { t } = useTranslation();
   const { isReadOnly } = useAccount();
-  const caption = useOrdersCaption();
-  const [segment, setSegment] = useState<'purchase' | 'customer'>('purchase');
+  const [segment, setSegment] = useState<OrderSegment>('purchase');
+  const caption = useOrdersCaption(segment);
   return (
     <TabPage
       title={t('common.tabs.Orders')}

@@ -1,23 +1,9 @@
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Tag from 'lucide-react-native/icons/tag';
-import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  EmptyState,
-  GroupRow,
-  IconTile,
-  Page,
-  PageScrollView,
-  RowGroup,
-  SectionHeader,
-  TopBar,
-  VStack,
-} from '@/components';
-import { selectRows } from '@/database/row-reader';
-import { IN_JSON_ARRAY } from '@/database/sql';
-import { useLocalQuery } from '@/features/session/useLocalQuery';
+import { Button, EmptyState, Page, PageScrollView, TopBar } from '@/components';
+import { HoldGroup } from '@/features/receiving/HoldGroup';
 import type { ScreenProps } from '@/navigation/root-stack';
 
 export function ReceiptResultScreen({
@@ -25,15 +11,7 @@ export function ReceiptResultScreen({
   navigation,
 }: ScreenProps<'ReceiptResult'>): ReactNode {
   const { t } = useTranslation();
-  const { receiptId, receivedQty, readyOrderIds } = route.params;
-  const { data: readyOrders = [] } = useLocalQuery({
-    queryKey: ['customerOrdersById', readyOrderIds],
-    tables: ['customer_orders'],
-    read: (executor) =>
-      selectRows(executor, 'customer_orders', `WHERE id ${IN_JSON_ARRAY} ORDER BY createdAt`, [
-        JSON.stringify(readyOrderIds),
-      ]),
-  });
+  const { receiptId, receivedQty, remainingQty, holds } = route.params;
 
   return (
     <Page>
@@ -45,6 +23,9 @@ export function ReceiptResultScreen({
           icon={PackageCheck}
           iconColor="success"
           title={t('orders.receiving.done', { count: receivedQty })}
+          message={
+            remainingQty > 0 ? t('orders.receiving.remaining', { count: remainingQty }) : undefined
+          }
         >
           <Button
             variant="secondary"
@@ -53,22 +34,14 @@ export function ReceiptResultScreen({
             onPress={() => navigation.navigate('Labels', { receiptId })}
           />
         </EmptyState>
-        {readyOrders.length > 0 && (
-          <VStack>
-            <SectionHeader title={t('orders.receiving.readyOrders')} />
-            <RowGroup>
-              {readyOrders.map((order) => (
-                <GroupRow
-                  key={order.id}
-                  title={order.customerLabel}
-                  subtitle={order.contactNote}
-                  leading={<IconTile icon={UserCheck} color="success" />}
-                  onPress={() => navigation.navigate('CustomerOrder', { orderId: order.id })}
-                />
-              ))}
-            </RowGroup>
-          </VStack>
-        )}
+        <HoldGroup
+          title={t('orders.receiving.readyOrders')}
+          holds={holds.filter((hold) => hold.isOrderReady)}
+        />
+        <HoldGroup
+          title={t('orders.receiving.incompleteOrders')}
+          holds={holds.filter((hold) => !hold.isOrderReady)}
+        />
       </PageScrollView>
     </Page>
   );

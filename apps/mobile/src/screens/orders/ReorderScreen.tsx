@@ -5,6 +5,8 @@ import { Button, EmptyState, Page, PageFooter, TopBar, useSheet } from '@/compon
 import { QueryContent } from '@/features/errors/QueryContent';
 import { useAction } from '@/features/errors/useAction';
 import { useUnsavedChangesGuard } from '@/features/forms/useUnsavedChangesGuard';
+import { NewPurchaseOrderSheet } from '@/features/purchase-orders/NewPurchaseOrderSheet';
+import { findLatestDraftId } from '@/features/purchase-orders/purchase-order-queries';
 import {
   buildReorderDrafts,
   type QtyOverrides,
@@ -24,13 +26,15 @@ export function ReorderScreen({ navigation }: ScreenProps<'Reorder'>): ReactNode
   const session = useSession();
   const showToast = useShowToast();
   const supplierSheet = useSheet();
+  const newOrderSheet = useSheet();
   const [fallbackSupplierId, setFallbackSupplierId] = useState<string | null>(null);
   const [overrides, setOverrides] = useState<QtyOverrides>({});
   const guard = useUnsavedChangesGuard(Object.values(overrides).some((qty) => qty !== undefined));
   const query = useSuggestionGroups(fallbackSupplierId);
-  const draftCount = (query.data ?? []).filter(
-    (group) => selectSuggestions(group, overrides).length > 0,
-  ).length;
+  const supplierIds = (query.data ?? [])
+    .filter((group) => selectSuggestions(group, overrides).length > 0)
+    .flatMap((group) => group.supplier?.id ?? []);
+  const draftCount = supplierIds.length;
 
   const createDrafts = useAction(async () => {
     await executeDerivedMutations(session, async (executor) => {
@@ -39,8 +43,12 @@ export function ReorderScreen({ navigation }: ScreenProps<'Reorder'>): ReactNode
       return buildReorderDrafts(executor, groups, overrides);
     });
     showToast({ message: t('reorder.created', { count: draftCount }) });
+    const [orderId] = await session.database.read((executor) =>
+      Promise.all(supplierIds.map((supplierId) => findLatestDraftId(executor, supplierId))),
+    );
     guard.allowNavigation();
-    navigation.goBack();
+    if (orderId && draftCount === 1) navigation.replace('PurchaseOrder', { orderId });
+    else navigation.goBack();
   });
 
   return (
@@ -53,7 +61,13 @@ export function ReorderScreen({ navigation }: ScreenProps<'Reorder'>): ReactNode
               icon={PackageCheck}
               title={t('reorder.empty')}
               message={t('reorder.emptyHint')}
-            />
+            >
+              <Button
+                variant="secondary"
+                label={t('orders.purchase.create')}
+                onPress={newOrderSheet.open}
+              />
+            </EmptyState>
           ) : (
             <>
               <SuggestionList
@@ -80,6 +94,7 @@ export function ReorderScreen({ navigation }: ScreenProps<'Reorder'>): ReactNode
         supplierId={fallbackSupplierId}
         onSelect={({ id }) => setFallbackSupplierId(id)}
       />
+      <NewPurchaseOrderSheet {...newOrderSheet.props} />
       {guard.promptSheet}
     </Page>
   );

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { calculateReturnCredit, type Supplier } from '@spineout/logic';
+import type { Supplier } from '@spineout/logic';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import type { ReactNode } from 'react';
@@ -8,24 +8,21 @@ import { v7 as uuidV7 } from 'uuid';
 import {
   Button,
   EmptyState,
-  GroupRow,
-  IconTile,
   Page,
   PageFooter,
-  RowGroup,
   TopBar,
   useListContentStyle,
   useSheet,
 } from '@/components';
 import { QueryContent } from '@/features/errors/QueryContent';
 import { useAction } from '@/features/errors/useAction';
-import { useFormatters } from '@/features/format/FormattersProvider';
-import { joinDetails } from '@/features/format/join-details';
-import { OrderCard } from '@/features/orders/OrderCard';
-import { sumBy } from '@/features/orders/quantities';
-import { formatReturnDate, RETURN_STATUS_TONES } from '@/features/returns/return-display';
 import { buildReturnInsert } from '@/features/returns/return-mutations';
-import { listReturns, RETURN_QUERY_TABLES } from '@/features/returns/return-queries';
+import {
+  listReturns,
+  RETURN_QUERY_TABLES,
+  type ReturnSummary,
+} from '@/features/returns/return-queries';
+import { ReturnCard } from '@/features/returns/ReturnCard';
 import { useAccount } from '@/features/session/AccountContext';
 import { useSession } from '@/features/session/SessionContext';
 import { usePagedLocalQuery } from '@/features/session/usePagedLocalQuery';
@@ -36,7 +33,6 @@ export function SupplierReturnsScreen({ navigation }: ScreenProps<'SupplierRetur
   const { t } = useTranslation();
   const { isAdmin, isReadOnly } = useAccount();
   const { executeMutations } = useSession();
-  const { formatDate } = useFormatters();
   const contentStyle = useListContentStyle();
   const supplierSheet = useSheet();
   const { query, loadMore } = usePagedLocalQuery({
@@ -50,55 +46,40 @@ export function SupplierReturnsScreen({ navigation }: ScreenProps<'SupplierRetur
     navigation.navigate('SupplierReturn', { returnId });
   });
 
+  const unsoldStockButton = isAdmin ? (
+    <Button
+      variant="secondary"
+      icon={Hourglass}
+      label={t('returns.fromUnsold')}
+      onPress={() => navigation.navigate('UnsoldStock')}
+    />
+  ) : null;
+
+  function renderReturns(returns: ReturnSummary[]): ReactNode {
+    if (returns.length === 0) {
+      return (
+        <EmptyState icon={PackageMinus} title={t('returns.empty')} message={t('returns.emptyHint')}>
+          {unsoldStockButton}
+        </EmptyState>
+      );
+    }
+    return (
+      <FlashList
+        data={returns}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ReturnCard supplierReturn={item} />}
+        ListFooterComponent={unsoldStockButton}
+        contentContainerStyle={contentStyle}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={loadMore}
+      />
+    );
+  }
+
   return (
     <Page>
       <TopBar title={t('returns.title')} />
-      <QueryContent query={query}>
-        {(returns) => (
-          <FlashList
-            data={returns}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <OrderCard
-                title={item.supplierName}
-                details={joinDetails(
-                  formatReturnDate(t, item, formatDate),
-                  t('common.copyCount', { count: sumBy(item.lines, (line) => line.qty) }),
-                )}
-                status={{
-                  label: t(`returns.statuses.${item.status}`),
-                  tone: RETURN_STATUS_TONES[item.status],
-                }}
-                deadline={null}
-                lines={item.lines}
-                total={calculateReturnCredit(item.lines)}
-                onPress={() => navigation.navigate('SupplierReturn', { returnId: item.id })}
-              />
-            )}
-            ListEmptyComponent={
-              <EmptyState
-                icon={PackageMinus}
-                title={t('returns.empty')}
-                message={t('returns.emptyHint')}
-              />
-            }
-            ListFooterComponent={
-              isAdmin ? (
-                <RowGroup>
-                  <GroupRow
-                    title={t('returns.fromUnsold')}
-                    leading={<IconTile icon={Hourglass} color="warning" />}
-                    onPress={() => navigation.navigate('UnsoldStock')}
-                  />
-                </RowGroup>
-              ) : null
-            }
-            contentContainerStyle={contentStyle}
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={loadMore}
-          />
-        )}
-      </QueryContent>
+      <QueryContent query={query}>{renderReturns}</QueryContent>
       {!isReadOnly && (
         <PageFooter>
           <Button label={t('returns.create')} onPress={supplierSheet.open} />

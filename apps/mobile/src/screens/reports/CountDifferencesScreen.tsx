@@ -2,7 +2,7 @@ import { calculateVarianceTotals } from '@spineout/logic';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, FigureRow, GroupRow, IconTile, Text } from '@/components';
+import { EmptyState, FigureRow, GroupRow, Text } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
 import {
@@ -58,7 +58,6 @@ export function CountDifferencesScreen({ navigation }: ScreenProps<'CountDiffere
                   formatDate(appliedAt),
                   t('common.titleCount', { count: lines.length }),
                 )}
-                leading={<IconTile icon={ClipboardCheck} />}
                 trailing={<Text variant="amount">{formatMoneyDelta(varianceAmount)}</Text>}
                 onPress={() => navigation.navigate('CountReview', { countId: id })}
               />

@@ -72,7 +72,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode
               subtitle={
                 unsoldTitleCount > 0
                   ? t('reports.unsold.summaryHint', { amount: formatMoney(unsoldAmount) })
-                  : null
+                  : t('reports.unsold.empty')
               }
               leading={<IconTile icon={Hourglass} color="warning" />}
               onPress={() => navigation.navigate('UnsoldStock')}

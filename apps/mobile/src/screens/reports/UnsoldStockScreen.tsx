@@ -66,8 +66,8 @@ export function UnsoldStockScreen(): ReactNode {
             emptyState={
               <EmptyState
                 icon={Hourglass}
-                title={t('reports.unsold.summary', { count: 0, monthCount })}
-                message={t('reports.unsold.emptyHint')}
+                title={t('reports.unsold.empty')}
+                message={t('reports.unsold.emptyHint', { monthCount })}
               />
             }
           >

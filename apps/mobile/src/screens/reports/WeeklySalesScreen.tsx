@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/navigation/root-stack';
 
 export function WeeklySalesScreen({ navigation }: ScreenProps<'WeeklySales'>): ReactNode {
   const { t } = useTranslation();
-  const { formatCount, formatDate } = useFormatters();
+  const { formatCount, formatDayAndMonth } = useFormatters();
   const query = useDatedQuery({
     queryKey: ['weeklySales'],
     tables: ['stock_movements'],
@@ -40,7 +40,7 @@ export function WeeklySalesScreen({ navigation }: ScreenProps<'WeeklySales'>): R
           getRowKey={(week) => week.startsAt}
           renderRow={({ soldQty, ...week }) => (
             <GroupRow
-              title={t('reports.sales.weekOf', { date: formatDate(week.startsAt) })}
+              title={t('reports.sales.weekOf', { date: formatDayAndMonth(week.startsAt) })}
               value={formatCount(soldQty)}
               onPress={() => navigation.navigate('BestSellers', { week })}
             />

@@ -36,6 +36,11 @@ export function isAwaitingDelivery(status: PurchaseOrderStatus): boolean {
   return status === 'sent' || status === 'partly_received';
 }
 
+/** A fully received order still accepts extra copies. */
+export function isReceivable(status: PurchaseOrderStatus): boolean {
+  return isAwaitingDelivery(status) || status === 'received';
+}
+
 export function calculateOutstandingQty(
   line: Pick<PurchaseLine, 'qtyOrdered' | 'qtyReceived'>,
 ): number {

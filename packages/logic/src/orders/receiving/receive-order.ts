@@ -3,7 +3,7 @@ import { requireRow } from '../../mutations/guards';
 import type { MutationContext } from '../../mutations/mutation-context';
 import { MutationError } from '../../mutations/mutation-error';
 import { requireProduct } from '../../products/product-lookup';
-import { calculateOutstandingQty, isAwaitingDelivery } from '../purchase-orders/rules';
+import { calculateOutstandingQty, isReceivable } from '../purchase-orders/rules';
 import type { ReceiptPayload, ReceiptPayloadLine } from './receipt-payload';
 
 /** Adds the quantities of `receipt` to the lines of `order` and advances its status. */
@@ -12,7 +12,7 @@ export async function receiveOrder(
   order: PurchaseOrder,
   receipt: ReceiptPayload,
 ): Promise<void> {
-  if (!isAwaitingDelivery(order.status) && order.status !== 'received') {
+  if (!isReceivable(order.status)) {
     const isClosed = order.status === 'closed' || order.status === 'cancelled';
     throw new MutationError(
       isClosed ? 'order_closed' : 'invalid_transition',
