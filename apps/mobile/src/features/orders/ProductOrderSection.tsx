@@ -12,7 +12,7 @@ import { useLocalQuery } from '@/features/session/useLocalQuery';
 import { listProductOrders } from './product-orders';
 import { sumBy } from './quantities';
 
-/** Product detail's reserved, available and on-order figures, with the orders behind them. */
+/** The reserved, available and on-order figures of a product with open orders, and those orders. */
 export function ProductOrderSection({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,8 +29,9 @@ export function ProductOrderSection({ product }: { product: Product }): ReactNod
     read: (executor) => listProductOrders(executor, product.id),
   });
   const { purchaseOrders = [], customerOrders = [] } = data ?? {};
-  const availableQty = calculateAvailableQty(product);
+  if (purchaseOrders.length + customerOrders.length === 0) return null;
 
+  const availableQty = calculateAvailableQty(product);
   return (
     <>
       <FigureRow
@@ -47,34 +48,32 @@ export function ProductOrderSection({ product }: { product: Product }): ReactNod
           },
         ]}
       />
-      {purchaseOrders.length + customerOrders.length > 0 && (
-        <RowGroup>
-          {customerOrders.map(({ id, customerLabel, qty, reserved }) => (
-            <GroupRow
-              key={id}
-              title={customerLabel}
-              subtitle={joinDetails(
-                t('common.copyCount', { count: qty }),
-                t('orders.customer.reservedCount', { count: reserved }),
-              )}
-              leading={<IconTile icon={UserRound} />}
-              onPress={() => navigation.navigate('CustomerOrder', { orderId: id })}
-            />
-          ))}
-          {purchaseOrders.map(({ id, number, status, supplierName, outstandingQty }) => (
-            <GroupRow
-              key={id}
-              title={supplierName}
-              subtitle={joinDetails(
-                formatOrderStatus(t, { number, status }),
-                t('orders.receiving.toComeCount', { count: outstandingQty }),
-              )}
-              leading={<IconTile icon={Package} />}
-              onPress={() => navigation.navigate('PurchaseOrder', { orderId: id })}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <RowGroup>
+        {customerOrders.map(({ id, customerLabel, qty, reserved }) => (
+          <GroupRow
+            key={id}
+            title={customerLabel}
+            subtitle={joinDetails(
+              t('common.copyCount', { count: qty }),
+              t('orders.customer.reservedCount', { count: reserved }),
+            )}
+            leading={<IconTile icon={UserRound} />}
+            onPress={() => navigation.navigate('CustomerOrder', { orderId: id })}
+          />
+        ))}
+        {purchaseOrders.map(({ id, number, status, supplierName, outstandingQty }) => (
+          <GroupRow
+            key={id}
+            title={supplierName}
+            subtitle={joinDetails(
+              formatOrderStatus(t, { number, status }),
+              t('orders.receiving.toComeCount', { count: outstandingQty }),
+            )}
+            leading={<IconTile icon={Package} />}
+            onPress={() => navigation.navigate('PurchaseOrder', { orderId: id })}
+          />
+        ))}
+      </RowGroup>
     </>
   );
 }
