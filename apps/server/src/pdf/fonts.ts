@@ -1,26 +1,51 @@
+import { openSync, type Font } from 'fontkit';
 import { createRequire } from 'node:module';
+
+/** The path of the font file for each weight. PDFKit embeds only the glyphs that a document uses. */
+export interface FontFamily {
+  regular: string;
+  bold: string;
+}
 
 const { resolve } = createRequire(import.meta.url);
 
-// PDFKit embeds only the glyphs that a document uses.
-/** Covers Japanese, and Latin up to Extended-A. */
-export const DEFAULT_FONTS = {
-  regular: resolve('@expo-google-fonts/biz-udpgothic/400Regular/BIZUDPGothic_400Regular.ttf'),
-  bold: resolve('@expo-google-fonts/biz-udpgothic/700Bold/BIZUDPGothic_700Bold.ttf'),
-};
-/** Covers all of Latin, Greek and Cyrillic, and every currency sign, but not Japanese. */
-const EXTENDED_FONTS = {
-  regular: resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-  bold: resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
-};
+function resolveFontFamily(packageName: string, fileNamePrefix: string): FontFamily {
+  const directory = `@expo-google-fonts/${packageName}`;
+  return {
+    regular: resolve(`${directory}/400Regular/${fileNamePrefix}_400Regular.ttf`),
+    bold: resolve(`${directory}/700Bold/${fileNamePrefix}_700Bold.ttf`),
+  };
+}
 
-// Greek, Cyrillic, further Latin letters such as ș and ễ, and currency signs other than €.
-const EXTENDED_CHARACTER_PATTERN = /[\u0180-\u052f\u1e00-\u1fff\u20a0-\u20ab\u20ad-\u20bf]/;
-const JAPANESE_CHARACTER_PATTERN = /[\u3000-\u9fff\uff00-\uffef]/;
+/** Covers Latin, Greek, Cyrillic, Devanagari and the currency signs. */
+export const DEFAULT_FONT_FAMILY = resolveFontFamily('noto-sans', 'NotoSans');
 
-/** Returns the font file for `text`. PDFKit has no fallback, and draws a missing glyph as a box. */
-export function selectFont(text: string, weight: keyof typeof DEFAULT_FONTS): string {
-  const isExtended =
-    EXTENDED_CHARACTER_PATTERN.test(text) && !JAPANESE_CHARACTER_PATTERN.test(text);
-  return (isExtended ? EXTENDED_FONTS : DEFAULT_FONTS)[weight];
+/** In order of preference. Japanese precedes Chinese, whose font has other forms of the kanji. */
+const FONT_FAMILIES = [
+  DEFAULT_FONT_FAMILY,
+  resolveFontFamily('biz-udpgothic', 'BIZUDPGothic'),
+  resolveFontFamily('noto-sans-hebrew', 'NotoSansHebrew'),
+  resolveFontFamily('noto-sans-arabic', 'NotoSansArabic'),
+  resolveFontFamily('noto-sans-thai', 'NotoSansThai'),
+  resolveFontFamily('noto-sans-sc', 'NotoSansSC'),
+  resolveFontFamily('noto-sans-kr', 'NotoSansKR'),
+];
+
+const codePointsByFamily = new Map<FontFamily, Set<number>>();
+
+/** Returns the first family that has a glyph for every character of `text`. */
+export function findFontFamily(text: string): FontFamily | undefined {
+  const textCodePoints = Array.from(text, (character) => character.codePointAt(0) ?? 0);
+  return FONT_FAMILIES.find((family) => {
+    const fontCodePoints = getCodePoints(family);
+    return textCodePoints.every((codePoint) => fontCodePoints.has(codePoint));
+  });
+}
+
+/** Reads a font on first use, and keeps only its code points: the largest file has 10 MB. */
+function getCodePoints(family: FontFamily): Set<number> {
+  const codePoints =
+    codePointsByFamily.get(family) ?? new Set((openSync(family.regular) as Font).characterSet);
+  codePointsByFamily.set(family, codePoints);
+  return codePoints;
 }

@@ -1,8 +1,9 @@
 import { getCurrencyDecimalPlaces } from '@spineout/logic';
 import type { DocumentLanguage } from './schemas';
 
+/** Replaces the line breaks within each entry, which could make a table row taller than a page. */
 export function joinLines(...lines: (string | null)[]): string {
-  return lines.filter((line) => line !== null).join('\n');
+  return lines.flatMap((line) => line?.replaceAll('\n', ' ') ?? []).join('\n');
 }
 
 export function createAmountFormatter(

@@ -1,12 +1,5 @@
-import {
-  drawRule,
-  drawText,
-  getContentWidth,
-  measureTextHeight,
-  PAGE_MARGIN,
-  type PdfDocument,
-  type TextStyle,
-} from './document';
+import { drawRule, getContentWidth, PAGE_MARGIN, type PdfDocument } from './document';
+import { drawText, hasSpace, measureTextHeight, type TextStyle } from './text';
 
 export interface TableColumn {
   header: string;
@@ -28,8 +21,8 @@ export function drawTable(document: PdfDocument, columns: TableColumn[], rows: s
   }));
 
   function measureRow(cells: string[], style: TextStyle): number {
-    const heights = cells.map((cell, index) =>
-      measureTextHeight(document, cell, { ...cellOptions[index], style }),
+    const heights = cellOptions.map(({ width }, index) =>
+      measureTextHeight(document, cells[index] ?? '', { style, width }),
     );
     return Math.max(...heights) + 2 * CELL_PADDING;
   }
@@ -38,8 +31,7 @@ export function drawTable(document: PdfDocument, columns: TableColumn[], rows: s
     const top = document.y;
     let left = PAGE_MARGIN;
     for (const [index, options] of cellOptions.entries()) {
-      const bounds = { left, top: top + CELL_PADDING, height };
-      drawText(document, cells[index] ?? '', { ...options, ...bounds, style });
+      drawText(document, cells[index] ?? '', { ...options, style, left, top: top + CELL_PADDING });
       left += options.width + CELL_PADDING;
     }
     document.y = top + height;
@@ -66,12 +58,8 @@ export function drawSummary(document: PdfDocument, rows: [label: string, value: 
   for (const [index, [label, value]] of rows.entries()) {
     const top = document.y;
     const style = index === rows.length - 1 ? 'strong' : 'body';
-    drawText(document, label, { style, left, top });
+    drawText(document, label, { style, left, top, width: SUMMARY_WIDTH });
     drawText(document, value, { style, left, top, width: SUMMARY_WIDTH, align: 'right' });
     document.y = top + SUMMARY_ROW_HEIGHT;
   }
-}
-
-function hasSpace(document: PdfDocument, height: number): boolean {
-  return document.y + height <= document.page.maxY();
 }

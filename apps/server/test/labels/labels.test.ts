@@ -78,3 +78,9 @@ it.each([{ startIndex: 21 }, { qty: 2_001 }, { sheetName: 'a5' }])(
     expect(getOutcome(await requestLabels([buildProduct()], options))).toBe('400 invalid_request');
   },
 );
+
+it('truncates a long title with an ellipsis', async () => {
+  const { body } = await requestLabels([buildProduct({ title: '채식주의자 '.repeat(20).trim() })]);
+
+  expect(await readFirstPageText(body)).toMatch(/^채식주의자.*…/);
+});

@@ -20,6 +20,13 @@ it.each([
   'Żółć, Švejk, Erdős',
   'Moromeții',
   'Truyện Kiều',
+  '채식주의자',
+  '红楼梦',
+  '臺灣漫遊錄',
+  'בראשית',
+  'موسم',
+  'ความสุข',
+  'Kiều 歴史 한강',
 ])('prints the title %s', async (title) => {
   const { admin } = await startTestStore();
   const { poId } = await createPurchaseLine(admin, { title });

@@ -11,13 +11,16 @@ import { setImmediate } from 'node:timers/promises';
 import { createRowReader } from '../../database/row-reader';
 import type { ActorContext } from '../../database/store-transaction';
 import { drawBarcode, encodeBarcode } from '../../pdf/barcode';
-import { createDocument, drawText, finishDocument, type PdfDocument } from '../../pdf/document';
+import { createDocument, finishDocument, type PdfDocument } from '../../pdf/document';
 import { createAmountFormatter } from '../../pdf/format';
+import { drawText, truncateText } from '../../pdf/text';
 import type { LabelRequest } from './schemas';
 
 const POINTS_PER_MM = 72 / 25.4;
 const LABEL_PADDING = 7;
-const TEXT_ROW_HEIGHT = 12;
+const TITLE_HEIGHT = 14;
+const DIGITS_HEIGHT = 8;
+const PRICE_HEIGHT = 12;
 
 interface Label {
   title: string;
@@ -90,21 +93,16 @@ function drawLabel(
   label: Label,
   { left, top, width, height }: Rectangle,
 ): void {
-  const options = {
-    left,
-    width,
-    height: TEXT_ROW_HEIGHT,
-    align: 'center',
-    ellipsis: true,
-  } as const;
-  const barcodeHeight = height - 3 * TEXT_ROW_HEIGHT;
-  const digitsTop = top + TEXT_ROW_HEIGHT + barcodeHeight + 2;
-  const priceTop = digitsTop + TEXT_ROW_HEIGHT;
-  drawText(document, label.title, { ...options, style: 'body', top });
+  const options = { left, width, align: 'center' } as const;
+  const barcodeTop = top + TITLE_HEIGHT;
+  const priceTop = top + height - PRICE_HEIGHT;
+  const digitsTop = priceTop - DIGITS_HEIGHT;
+  const title = truncateText(document, label.title, { style: 'body', width });
+  drawText(document, title, { ...options, style: 'body', top });
   drawBarcode(document, label.barcode, {
     centerX: left + width / 2,
-    top: top + TEXT_ROW_HEIGHT,
-    height: barcodeHeight,
+    top: barcodeTop,
+    height: digitsTop - barcodeTop,
   });
   drawText(document, label.code, { ...options, style: 'caption', top: digitsTop });
   drawText(document, label.priceText, { ...options, style: 'strong', top: priceTop });
