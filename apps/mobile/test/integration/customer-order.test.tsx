@@ -24,7 +24,7 @@ it('splits a line into reserved, on-order and uncovered copies', async () => {
 it('links the uncovered copies to an open draft', async () => {
   const { listServerRows, customerLine } = await renderCustomerOrder({ customerQty: 2 });
 
-  await pressButtons('Order 2 copies', /^Harbor/);
+  await pressButtons('Order 2 copies', /Order 38/);
 
   expect(listServerRows('purchase_lines')[1]).toMatchObject({
     qtyOrdered: 2,
