@@ -27,7 +27,7 @@ export function SellModeButton({ variant }: { variant?: 'secondary' }): ReactNod
       variant={variant}
       icon={ShoppingBag}
       label={t('sales.open')}
-      onPress={openSellMode.run}
+      onPress={openSellMode}
     />
   );
 }
