@@ -47,6 +47,15 @@ describe('UnitOfWork', () => {
     expect(unitOfWork.getChanges()).toEqual([]);
   });
 
+  it('lists only the fields that differ from storage', async () => {
+    const { unitOfWork, product } = await createUnitOfWork();
+
+    unitOfWork.putRow('products', { ...product, title: 'Emma' });
+    unitOfWork.putRow('products', { ...product, location: 'Window' });
+
+    expect(unitOfWork.getChanges()).toMatchObject([{ updatedFields: ['location'] }]);
+  });
+
   it('reports the stored version of a row that was updated twice', async () => {
     const { unitOfWork, product } = await createUnitOfWork();
 

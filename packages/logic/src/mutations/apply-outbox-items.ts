@@ -78,12 +78,11 @@ async function preloadItemRows(
 }
 
 async function applyItem(batchContext: BatchContext, item: ParsedItem): Promise<ItemResult> {
+  const { unitOfWork, actor, now } = batchContext;
   const createdAt = clampToNow(batchContext, item.createdAt);
-  const context = { ...batchContext, itemId: item.id, createdAt };
+  const context = { unitOfWork, actor, now, itemId: item.id, createdAt };
   try {
-    const outcome = await context.unitOfWork.runAtomically(() =>
-      item.handler.apply(context, item.payload),
-    );
+    const outcome = await unitOfWork.runAtomically(() => item.handler.apply(context, item.payload));
     return { status: outcome ?? 'applied' };
   } catch (error) {
     if (error instanceof MutationError) return { status: 'rejected', error };

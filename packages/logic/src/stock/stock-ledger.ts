@@ -128,8 +128,8 @@ function insertMovement(
   movement: Omit<StockMovement, 'memberId' | 'createdAt'>,
 ): void {
   context.unitOfWork.putRow('stock_movements', {
-    ...movement,
     memberId: context.actor.id,
     createdAt: context.createdAt,
+    ...movement,
   });
 }

@@ -1,5 +1,15 @@
 type ColumnIndex<CachedRow> = Map<unknown, Map<string, CachedRow>>;
 
+export interface RowChanges<CachedRow> {
+  insertedRows: CachedRow[];
+  updatedRows: CachedRow[];
+  /** The fields that differ from storage in at least one of `updatedRows`. */
+  updatedFields: string[];
+  deletedIds: string[];
+  /** The stored version of each updated or deleted row. */
+  previousRows: CachedRow[];
+}
+
 /** The current rows of one table, with an index for each column that has been searched. */
 export class TableCache<CachedRow extends { id: string }> {
   /** The version of each row that storage holds. A row inserted since then is absent. */
@@ -10,8 +20,11 @@ export class TableCache<CachedRow extends { id: string }> {
 
   /** Returns the mutable set of `column` values for which storage has been read. */
   getLoadedValues(column: keyof CachedRow): Set<string> {
-    const loadedValues = this.loadedValuesByColumn.get(column) ?? new Set<string>();
-    this.loadedValuesByColumn.set(column, loadedValues);
+    let loadedValues = this.loadedValuesByColumn.get(column);
+    if (!loadedValues) {
+      loadedValues = new Set();
+      this.loadedValuesByColumn.set(column, loadedValues);
+    }
     return loadedValues;
   }
 
@@ -42,6 +55,30 @@ export class TableCache<CachedRow extends { id: string }> {
       this.indexes.set(column, index);
     }
     return [...(index.get(value)?.values() ?? [])];
+  }
+
+  getChanges(): RowChanges<CachedRow> {
+    const { storedRows, currentRows } = this;
+    const insertedRows: CachedRow[] = [];
+    const updatedRows: CachedRow[] = [];
+    const updatedFields = new Set<string>();
+    for (const row of currentRows.values()) {
+      const storedRow = storedRows.get(row.id);
+      if (!storedRow) {
+        insertedRows.push(row);
+      } else if (row !== storedRow) {
+        updatedRows.push(row);
+        for (const field in row) if (row[field] !== storedRow[field]) updatedFields.add(field);
+      }
+    }
+    const previousRows = [...storedRows.values()].filter((row) => row !== currentRows.get(row.id));
+    return {
+      insertedRows,
+      updatedRows,
+      updatedFields: [...updatedFields],
+      deletedIds: previousRows.map((row) => row.id).filter((id) => !currentRows.has(id)),
+      previousRows,
+    };
   }
 }
 

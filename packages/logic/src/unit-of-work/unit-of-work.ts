@@ -1,15 +1,10 @@
 import type { StockMovement } from '../entities/stock-movement';
 import { TABLE_NAMES, type ColumnName, type Row, type TableName } from '../entities/tables';
 import type { RowReader } from './row-reader';
-import { TableCache } from './table-cache';
+import { TableCache, type RowChanges } from './table-cache';
 
-export interface TableChanges<Table extends TableName = TableName> {
+export interface TableChanges<Table extends TableName = TableName> extends RowChanges<Row<Table>> {
   table: Table;
-  insertedRows: Row<Table>[];
-  updatedRows: Row<Table>[];
-  deletedIds: string[];
-  /** The stored version of each updated or deleted row. */
-  previousRows: Row<Table>[];
 }
 
 /** A read-through row cache with buffered writes. The caller persists `getChanges()`. */
@@ -40,8 +35,9 @@ export class UnitOfWork {
     table: Table,
     id: string,
   ): Promise<Row<Table> | undefined> {
-    await this.preloadRows(table, 'id', [id]);
-    return this.getCache(table).currentRows.get(id);
+    const { currentRows } = this.getCache(table);
+    if (!currentRows.has(id)) await this.preloadRows(table, 'id', [id]);
+    return currentRows.get(id);
   }
 
   /** Returns the rows whose indexed `column` equals `value`, in no particular order. */
@@ -93,21 +89,8 @@ export class UnitOfWork {
   /** Returns the buffered writes of each changed table, in `TABLE_NAMES` order. */
   getChanges(): TableChanges[] {
     return TABLE_NAMES.filter((table) => this.caches.has(table))
-      .map((table) => this.getTableChanges(table))
+      .map((table) => ({ table, ...this.getCache(table).getChanges() }))
       .filter((changes) => changes.insertedRows.length + changes.previousRows.length > 0);
-  }
-
-  private getTableChanges(table: TableName): TableChanges {
-    const { storedRows, currentRows } = this.getCache(table);
-    const changedRows = [...currentRows.values()].filter((row) => row !== storedRows.get(row.id));
-    const previousRows = [...storedRows.values()].filter((row) => row !== currentRows.get(row.id));
-    return {
-      table,
-      insertedRows: changedRows.filter((row) => !storedRows.has(row.id)),
-      updatedRows: changedRows.filter((row) => storedRows.has(row.id)),
-      deletedIds: previousRows.map((row) => row.id).filter((id) => !currentRows.has(id)),
-      previousRows,
-    };
   }
 
   private writeRow<Table extends TableName>(
