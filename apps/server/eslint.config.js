@@ -8,7 +8,17 @@ export default defineConfig(
   typescript.configs.recommended,
   {
     languageOptions: { parserOptions: { tsconfigRootDir: import.meta.dirname } },
-    rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "CallExpression[callee.property.name='transaction']",
+          message: 'Use runTransaction from database/transaction.ts.',
+        },
+      ],
+    },
   },
   {
     files: ['{src,dev}/**/*.ts'],

@@ -17,6 +17,8 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(helmet());
   app.use(
     compression({
+      // A smaller response fits TCP's initial window, so compression would save no round trip.
+      threshold: '14kb',
       level: zlibConstants.Z_BEST_SPEED,
       brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
     }),

@@ -1,5 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import { users } from '../../src/database/schema';
+import { runTransaction } from '../../src/database/transaction';
 import { DEMO_EMAILS, seedAccounts } from './accounts';
 import { seedCatalog } from './catalog';
 import { seedCounts } from './counts';
@@ -11,7 +12,7 @@ import { seedStock } from './stock';
 
 /** Creates the demo data in one transaction, unless a demo login exists. */
 export async function seedDemoData(context: SeedContext): Promise<void> {
-  await context.database.transaction(async (transaction) => {
+  await runTransaction(context.database, async (transaction) => {
     const isDemoUser = inArray(users.email, Object.values(DEMO_EMAILS));
     if ((await transaction.$count(users, isDemoUser)) > 0) return;
 

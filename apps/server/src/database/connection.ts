@@ -1,15 +1,15 @@
-import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+export const COLUMN_CASING = 'snake_case';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The database or one of its transactions. */
-export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
+export type QueryExecutor = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 
 /** Opens a connection pool and verifies that PostgreSQL answers. Close it with `$client.end()`. */
 export async function connectDatabase(
@@ -36,5 +36,5 @@ export async function connectDatabase(
       { cause: error },
     );
   }
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return drizzle({ client: pool, casing: COLUMN_CASING });
 }

@@ -1,65 +1,93 @@
-import type { TableChanges, TableName } from '@spineout/logic';
-import { sql, type SQL } from 'drizzle-orm';
+import type { TableChanges } from '@spineout/logic';
 import type { QueryExecutor } from './connection';
-import { buildStoreCondition } from './row-reader';
-import { syncedTables } from './synced-tables';
+import { runPreparedQuery, runQuery } from './query';
+import { syncedTables, type SyncedColumn } from './synced-tables';
 
 interface WriteTarget {
+  transaction: QueryExecutor;
   storeId: string;
   syncVersion: number;
 }
 
 /** Persists `changes` with at most three statements per table, whatever the row count. */
-export async function writeChanges(
-  transaction: QueryExecutor,
-  target: WriteTarget,
-  changes: TableChanges[],
-): Promise<void> {
-  for (const { table, insertedRows, updatedRows } of changes) {
-    if (updatedRows.length > 0) await transaction.execute(buildUpdate(target, table, updatedRows));
-    if (insertedRows.length > 0) {
-      await transaction.execute(buildInsert(target, table, insertedRows));
-    }
+export async function writeChanges(target: WriteTarget, changes: TableChanges[]): Promise<void> {
+  for (const tableChanges of changes) {
+    await updateRows(target, tableChanges);
+    await insertRows(target, tableChanges);
   }
   // A table follows the tables that it references, so deletions run in reverse order.
-  for (const { table, deletedIds } of changes.toReversed()) {
-    if (deletedIds.length > 0) await transaction.execute(buildDelete(target, table, deletedIds));
-  }
+  for (const tableChanges of changes.toReversed()) await deleteRows(target, tableChanges);
 }
 
-function buildInsert({ storeId, syncVersion }: WriteTarget, table: TableName, rows: object[]): SQL {
+async function insertRows(
+  { transaction, storeId, syncVersion }: WriteTarget,
+  { table, insertedRows }: TableChanges,
+): Promise<void> {
+  if (insertedRows.length === 0) return;
   const { storeIdSqlName, columns } = syncedTables[table];
   // The store id comes from the transaction, never from a row.
   const rowColumns = columns.filter((column) => column.sqlName !== storeIdSqlName);
-  const sqlNames = rowColumns.map((column) => `"${column.sqlName}"`).join(', ');
-  const recordType = rowColumns.map((column) => `"${column.field}" ${column.sqlType}`).join(', ');
-  return sql`
-    insert into ${sql.identifier(table)}
-      (${sql.identifier(storeIdSqlName)}, sync_version, ${sql.raw(sqlNames)})
-    select ${storeId}::uuid, ${syncVersion}::bigint, source.*
-    from json_to_recordset(${JSON.stringify(rows)}) as source(${sql.raw(recordType)})`;
+  await runPreparedQuery(
+    transaction,
+    `insert into ${table} (${storeIdSqlName}, sync_version, ${buildColumnList(rowColumns)})
+     select $1, $2, source.*
+     from json_to_recordset($3) as source(${buildRecordType(rowColumns)})`,
+    [storeId, syncVersion, JSON.stringify(insertedRows)],
+  );
 }
 
-/** An upsert always uses the primary key. A joined update is quadratic without statistics. */
-function buildUpdate(target: WriteTarget, table: TableName, rows: object[]): SQL {
+/** Each row looks up its values by id, because a joined update is quadratic without statistics. */
+async function updateRows(
+  { transaction, storeId, syncVersion }: WriteTarget,
+  { table, updatedRows, updatedFields }: TableChanges,
+): Promise<void> {
   const { storeIdSqlName, columns } = syncedTables[table];
-  const keyNames = [...new Set([storeIdSqlName, 'id'])];
-  const assignments = ['sync_version', ...columns.map((column) => column.sqlName)]
-    .filter((sqlName) => !keyNames.includes(sqlName))
-    .map((sqlName) => `"${sqlName}" = excluded."${sqlName}"`);
-  return sql`
-    ${buildInsert(target, table, rows)}
-    on conflict (${sql.raw(keyNames.join(', '))}) do update set ${sql.raw(assignments.join(', '))}`;
+  const updatedColumns = columns.filter(
+    (column) => column.sqlName !== storeIdSqlName && updatedFields.includes(column.field),
+  );
+  if (updatedColumns.length === 0) return;
+
+  const valuesById = Object.fromEntries(
+    updatedRows.map((row) => [row.id, pickFields(row, updatedFields)]),
+  );
+  await runQuery(
+    transaction,
+    `update ${table}
+     set sync_version = $2, (${buildColumnList(updatedColumns)}) = (
+       select * from jsonb_to_record($3::jsonb -> ${table}.id::text)
+         as source(${buildRecordType(updatedColumns)}))
+     where ${storeIdSqlName} = $1 and id = any($4)`,
+    [storeId, syncVersion, JSON.stringify(valuesById), Object.keys(valuesById)],
+  );
 }
 
-function buildDelete({ storeId, syncVersion }: WriteTarget, table: TableName, ids: string[]): SQL {
-  return sql`
-    with deleted_rows as (
-      delete from ${sql.identifier(table)}
-      where ${buildStoreCondition(table, storeId)} and id = any(${sql.param(ids)})
-      returning id
-    )
-    insert into deletions (store_id, id, sync_version, table_name, row_id)
-    select ${storeId}::uuid, gen_random_uuid(), ${syncVersion}::bigint, ${table}::text, id
-    from deleted_rows`;
+async function deleteRows(
+  { transaction, storeId, syncVersion }: WriteTarget,
+  { table, deletedIds }: TableChanges,
+): Promise<void> {
+  if (deletedIds.length === 0) return;
+  await runQuery(
+    transaction,
+    `with deleted_rows as (
+       delete from ${table} where ${syncedTables[table].storeIdSqlName} = $1 and id = any($3)
+       returning id
+     )
+     insert into deletions (store_id, id, sync_version, table_name, row_id)
+     select $1, gen_random_uuid(), $2, $4, id from deleted_rows`,
+    [storeId, syncVersion, deletedIds, table],
+  );
+}
+
+function pickFields(row: Record<string, unknown>, fields: string[]): Record<string, unknown> {
+  const values: Record<string, unknown> = {};
+  for (const field of fields) values[field] = row[field];
+  return values;
+}
+
+function buildColumnList(columns: SyncedColumn[]): string {
+  return columns.map((column) => `"${column.sqlName}"`).join(', ');
+}
+
+function buildRecordType(columns: SyncedColumn[]): string {
+  return columns.map((column) => `"${column.field}" ${column.sqlType}`).join(', ');
 }

@@ -1,11 +1,11 @@
 import { MutationError, UnitOfWork, type Actor, type MutationContext } from '@spineout/logic';
-import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { QueryExecutor } from './connection';
 import { assignOrderNumbers } from './order-numbers';
+import { runPreparedQuery } from './query';
 import { createRowReader } from './row-reader';
 import { writeChanges } from './row-writer';
-import { stores } from './schema';
+import { runTransaction } from './transaction';
 
 export interface StoreTransaction {
   /** For server-only tables. Synced rows are written through `unitOfWork`. */
@@ -26,19 +26,20 @@ export async function runStoreTransaction<Result>(
   storeId: string,
   operation: (storeTransaction: StoreTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     // Lock the store row first so that sync_version follows commit order.
-    const [target] = await transaction
-      .update(stores)
-      .set({ latestSyncVersion: sql`${stores.latestSyncVersion} + 1` })
-      .where(eq(stores.id, storeId))
-      .returning({ storeId: stores.id, syncVersion: stores.latestSyncVersion });
-    if (!target) throw new MutationError('not_found', `no store has id ${storeId}`);
+    const [store] = await runPreparedQuery<{ syncVersion: number }>(
+      transaction,
+      `update stores set latest_sync_version = latest_sync_version + 1 where id = $1
+       returning latest_sync_version::float8 as "syncVersion"`,
+      [storeId],
+    );
+    if (!store) throw new MutationError('not_found', `no store has id ${storeId}`);
 
     const unitOfWork = new UnitOfWork(createRowReader(transaction, storeId));
     const result = await operation({ transaction, unitOfWork });
     const changes = unitOfWork.getChanges();
-    await writeChanges(transaction, target, changes);
+    await writeChanges({ transaction, storeId, syncVersion: store.syncVersion }, changes);
     await assignOrderNumbers(transaction, storeId, changes);
     return result;
   });

@@ -14,7 +14,7 @@ export function createRouter(dependencies: Dependencies, routes: Route[]): Route
 
   async function runRoute(route: Route, request: Request, response: Response): Promise<unknown> {
     const now = dependencies.clock.getTimestamp();
-    const context = { ...dependencies, now, rateLimiter, clientAddress: getClientAddress(request) };
+    const context = { now, rateLimiter, clientAddress: getClientAddress(request), ...dependencies };
     if (route.access === 'public') {
       return route.handle(context, await readInput(route, request, response));
     }
@@ -23,7 +23,7 @@ export function createRouter(dependencies: Dependencies, routes: Route[]): Route
     const session = await authenticateRequest(request, now);
     if (route.access === 'admin') requireAdminRole(session);
     if (isSubscriptionRequired(route)) requireSubscription(session);
-    return route.handle({ ...context, ...session }, await readInput(route, request, response));
+    return route.handle(Object.assign(context, session), await readInput(route, request, response));
   }
 
   const router = Router();

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
+import { runTransaction } from '../../src/database/transaction';
 import { replacePassword } from '../../src/modules/auth/password-change';
 import { getOutcome, PASSWORD, signIn, startTestStore } from '../support';
 
@@ -46,7 +47,7 @@ it('keeps the current session', async () => {
 it('rejects a sign-in with the old password that overlaps the change', async () => {
   const { server, admin } = await startTestStore();
 
-  const { outcomePromise } = await server.database.transaction(async (transaction) => {
+  const { outcomePromise } = await runTransaction(server.database, async (transaction) => {
     await replacePassword(transaction, { member: admin, newPassword: 'new-password' });
     const outcomePromise = signIn(server, admin.email).then(getOutcome);
     await vi.waitUntil(() => hasBlockedQuery(server.database), { timeout: 10_000 });

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
+import { runTransaction } from '../../src/database/transaction';
 import { getOutcome, PASSWORD, startTestServer, startTestStore } from '../support';
 
 it.each([
@@ -45,7 +46,7 @@ it('logs no token or password', async () => {
 it('keeps serving after a connection is dropped during a transaction', async () => {
   const server = await startTestServer();
 
-  const transactionResult = server.database.transaction((transaction) =>
+  const transactionResult = runTransaction(server.database, (transaction) =>
     transaction.execute(sql`select pg_terminate_backend(pg_backend_pid())`),
   );
 

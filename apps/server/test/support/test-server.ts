@@ -58,6 +58,9 @@ function createFakeClock() {
   let timestamp = START_TIME;
   return {
     getTimestamp: () => timestamp,
+    advanceSeconds(secondCount: number) {
+      timestamp = new Date(Date.parse(timestamp) + secondCount * 1000).toISOString();
+    },
     advanceDays(dayCount: number) {
       timestamp = addDays(timestamp, dayCount);
     },

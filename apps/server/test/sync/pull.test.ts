@@ -14,6 +14,7 @@ import {
   registerTestStore,
   startTestStore,
 } from '../support';
+import { startCount } from '../support/counts';
 
 it("returns exactly the fields of the logic package's row", async () => {
   const { admin } = await startTestStore();
@@ -142,4 +143,16 @@ it("refuses another store's cursor", async () => {
   const since = await pullLatestCursor(await registerTestStore(server));
 
   expect(getOutcome(await admin.client.get('/sync').query({ since }))).toBe('410 cursor_expired');
+});
+
+it('sets lastSyncedAt at once when the pull returns a count', async () => {
+  const { server, admin } = await startTestStore();
+  const since = await pullLatestCursor(admin);
+  await startCount(admin);
+  server.clock.advanceSeconds(5);
+
+  await pullPage(admin, { since });
+
+  const { body } = await admin.client.get('/members');
+  expect(body.members[0].lastSyncedAt).toBe('2030-03-01T12:00:05.000Z');
 });

@@ -5,6 +5,7 @@ import {
   singleUseCodeSchema,
 } from '@spineout/logic';
 import { z } from 'zod';
+import { runTransaction } from '../../database/transaction';
 import { definePublicRoute, defineRoute } from '../../http/route';
 import { replacePassword, requireCurrentPassword } from './password-change';
 import { tokenResponseSchema } from './schemas';
@@ -50,7 +51,7 @@ export const authRoutes = [
     async handle(context, { body: { currentPassword, newPassword } }) {
       const { database, actor, tokenHash } = context;
       await requireCurrentPassword(context, currentPassword);
-      await database.transaction((transaction) =>
+      await runTransaction(database, (transaction) =>
         replacePassword(transaction, { member: actor, newPassword, retainedTokenHash: tokenHash }),
       );
     },

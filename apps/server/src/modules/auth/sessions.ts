@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { addDays } from '../../clock';
 import type { QueryExecutor } from '../../database/connection';
 import { sessions, users } from '../../database/schema';
+import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import { SESSION_DAYS } from '../../http/authentication';
 import type { RequestContext } from '../../http/route';
@@ -34,7 +35,7 @@ export async function signInWithPassword(
   const isPasswordValid = await verifyPassword(account?.passwordHash, password);
   if (!account || !isPasswordValid) throw createInvalidCredentialsError();
 
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     // Lock the user row, so that a concurrent password change cannot miss this session.
     const [user] = await transaction
       .select({ passwordHash: users.passwordHash })

@@ -2,6 +2,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import { addDays } from '../../clock';
 import type { QueryExecutor } from '../../database/connection';
 import { signInCodes } from '../../database/schema';
+import { runTransaction } from '../../database/transaction';
 import { ApiError } from '../../http/api-error';
 import type { RequestContext } from '../../http/route';
 import { generateSingleUseCode, hashSingleUseCode } from '../../secrets';
@@ -32,7 +33,7 @@ export function acceptSignInCode(
   { signInCode, newPassword }: { signInCode: string; newPassword: string },
 ): Promise<TokenResponse> {
   const codeHash = hashSingleUseCode(signInCode);
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const [member] = await transaction
       .delete(signInCodes)
       .where(and(eq(signInCodes.codeHash, codeHash), gt(signInCodes.expiresAt, now)))

@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { parseArgs } from 'node:util';
 import type { Command, CommandContext } from '../../cli/command';
+import { runTransaction } from '../../database/transaction';
 import { readFeed } from './read-feed';
 import { writeCatalog, type FeedSummary } from './write-catalog';
 
@@ -32,7 +33,7 @@ async function importFile(
   }
 
   try {
-    const summary = await database.transaction(async (transaction) =>
+    const summary = await runTransaction(database, async (transaction) =>
       writeCatalog(transaction, await readFeed(path, encoding), reportProgress),
     );
     output.log(`${path}: ${formatSummary(summary)}`);

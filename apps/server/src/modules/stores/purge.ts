@@ -1,7 +1,7 @@
 import { TABLE_NAMES } from '@spineout/logic';
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
-import { buildStoreCondition } from '../../database/row-reader';
+import { runQuery } from '../../database/query';
 import {
   deletedStoreTokens,
   deletions,
@@ -11,6 +11,8 @@ import {
   stores,
   users,
 } from '../../database/schema';
+import { syncedTables } from '../../database/synced-tables';
+import { runTransaction } from '../../database/transaction';
 
 /** Erases every store whose `purgeAt` has passed, one per transaction, and returns their ids. */
 export async function purgeDueStores(database: QueryExecutor, now: string): Promise<string[]> {
@@ -18,7 +20,7 @@ export async function purgeDueStores(database: QueryExecutor, now: string): Prom
   const purgedStoreIds: string[] = [];
 
   for (const { id } of await database.select({ id: stores.id }).from(stores).where(isDue)) {
-    await database.transaction(async (transaction) => {
+    await runTransaction(database, async (transaction) => {
       // Check again under the lock: the request may be cancelled, or another instance may purge.
       const [store] = await transaction
         .select({ id: stores.id })
@@ -47,9 +49,8 @@ async function deleteStoreRows(transaction: QueryExecutor, storeId: string): Pro
   await transaction.delete(pushResults).where(eq(pushResults.storeId, storeId));
   await transaction.delete(deletions).where(eq(deletions.storeId, storeId));
   for (const table of TABLE_NAMES.toReversed()) {
-    await transaction.execute(
-      sql`delete from ${sql.identifier(table)} where ${buildStoreCondition(table, storeId)}`,
-    );
+    const { storeIdSqlName } = syncedTables[table];
+    await runQuery(transaction, `delete from ${table} where ${storeIdSqlName} = $1`, [storeId]);
   }
   await transaction.delete(users).where(inArray(users.id, userIds));
 }

@@ -5,6 +5,7 @@ import type { Config } from '../../config';
 import type { QueryExecutor } from '../../database/connection';
 import { stores } from '../../database/schema';
 import { runStoreTransaction } from '../../database/store-transaction';
+import { runTransaction } from '../../database/transaction';
 import { createAccount } from '../auth/accounts';
 import type { RegisterRequest } from './schemas';
 
@@ -16,7 +17,7 @@ export async function registerStore(
   const storeId = randomUUID();
   const subscriptionEndsAt = addDays(now, config.trialDays);
 
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await transaction.insert(stores).values({
       id: storeId,
       name: storeName,

@@ -1,6 +1,6 @@
-import { and, eq, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
-import { pushResults } from '../../database/schema';
+import { runPreparedQuery, runQuery } from '../../database/query';
+import type { pushResults } from '../../database/schema';
 import type { PushResult } from './schemas';
 
 const MAX_ERROR_MESSAGE_LENGTH = 500;
@@ -18,10 +18,12 @@ export async function readPushResults(
   storeId: string,
   itemIds: string[],
 ): Promise<PushResult[]> {
-  const rows = await transaction
-    .select()
-    .from(pushResults)
-    .where(and(eq(pushResults.storeId, storeId), sql`id = any(${sql.param(itemIds)})`));
+  const rows = await runQuery<Omit<typeof pushResults.$inferSelect, 'storeId'>>(
+    transaction,
+    `select id, status, error_code as "errorCode", error_message as "errorMessage"
+     from push_results where store_id = $1 and id = any($2)`,
+    [storeId, itemIds],
+  );
   return rows.map(({ id, status, errorCode, errorMessage }) => ({
     id,
     status,
@@ -35,9 +37,11 @@ export async function insertPushResults(
   storeId: string,
   results: PushResult[],
 ): Promise<void> {
-  await transaction.execute(sql`
-    insert into ${pushResults} (store_id, id, status, error_code, error_message)
-    select ${storeId}::uuid, source.*
-    from json_to_recordset(${JSON.stringify(results)})
-      as source(id uuid, status text, "errorCode" text, "errorMessage" text)`);
+  await runPreparedQuery(
+    transaction,
+    `insert into push_results (store_id, id, status, error_code, error_message)
+     select $1, source.*
+     from json_to_recordset($2) as source(id uuid, status text, "errorCode" text, "errorMessage" text)`,
+    [storeId, JSON.stringify(results)],
+  );
 }

@@ -1,7 +1,6 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
-import { buildSelectList, buildStoreCondition } from '../../database/row-reader';
-import { stores } from '../../database/schema';
+import { runPreparedQuery, runQuery } from '../../database/query';
+import { syncedTables } from '../../database/synced-tables';
 import { SCANNED_TABLES, type ScannedTable, type ScanPosition } from './cursor';
 import { historyConditions } from './history';
 
@@ -26,7 +25,13 @@ interface ScanResult {
   position?: ScanPosition;
 }
 
-const DELETION_SELECT_LIST = sql`id, table_name as "tableName", row_id as "rowId"`;
+const scannedTables = {
+  ...syncedTables,
+  deletions: {
+    storeIdSqlName: 'store_id',
+    selectList: 'id, table_name as "tableName", row_id as "rowId"',
+  },
+};
 
 /** Reads the next rows of `scan`. `limit` must be at least 1. */
 export async function continueScan(
@@ -51,93 +56,91 @@ export async function continueScan(
 }
 
 export async function countScanRows(snapshot: QueryExecutor, scan: Scan): Promise<number> {
-  let rowCount = 0;
-  for (const table of SCANNED_TABLES) {
-    const condition = buildScanCondition(scan, table);
-    if (condition) rowCount += await snapshot.$count(sql`${sql.identifier(table)}`, condition);
-  }
-  return rowCount;
+  const rowCounts = await aggregateTables(snapshot, scan, 'count(*)');
+  return SCANNED_TABLES.reduce((sum, table) => sum + Number(rowCounts[table]), 0);
 }
 
 /** Finds the tables with rows in one query, because most pulls return rows of few tables. */
 async function listRemainingTables(snapshot: QueryExecutor, scan: Scan): Promise<ScannedTable[]> {
-  const minVersionFields: Record<string, SQL> = {};
-  for (const table of SCANNED_TABLES) {
-    const condition = buildScanCondition(scan, table);
-    if (!condition) continue;
-    // Unlike exists, min is answered from the sync index instead of by a sequential scan. The
-    // literal 0 lets a cached plan use that partial index.
-    minVersionFields[table] = sql`(
-      select min(sync_version) from ${sql.identifier(table)}
-      where ${condition} and sync_version > 0)`;
-  }
-
-  // Planning takes far longer than execution, so the statement is prepared.
-  const [minVersions] = await snapshot
-    .select(minVersionFields)
-    .from(stores)
-    .where(eq(stores.id, scan.storeId))
-    .prepare(`list_${scan.subset}_tables`)
-    .execute();
+  // Unlike exists, min is answered from the sync index instead of by a sequential scan.
+  const minVersions = await aggregateTables(snapshot, scan, 'min(sync_version)');
   const firstTableIndex = scan.position ? SCANNED_TABLES.indexOf(scan.position.table) : 0;
-  return SCANNED_TABLES.slice(firstTableIndex).filter((table) => minVersions?.[table]);
+  return SCANNED_TABLES.slice(firstTableIndex).filter((table) => minVersions[table]);
 }
 
-async function selectRows(
+/** Evaluates the SQL expression `aggregate` over each table's rows in `scan`. */
+async function aggregateTables(
+  snapshot: QueryExecutor,
+  scan: Scan,
+  aggregate: string,
+): Promise<Record<string, string | null>> {
+  const subqueries = SCANNED_TABLES.map(
+    (table) =>
+      `(select ${aggregate} from ${table} where ${buildScanCondition(scan, table)}) as ${table}`,
+  );
+  const [valuesByTable = {}] = await runPreparedQuery<Record<string, string | null>>(
+    snapshot,
+    `select ${subqueries.join(', ')}`,
+    listScanParameters(scan),
+  );
+  return valuesByTable;
+}
+
+function selectRows(
   snapshot: QueryExecutor,
   scan: Scan,
   table: ScannedTable,
   limit: number,
 ): Promise<{ id: string }[]> {
-  const condition = buildScanCondition(scan, table);
-  if (!condition) return [];
-
-  const { position } = scan;
   const isNewestFirst = scan.subset === 'history';
-  const direction = sql.raw(isNewestFirst ? 'desc' : 'asc');
-  const operator = sql.raw(isNewestFirst ? '<' : '>');
-  const positionCondition =
-    position?.table === table
-      ? sql`(sync_version, id) ${operator} (${position.syncVersion}, ${position.id})`
-      : sql`true`;
-
-  const { rows } = await snapshot.execute<{ id: string }>(sql`
-    select ${table === 'deletions' ? DELETION_SELECT_LIST : buildSelectList(table)}
-    from ${sql.identifier(table)}
-    where ${condition} and ${positionCondition}
-    order by sync_version ${direction}, id ${direction}
-    limit ${limit}`);
-  return rows;
+  const direction = isNewestFirst ? 'desc' : 'asc';
+  const conditions = [buildScanCondition(scan, table)];
+  const parameters = [...listScanParameters(scan), limit];
+  if (scan.position?.table === table) {
+    conditions.push(`(sync_version, id) ${isNewestFirst ? '<' : '>'} ($5, $6)`);
+    parameters.push(scan.position.syncVersion, scan.position.id);
+  }
+  return runQuery(
+    snapshot,
+    `select ${scannedTables[table].selectList} from ${table} where ${conditions.join(' and ')}
+     order by sync_version ${direction}, id ${direction} limit $4`,
+    parameters,
+  );
 }
 
 /** Reads the last row's sync_version separately, because rows are sent exactly as selected. */
 async function readLastPosition(
   snapshot: QueryExecutor,
-  scan: Scan,
+  { storeId }: Scan,
   tableRows: TableRows[],
 ): Promise<ScanPosition> {
   const table = tableRows.at(-1)?.table;
   const id = tableRows.at(-1)?.rows.at(-1)?.id;
   if (!table || !id) throw new Error('tableRows must contain at least one row');
 
-  const { rows } = await snapshot.execute(sql`
-    select sync_version from ${sql.identifier(table)}
-    where ${buildOwnerCondition(scan, table)} and id = ${id}`);
-  return { table, id, syncVersion: Number(rows[0]?.sync_version) };
+  const [row] = await runQuery<{ syncVersion: string }>(
+    snapshot,
+    `select sync_version as "syncVersion" from ${table}
+     where ${scannedTables[table].storeIdSqlName} = $1 and id = $2`,
+    [storeId, id],
+  );
+  return { table, id, syncVersion: Number(row?.syncVersion) };
 }
 
-/** Returns undefined if no row of `table` can belong to `scan`. */
-function buildScanCondition(scan: Scan, table: ScannedTable): SQL | undefined {
-  const rangeCondition = sql`${buildOwnerCondition(scan, table)}
-    and sync_version > ${scan.afterVersion} and sync_version <= ${scan.maxVersion}`;
-  if (scan.subset === 'all') return rangeCondition;
-  if (table === 'deletions') return undefined;
-
-  const isHistory = historyConditions[table]?.(scan);
-  if (scan.subset === 'history') return isHistory && sql`${rangeCondition} and (${isHistory})`;
-  return isHistory ? sql`${rangeCondition} and not (${isHistory})` : rangeCondition;
+/** Returns the values of $1 to $3 in a scan condition. */
+function listScanParameters({ storeId, afterVersion, maxVersion }: Scan): unknown[] {
+  return [storeId, afterVersion, maxVersion];
 }
 
-function buildOwnerCondition({ storeId }: Scan, table: ScannedTable): SQL {
-  return table === 'deletions' ? sql`store_id = ${storeId}` : buildStoreCondition(table, storeId);
+function buildScanCondition({ subset }: Scan, table: ScannedTable): string {
+  // The literal 0 lets a cached plan use the partial sync index.
+  const isInRange = `${scannedTables[table].storeIdSqlName} = $1
+    and sync_version > 0 and sync_version > $2 and sync_version <= $3`;
+  if (subset === 'all') return isInRange;
+  if (table === 'deletions') return 'false';
+
+  const isHistory = historyConditions[table] ?? 'false';
+  return subset === 'history'
+    ? `${isInRange} and (${isHistory})`
+    : `${isInRange} and not (${isHistory})`;
 }
