@@ -7,7 +7,7 @@ import {
   type TableName,
 } from '@spineout/logic';
 import { z } from 'zod';
-import type { SqlRow, SqlValue } from '@/platform/database-driver';
+import type { SqlValue } from '@/platform/database-driver';
 
 type DerivedColumns<Table extends TableName> = Record<string, (row: Row<Table>) => SqlValue>;
 
@@ -22,12 +22,13 @@ const DERIVED_COLUMNS: { [Table in TableName]?: DerivedColumns<Table> } = {
 
 /** Converts between the rows of one table and SQLite values, which lack booleans and objects. */
 export interface RowCodec<Table extends TableName> {
-  fieldColumns: string[];
-  /** `fieldColumns` followed by the derived columns, in the order of `encodeRow`. */
+  derivedColumns: string[];
+  /** The row's fields followed by `derivedColumns`, in the order of `encodeRow`. */
   allColumns: string[];
+  encodeColumn: (row: Row<Table>, column: string) => SqlValue;
   encodeRow: (row: Row<Table>) => SqlValue[];
-  /** Converts `sqlRow` in place. */
-  decodeRow: (sqlRow: SqlRow) => Row<Table>;
+  /** The SQL for a row as JSON. One text value crosses the driver faster than a value per column. */
+  jsonExpression: string;
 }
 
 const codecsByTable = new Map<TableName, unknown>();
@@ -39,32 +40,32 @@ export function getRowCodec<Table extends TableName>(table: Table): RowCodec<Tab
 
 function createRowCodec<Table extends TableName>(table: Table): RowCodec<Table> {
   const shape: Record<string, z.ZodType> = tableSchemas[table].shape;
-  const fieldColumns = Object.keys(shape);
-  const booleanColumns = fieldColumns.filter((column) => shape[column] instanceof z.ZodBoolean);
-  const jsonColumns = fieldColumns.filter(
-    (column) => shape[column] instanceof z.ZodObject || shape[column] instanceof z.ZodArray,
+  const jsonArguments = Object.entries(shape).map(
+    ([column, schema]) => `'${column}', ${buildJsonValue(column, schema)}`,
   );
-  const derivedColumns: DerivedColumns<Table> = DERIVED_COLUMNS[table] ?? {};
-  const derivations = Object.values(derivedColumns);
+  const derivations: DerivedColumns<Table> = DERIVED_COLUMNS[table] ?? {};
+  const derivedColumns = Object.keys(derivations);
+  const allColumns = [...Object.keys(shape), ...derivedColumns];
+
+  function encodeColumn(row: Row<Table>, column: string): SqlValue {
+    const fields: Record<string, unknown> = row;
+    const deriveValue = derivations[column];
+    return deriveValue ? deriveValue(row) : encodeValue(fields[column]);
+  }
 
   return {
-    fieldColumns,
-    allColumns: [...fieldColumns, ...Object.keys(derivedColumns)],
-
-    encodeRow(row) {
-      const fields: Record<string, unknown> = row;
-      const values = fieldColumns.map((column) => encodeValue(fields[column]));
-      for (const deriveValue of derivations) values.push(deriveValue(row));
-      return values;
-    },
-
-    decodeRow(sqlRow) {
-      const fields: Record<string, unknown> = sqlRow;
-      for (const column of booleanColumns) fields[column] = sqlRow[column] === 1;
-      for (const column of jsonColumns) fields[column] = JSON.parse(String(sqlRow[column]));
-      return fields as Row<Table>;
-    },
+    derivedColumns,
+    allColumns,
+    encodeColumn,
+    encodeRow: (row) => allColumns.map((column) => encodeColumn(row, column)),
+    jsonExpression: `json_object(${jsonArguments.join()})`,
   };
+}
+
+function buildJsonValue(column: string, schema: z.ZodType): string {
+  if (schema instanceof z.ZodBoolean) return `json(iif(${column}, 'true', 'false'))`;
+  if (schema instanceof z.ZodObject || schema instanceof z.ZodArray) return `json(${column})`;
+  return column;
 }
 
 function encodeValue(value: unknown): SqlValue {

@@ -2,7 +2,7 @@ import type { Row, RowReader, TableName } from '@spineout/logic';
 import type { SqlValue } from '@/platform/database-driver';
 import type { SqlExecutor } from './local-database';
 import { getRowCodec } from './row-codec';
-import { IN_JSON_ARRAY } from './sql';
+import { IN_JSON_ARRAY, selectAll } from './sql';
 
 /** Returns whole rows of `table`. `clauses` is the SQL that follows `FROM <table>`. */
 export async function selectRows<Table extends TableName>(
@@ -11,9 +11,9 @@ export async function selectRows<Table extends TableName>(
   clauses = '',
   parameters: SqlValue[] = [],
 ): Promise<Row<Table>[]> {
-  const { fieldColumns, decodeRow } = getRowCodec(table);
-  const sql = `SELECT ${fieldColumns.join()} FROM ${table} ${clauses}`;
-  return (await executor.execute(sql, parameters)).map(decodeRow);
+  const sql = `SELECT ${getRowCodec(table).jsonExpression} AS rowJson FROM ${table} ${clauses}`;
+  const rows = await selectAll<{ rowJson: string }>(executor, sql, parameters);
+  return rows.map(({ rowJson }) => JSON.parse(rowJson) as Row<Table>);
 }
 
 export async function selectRowById<Table extends TableName>(

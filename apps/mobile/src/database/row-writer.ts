@@ -2,7 +2,7 @@ import type { Row, TableChanges, TableName } from '@spineout/logic';
 import type { SqlValue } from '@/platform/database-driver';
 import type { Transaction } from './local-database';
 import { getRowCodec } from './row-codec';
-import { IN_JSON_ARRAY, insertValues } from './sql';
+import { executeWithValues, IN_JSON_ARRAY, insertValues } from './sql';
 
 export async function upsertRows<Table extends TableName>(
   transaction: Transaction,
@@ -42,28 +42,25 @@ export async function writeChanges(
 /** Assigns only the changed columns, so that SQLite leaves the other columns' indexes alone. */
 async function updateRows(
   transaction: Transaction,
-  { table, updatedRows, previousRows }: TableChanges,
+  { table, updatedRows, updatedFields, previousRows }: TableChanges,
 ): Promise<void> {
-  const { allColumns, encodeRow } = getRowCodec(table);
-  const previousValuesById = new Map(previousRows.map((row) => [row.id, encodeRow(row)]));
-  const changedColumns = new Set<string>();
-  const valueRows: SqlValue[][] = [];
-  for (const row of updatedRows) {
-    const values = encodeRow(row);
-    const previousValues = previousValuesById.get(row.id);
-    for (const [index, column] of allColumns.entries()) {
-      if (values[index] !== previousValues?.[index]) changedColumns.add(column);
-    }
-    valueRows.push(values);
-  }
-  if (changedColumns.size === 0) return;
+  if (updatedFields.length === 0) return;
+  const { derivedColumns, encodeColumn } = getRowCodec(table);
+  const previousRowsById = new Map(previousRows.map((row) => [row.id, row]));
+  const updatedDerivedColumns = derivedColumns.filter((column) =>
+    updatedRows.some(
+      (row) =>
+        encodeColumn(row, column) !== encodeColumn(previousRowsById.get(row.id) ?? row, column),
+    ),
+  );
 
-  const assignments = [...changedColumns].map((column) => `${column} = excluded.${column}`);
-  await insertValues(
+  const columns = [...updatedFields, ...updatedDerivedColumns];
+  const assignments = columns.map((column) => `${column} = source.${column}`);
+  await executeWithValues(
     transaction,
-    `INSERT INTO ${table} (${allColumns.join()})`,
-    valueRows,
-    `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
+    (valuesClause) => `WITH source (id, ${columns.join()}) AS (${valuesClause})
+      UPDATE ${table} SET ${assignments.join()} FROM source WHERE ${table}.id = source.id`,
+    updatedRows.map((row) => [row.id, ...columns.map((column) => encodeColumn(row, column))]),
   );
   transaction.markChanged(table);
 }

@@ -2,7 +2,7 @@ import type { SqlValue } from '@/platform/database-driver';
 import type { SqlExecutor } from './local-database';
 
 // Far below SQLite's limit of 32,766, so that a large write reuses one small prepared statement.
-const PARAMETERS_PER_INSERT = 2_000;
+const PARAMETERS_PER_STATEMENT = 2_000;
 
 /** Follows a column name, and takes a JSON array as its one parameter. */
 export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
@@ -32,23 +32,35 @@ export async function selectOne<Result>(
   return result;
 }
 
-/** Runs `insertClause` with multi-row VALUES lists. Each entry of `valueRows` is one row. */
-export async function insertValues(
+/** Runs `insertClause` for `valueRows`, which has one entry per row. */
+export function insertValues(
   executor: SqlExecutor,
   insertClause: string,
   valueRows: SqlValue[][],
-  conflictClause = '',
+): Promise<void> {
+  return executeWithValues(
+    executor,
+    (valuesClause) => `${insertClause} ${valuesClause}`,
+    valueRows,
+  );
+}
+
+/** Runs a statement with a VALUES clause for each chunk of `valueRows`. */
+export async function executeWithValues(
+  executor: SqlExecutor,
+  buildStatement: (valuesClause: string) => string,
+  valueRows: SqlValue[][],
 ): Promise<void> {
   const [firstRow] = valueRows;
   if (!firstRow) return;
 
   const rowPlaceholder = `(${firstRow.map(() => '?').join()})`;
-  const chunkSize = Math.floor(PARAMETERS_PER_INSERT / firstRow.length);
+  const chunkSize = Math.floor(PARAMETERS_PER_STATEMENT / firstRow.length);
   for (let start = 0; start < valueRows.length; start += chunkSize) {
     const chunk = valueRows.slice(start, start + chunkSize);
     const placeholders = chunk.map(() => rowPlaceholder).join();
     // concat is several times faster than flat.
     const parameters = ([] as SqlValue[]).concat(...chunk);
-    await executor.execute(`${insertClause} VALUES ${placeholders} ${conflictClause}`, parameters);
+    await executor.execute(buildStatement(`VALUES ${placeholders}`), parameters);
   }
 }

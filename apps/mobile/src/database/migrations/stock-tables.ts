@@ -16,7 +16,7 @@ export const STOCK_TABLES = [
     reserved INTEGER, supplierId TEXT, lastCountedAt TEXT, createdAt TEXT, updatedAt TEXT,
     sku TEXT, searchText TEXT, locationKey TEXT, isLowStock INTEGER
   )`,
-  'CREATE INDEX products_code ON products (code)',
+  'CREATE INDEX products_code ON products (code, archived, updatedAt DESC)',
   'CREATE INDEX products_search ON products (searchText, archived)',
 
   'CREATE TABLE product_aliases (id TEXT PRIMARY KEY, productId TEXT)',
