@@ -12,7 +12,7 @@ export class WasmConnection {
   execute(sql: string, parameters: SqlValue[]): SqlRow[] {
     const statement = this.statementsBySql.get(sql) ?? this.prepareStatement(sql);
     try {
-      if (parameters.length > 0) statement.bind(parameters);
+      bindParameters(statement, parameters);
       const rows = readRows(statement);
       statement.reset(true);
       return rows;
@@ -36,6 +36,13 @@ export class WasmConnection {
     const statement = this.database.prepare(sql);
     this.statementsBySql.set(sql, statement);
     return statement;
+  }
+}
+
+/** An unbound parameter is NULL, so a null needs no call into WebAssembly. */
+function bindParameters(statement: PreparedStatement, parameters: SqlValue[]): void {
+  for (const [index, value] of parameters.entries()) {
+    if (value !== null) statement.bind(index + 1, value);
   }
 }
 

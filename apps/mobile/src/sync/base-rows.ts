@@ -1,7 +1,8 @@
 import { TABLE_NAMES, type Row, type TableChanges, type TableName } from '@spineout/logic';
 import type { Transaction } from '@/database/local-database';
+import { getRowCodec } from '@/database/row-codec';
 import { deleteRows, upsertRows } from '@/database/row-writer';
-import { insertValues, selectAll } from '@/database/sql';
+import { selectAll } from '@/database/sql';
 
 interface BaseRow {
   tableName: TableName;
@@ -9,20 +10,23 @@ interface BaseRow {
   rowJson: string | null;
 }
 
-/** Saves the server version of each row in `changes`, unless an earlier mutation saved it. */
+/**
+ * Saves the stored version of each row in `changes`, unless an earlier mutation saved it. Call it
+ * before `changes` are written.
+ */
 export async function saveBaseRows(
   transaction: Transaction,
   changes: readonly TableChanges[],
 ): Promise<void> {
-  const valueRows = changes.flatMap(({ table, insertedRows, previousRows }) => [
-    ...insertedRows.map((row) => [table, row.id, null]),
-    ...previousRows.map((row) => [table, row.id, JSON.stringify(row)]),
-  ]);
-  await insertValues(
-    transaction,
-    'INSERT OR IGNORE INTO base_rows (tableName, id, rowJson)',
-    valueRows,
-  );
+  for (const { table, insertedRows, previousRows } of changes) {
+    const ids = [...insertedRows, ...previousRows].map((row) => row.id);
+    await transaction.execute(
+      `INSERT OR IGNORE INTO base_rows (tableName, id, rowJson)
+       SELECT ?, ids.value, (SELECT ${getRowCodec(table).jsonExpression} FROM ${table} WHERE id = ids.value)
+       FROM json_each(?) AS ids`,
+      [table, JSON.stringify(ids)],
+    );
+  }
 }
 
 /** Undoes every local mutation by restoring the saved server versions. */

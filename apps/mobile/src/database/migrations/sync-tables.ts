@@ -20,5 +20,5 @@ export const SYNC_TABLES = [
     id TEXT NOT NULL,
     rowJson TEXT,
     PRIMARY KEY (tableName, id)
-  ) WITHOUT ROWID`,
+  )`,
 ];
