@@ -25,7 +25,7 @@ export function TopBar({ title, dismissal = 'back', children }: TopBarProps): Re
   const { platform } = useServices();
   const navigation = useNavigation();
   return (
-    <HStack gap="md" style={styles.bar}>
+    <HStack gap="xs" style={styles.bar}>
       <IconButton
         icon={dismissal === 'close' ? X : BACK_ICONS[platform]}
         label={t(`common.${dismissal}`)}

@@ -12,6 +12,7 @@ import { FILE_TRANSFER_TIMEOUT_MS, getResponseData } from '@/api/api-client';
 import { GroupRow, IconTile, MenuSheet, useSheet } from '@/components';
 import { useAction } from '@/features/errors/useAction';
 import { useSession } from '@/features/session/SessionContext';
+import { getLanguage } from '@/i18n/languages';
 import { useServices } from '@/platform/ServicesContext';
 
 const EXPORTS = [
@@ -25,7 +26,7 @@ const EXPORTS = [
 type ExportName = (typeof EXPORTS)[number]['name'];
 
 export function ExportRow(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { shareSheet } = useServices();
   const { createApi, syncScheduler } = useSession();
   const menu = useSheet();
@@ -35,7 +36,7 @@ export function ExportRow(): ReactNode {
     await syncScheduler.syncNow();
     const bytes = await getResponseData(
       createApi(FILE_TRANSFER_TIMEOUT_MS).GET('/exports/{name}', {
-        params: { path: { name } },
+        params: { path: { name }, query: { language: getLanguage(i18n.language) } },
         parseAs: 'arrayBuffer',
       }),
     );
