@@ -94,7 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.group,
     backgroundColor: colors.raised,
-    boxShadow: `0 8px 24px ${colors.shadow}`,
+    boxShadow: `0 2px 8px ${colors.shadow}`,
   },
   content: { paddingVertical: spacing.md },
   message: { flex: 1 },

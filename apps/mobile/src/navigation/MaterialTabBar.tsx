@@ -48,6 +48,8 @@ export function MaterialTabBar({ activeTabName, onTabPress, onScanPress }: TabBa
                 <Text
                   variant="tabLabel"
                   color={color}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
                   maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 >
                   {t(`common.tabs.${name}`)}
@@ -94,7 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.raised,
   },
-  tabs: { flex: 1, flexDirection: 'row' },
+  tabs: { flex: 1, flexDirection: 'row', paddingHorizontal: spacing.sm },
   tab: {
     flex: 1,
     height: BAR_HEIGHT,
@@ -127,5 +129,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accent,
   },
   extendedScanButton: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  dockedScanButton: { width: SCAN_BUTTON_SIZE, margin: spacing.sm },
+  dockedScanButton: { width: SCAN_BUTTON_SIZE, margin: spacing.sm, marginLeft: 0 },
 }));

@@ -106,3 +106,16 @@ test('offline changes survive a reload and reach a second device once', async ({
     secondDevice.page.getByRole('button', { name: 'Middlemarch, 2 on hand, Window' }),
   ).toBeVisible();
 });
+
+test('pressing the active Stock tab scrolls the list to the top', async ({ openDevice }) => {
+  const { page, signIn } = await openDevice();
+  await signIn(DEMO_ADMIN);
+  const firstRow = page.getByRole('button', { name: /^1984/ });
+  await firstRow.hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(firstRow).not.toBeInViewport();
+
+  await openTab(page, 'Stock');
+
+  await expect(firstRow).toBeInViewport();
+});

@@ -22,7 +22,7 @@ describe('Count review', () => {
 
     const [firstRow] = screen.getAllByRole('button', { name: /Expected/ });
 
-    expect(firstRow).toHaveTextContent(/Emma.*−2−\$12\.00/);
+    expect(firstRow).toHaveTextContent(/Emma.*−2−\u2060\$12\.00/);
   });
 
   it('shows the movements since the scan and the resulting stock', async () => {
@@ -37,7 +37,7 @@ describe('Count review', () => {
   it('states the effect of Zero uncounted', async () => {
     await openReview();
 
-    expect(screen.getByText('Sets 1 title to 0 · −$20.00 at cost')).toBeOnTheScreen();
+    expect(screen.getByText('Sets 1 title to 0 · −\u2060$20.00 at cost')).toBeOnTheScreen();
   });
 
   it('omits Zero uncounted when no uncounted title has stock', async () => {

@@ -9,15 +9,14 @@ test('stock list', async ({ openDevice }) => {
   await pressButton(page, 'Sort by');
   await captureScreen(page, 'stock-sort', 'Recently added');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Location');
-  await captureScreen(page, 'stock-locations', 'All locations');
-  await pressButton(page, 'Close');
   await page.getByRole('checkbox', { name: 'Low stock' }).click();
   await captureScreen(page, 'stock-low', /^Low$/);
   await page.getByRole('searchbox').fill('zzz');
   await captureScreen(page, 'stock-no-results', 'Nothing found');
   await pressButton(page, 'Clear filters');
   await captureScreen(page, 'stock-no-search-results', 'Create product');
+  await pressButton(page, 'Location');
+  await captureScreen(page, 'stock-locations', 'All locations');
 });
 
 test('empty store and product creation', async ({ openDevice, store }) => {

@@ -15,6 +15,8 @@ export interface NumberFormatters {
 }
 
 const MINUS_SIGN = '−';
+// Without this, a line can break between a minus sign and a currency sign.
+const WORD_JOINER = '\u2060';
 
 export function createNumberFormatters(
   languageTag: string,
@@ -33,7 +35,8 @@ export function createNumberFormatters(
   const formatCount = (count: number): string =>
     getMinusSign(count) + countFormat.format(Math.abs(count));
   const formatMoney = (amount: number): string =>
-    getMinusSign(amount) + moneyFormat.format(Math.abs(amount) / 10 ** decimalPlaces);
+    (amount < 0 ? MINUS_SIGN + WORD_JOINER : '') +
+    moneyFormat.format(Math.abs(amount) / 10 ** decimalPlaces);
   const formatRateInput = (rate: string): string =>
     formatPercent(rate).replace('.', decimalSeparator);
 

@@ -85,7 +85,7 @@ export const ProductRow = memo(function ProductRow({
 });
 
 const styles = StyleSheet.create({
-  stock: { alignItems: 'flex-end', maxWidth: '38%' },
+  stock: { alignItems: 'flex-end', maxWidth: '34%' },
   location: { maxWidth: '100%' },
   locationText: { flexShrink: 1 },
 });

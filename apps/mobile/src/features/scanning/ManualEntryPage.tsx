@@ -19,7 +19,7 @@ interface ManualEntryPageProps extends PropsWithChildren {
   extraAction: ReactNode;
 }
 
-/** The scanner without a camera. `children` is the result of a lookup, which replaces the field. */
+/** The scanner without a camera. `children` is the result of a lookup, which replaces the controls. */
 export function ManualEntryPage({
   scanInput,
   problem,
@@ -58,8 +58,10 @@ export function ManualEntryPage({
           title={t(`scanning.cameraProblems.${problem}.title`)}
           message={t(`scanning.cameraProblems.${problem}.message`)}
         >
-          {remedy && <Button variant={isFirstRequest ? 'primary' : 'secondary'} {...remedy} />}
-          {extraAction}
+          {!children && remedy && (
+            <Button variant={isFirstRequest ? 'primary' : 'secondary'} {...remedy} />
+          )}
+          {!children && extraAction}
         </EmptyState>
       </PageScrollView>
       {children}

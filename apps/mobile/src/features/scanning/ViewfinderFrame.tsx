@@ -6,7 +6,7 @@ import { useColors } from '@/theme';
 
 const STROKE_WIDTH = 4;
 const CORNER_RADIUS = 18;
-const CORNER_LENGTH = 40;
+const MAX_CORNER_LENGTH = 40;
 
 interface ViewfinderFrameProps {
   width: number;
@@ -18,6 +18,15 @@ interface ViewfinderFrameProps {
 export function ViewfinderFrame({ width, height, outcome }: ViewfinderFrameProps): ReactNode {
   const colors = useColors();
   const inset = STROKE_WIDTH / 2;
+  const cornerLength = Math.min(MAX_CORNER_LENGTH, height / 3);
+
+  function buildCornerPath(x: number, y: number, xDirection: number, yDirection: number): string {
+    return (
+      `M${x} ${y + yDirection * cornerLength}V${y + yDirection * CORNER_RADIUS}` +
+      `Q${x} ${y} ${x + xDirection * CORNER_RADIUS} ${y}H${x + xDirection * cornerLength}`
+    );
+  }
+
   const corners = [
     buildCornerPath(inset, inset, 1, 1),
     buildCornerPath(width - inset, inset, -1, 1),
@@ -36,12 +45,5 @@ export function ViewfinderFrame({ width, height, outcome }: ViewfinderFrameProps
         />
       </Svg>
     </View>
-  );
-}
-
-function buildCornerPath(x: number, y: number, xDirection: number, yDirection: number): string {
-  return (
-    `M${x} ${y + yDirection * CORNER_LENGTH}V${y + yDirection * CORNER_RADIUS}` +
-    `Q${x} ${y} ${x + xDirection * CORNER_RADIUS} ${y}H${x + xDirection * CORNER_LENGTH}`
   );
 }

@@ -55,7 +55,7 @@ export const products = {
   archivedStaffHint: '管理者に復元を依頼してください。',
   restore: '復元',
   delete: '商品を削除',
-  deleteTitle: 'この商品を削除しますか？',
+  deleteTitle: '商品を削除しますか？',
   deleteMessage: '「{{title}}」をすべての端末から削除します。元には戻せません。',
   deleteDone: '商品を削除しました',
 };

@@ -16,13 +16,13 @@ export const sales = {
   sale: {
     label: '販売',
     submit: '販売を記録 {{total}}',
-    unrecorded_other: '未記録の販売が{{count, number}}点あります。',
+    unrecorded_other: '未記録の販売：{{count, number}}点',
     done_other: '{{count, number}}点（{{total}}）を販売しました',
   },
   refund: {
     label: '返金',
     submit: '返金を記録 {{total}}',
-    unrecorded_other: '未記録の返金が{{count, number}}点あります。',
+    unrecorded_other: '未記録の返金：{{count, number}}点',
     done_other: '{{count, number}}点（{{total}}）を返金しました',
   },
 };

@@ -53,7 +53,7 @@ export const staff = {
     empty: '招待中のコードはありません',
     emptyHint: '未使用で有効期限内の招待がここに表示されます。',
     revoke: '取り消す',
-    revokeTitle: 'この招待を取り消しますか？',
+    revokeTitle: '招待の取り消し',
     revokeMessage: 'コードはすぐに無効になります。新しいコードはいつでも発行できます。',
     revokeConfirm: '招待を取り消す',
     revoked: '招待を取り消しました',

@@ -29,7 +29,7 @@ export const stock = {
   },
   low: '僅少',
   onHandCount: '在庫{{qty}}',
-  countedOn: '{{date}}確認',
+  countedOn: '{{date}}に確認',
   neverCounted: '棚卸未実施',
   noLocation: '未設定',
   reorderAt: '発注点 {{qty}}',

@@ -6,7 +6,7 @@ describe('number formatters', () => {
     ['en-US', 'JPY', 7018, '¥7,018'],
     ['en-US', 'KWD', 1250, 'KWD\u00a01.250'],
     ['de-DE', 'EUR', 999, '9,99\u00a0€'],
-    ['en-US', 'USD', -1260, '−$12.60'],
+    ['en-US', 'USD', -1260, '−\u2060$12.60'],
   ])('in %s formats %s %d as %s', (languageTag, currency, amount, expectedText) => {
     expect(createNumberFormatters(languageTag, currency, '.').formatMoney(amount)).toBe(
       expectedText,
