@@ -6,9 +6,7 @@ import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
 import { spacing } from '@/theme';
 import { countDaysUntil } from './due-dates';
-import type { LineProduct } from './line-product';
-
-const MAX_COVER_COUNT = 4;
+import { MAX_COVER_COUNT, type LineProduct } from './line-product';
 
 interface OrderCardProps extends PropsWithChildren {
   title: string;

@@ -1,30 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { calculatePurchaseTotals } from '@spineout/logic';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProgressTrack } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
 import { OrderCard } from '@/features/orders/OrderCard';
-import { sumBy } from '@/features/orders/quantities';
 import { useAccount } from '@/features/session/AccountContext';
 import {
-  countTitles,
   formatOrderName,
   getExpectedDeliveryTime,
   PURCHASE_STATUS_TONES,
 } from './purchase-order-display';
-import type { PurchaseOrderDetail } from './purchase-order-queries';
+import type { PurchaseOrderSummary } from './purchase-order-search';
 
-export function PurchaseOrderCard({ order }: { order: PurchaseOrderDetail }): ReactNode {
+export const PurchaseOrderCard = memo(function PurchaseOrderCard({
+  order,
+}: {
+  order: PurchaseOrderSummary;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isAdmin } = useAccount();
   const { formatDate } = useFormatters();
-  const { status, supplier, lines } = order;
-  const expectedAt = getExpectedDeliveryTime(order, supplier.leadDays);
-  const orderedQty = sumBy(lines, (line) => line.qtyOrdered);
-  const receivedQty = sumBy(lines, (line) => line.qtyReceived);
+  const { status, orderedQty, receivedQty } = order;
+  const expectedAt = getExpectedDeliveryTime(order, order.leadDays);
   const progressText = t('orders.purchase.receivedProgress', {
     received: receivedQty,
     count: orderedQty,
@@ -37,10 +36,10 @@ export function PurchaseOrderCard({ order }: { order: PurchaseOrderDetail }): Re
 
   return (
     <OrderCard
-      title={supplier.name}
+      title={order.supplierName}
       details={joinDetails(
         formatOrderName(t, order.number),
-        isPartlyReceived ? progressText : t('common.titleCount', { count: countTitles(lines) }),
+        isPartlyReceived ? progressText : t('common.titleCount', { count: order.titleCount }),
       )}
       status={{ label: statusLabel, tone: PURCHASE_STATUS_TONES[status] }}
       deadline={
@@ -51,8 +50,8 @@ export function PurchaseOrderCard({ order }: { order: PurchaseOrderDetail }): Re
               label: t('orders.purchase.expectedOn', { date: formatDate(expectedAt) }),
             }
       }
-      lines={lines}
-      total={calculatePurchaseTotals(lines).total}
+      lines={order.firstLines}
+      total={order.total}
       onPress={() => navigation.navigate('PurchaseOrder', { orderId: order.id })}
     >
       {isPartlyReceived && (
@@ -60,4 +59,4 @@ export function PurchaseOrderCard({ order }: { order: PurchaseOrderDetail }): Re
       )}
     </OrderCard>
   );
-}
+});

@@ -10,7 +10,8 @@ import { ReorderBanner } from '@/features/reorder/ReorderBanner';
 import { useAccount } from '@/features/session/AccountContext';
 import { usePagedLocalQuery } from '@/features/session/usePagedLocalQuery';
 import { NewPurchaseOrderSheet } from './NewPurchaseOrderSheet';
-import { PURCHASE_ORDER_TABLES, searchPurchaseOrders } from './purchase-order-queries';
+import { PURCHASE_ORDER_TABLES } from './purchase-order-queries';
+import { searchPurchaseOrders } from './purchase-order-search';
 import { PurchaseOrderCard } from './PurchaseOrderCard';
 
 export function PurchaseOrderList(): ReactNode {

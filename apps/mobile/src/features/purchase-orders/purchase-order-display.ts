@@ -35,7 +35,7 @@ export function formatOrderStatus(
 }
 
 /** A product has several lines if some of its copies are for customers. */
-export function countTitles(lines: readonly PurchaseLine[]): number {
+export function countTitles(lines: readonly Pick<PurchaseLine, 'productId'>[]): number {
   return new Set(lines.map((line) => line.productId)).size;
 }
 

@@ -1,9 +1,8 @@
 import type { PurchaseLine, PurchaseOrder, Receipt, Supplier } from '@spineout/logic';
 import type { LocalTableName, SqlExecutor } from '@/database/local-database';
-import { selectRows } from '@/database/row-reader';
-import { IN_JSON_ARRAY, selectAll } from '@/database/sql';
+import { selectRowById, selectRows } from '@/database/row-reader';
+import { selectAll } from '@/database/sql';
 import { LINE_PRODUCT_COLUMNS, type LineProduct } from '@/features/orders/line-product';
-import { filterOrders, type OrderSearch } from '@/features/orders/order-search';
 
 export type PurchaseLineDetail = PurchaseLine & LineProduct & { customerLabel: string | null };
 
@@ -31,31 +30,13 @@ export async function findPurchaseOrder(
   executor: SqlExecutor,
   orderId: string,
 ): Promise<PurchaseOrderDetail | null> {
-  const orders = await selectRows(executor, 'purchase_orders', 'WHERE id = ?', [orderId]);
-  const [order] = await attachDetails(executor, orders);
-  return order ?? null;
-}
-
-/** Lists orders that wait for approval first, then the newest. */
-export async function searchPurchaseOrders(
-  executor: SqlExecutor,
-  { text, isClosed }: OrderSearch,
-  limit: number,
-): Promise<PurchaseOrderDetail[]> {
-  const orders = await selectAll<PurchaseOrder & { supplierName: string }>(
-    executor,
-    `SELECT purchase_orders.*, suppliers.name AS supplierName
-     FROM purchase_orders JOIN suppliers ON suppliers.id = supplierId
-     WHERE (status IN ${CLOSED_PURCHASE_STATUSES}) = ?
-     ORDER BY status = 'submitted' DESC, createdAt DESC`,
-    [Number(isClosed)],
-  );
-  const matchingOrders = await filterOrders(executor, orders, {
-    text,
-    lineTable: 'purchase_lines',
-    getOrderText: (order) => `${order.supplierName} ${order.number ?? ''}`,
-  });
-  return attachDetails(executor, matchingOrders.slice(0, limit));
+  const [order, suppliers, lines] = await Promise.all([
+    selectRowById(executor, 'purchase_orders', orderId),
+    selectRows(executor, 'suppliers'),
+    listLines(executor, orderId),
+  ]);
+  const supplier = suppliers.find(({ id }) => id === order?.supplierId);
+  return order && supplier ? { ...order, supplier, lines } : null;
 }
 
 export async function findLatestDraftId(
@@ -81,23 +62,14 @@ export function listDeliveries(executor: SqlExecutor, orderId: string): Promise<
   );
 }
 
-async function attachDetails(
-  executor: SqlExecutor,
-  orders: PurchaseOrder[],
-): Promise<PurchaseOrderDetail[]> {
-  const suppliers = await selectRows(executor, 'suppliers');
-  const lines = await selectAll<PurchaseLineDetail>(
+function listLines(executor: SqlExecutor, orderId: string): Promise<PurchaseLineDetail[]> {
+  return selectAll(
     executor,
     `SELECT line.*, ${LINE_PRODUCT_COLUMNS}, customerLabel
      FROM purchase_lines AS line JOIN products AS product ON product.id = line.productId
      LEFT JOIN customer_order_lines AS link ON link.id = line.customerOrderLineId
      LEFT JOIN customer_orders ON customer_orders.id = link.orderId
-     WHERE line.poId ${IN_JSON_ARRAY} ORDER BY line.createdAt, line.id`,
-    [JSON.stringify(orders.map((order) => order.id))],
+     WHERE line.poId = ? ORDER BY line.createdAt, line.id`,
+    [orderId],
   );
-  return orders.flatMap((order) => {
-    const supplier = suppliers.find(({ id }) => id === order.supplierId);
-    if (!supplier) return [];
-    return { ...order, supplier, lines: lines.filter((line) => line.poId === order.id) };
-  });
 }

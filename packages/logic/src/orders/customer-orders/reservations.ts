@@ -3,9 +3,27 @@ import type { HandlerOutcome } from '../../mutations/define-handler';
 import { logEditConflict } from '../../mutations/field-update';
 import { requireRow } from '../../mutations/guards';
 import type { MutationContext } from '../../mutations/mutation-context';
+import type { UnitOfWork } from '../../unit-of-work/unit-of-work';
 import { compareByCreation, compareStrings } from '../row-order';
 import { calculateAvailableQty, calculateReservableQty, isCustomerOrderActive } from './rules';
 import { refreshOrderStatus } from './status';
+
+/** Reads the rows that reserving copies of `productIds` needs, in a constant number of queries. */
+export async function preloadReservationRows(
+  unitOfWork: UnitOfWork,
+  productIds: string[],
+): Promise<void> {
+  await unitOfWork.preloadRows('customer_order_lines', 'productId', productIds);
+  const lines: CustomerOrderLine[] = [];
+  for (const productId of productIds) {
+    lines.push(...(await unitOfWork.findRows('customer_order_lines', 'productId', productId)));
+  }
+  const lineIds = lines.map((line) => line.id);
+  const orderIds = lines.map((line) => line.orderId);
+  await unitOfWork.preloadRows('customer_orders', 'id', orderIds);
+  await unitOfWork.preloadRows('customer_order_lines', 'orderId', orderIds);
+  await unitOfWork.preloadRows('purchase_lines', 'customerOrderLineId', lineIds);
+}
 
 /** Writes `line` with `reserved`, and keeps `product.reserved` equal to the sum of its lines. */
 export async function setReservedQty(

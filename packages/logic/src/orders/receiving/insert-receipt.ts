@@ -5,7 +5,11 @@ import { requireRow, requireUnusedId } from '../../mutations/guards';
 import { resolveOccurredAt, type MutationContext } from '../../mutations/mutation-context';
 import { requireProduct } from '../../products/product-lookup';
 import { postStockMovement } from '../../stock/stock-ledger';
-import { reserveForLinkedLine, reserveForUncoveredLines } from '../customer-orders/reservations';
+import {
+  preloadReservationRows,
+  reserveForLinkedLine,
+  reserveForUncoveredLines,
+} from '../customer-orders/reservations';
 import { receiptPayloadSchema, type ReceiptPayloadLine } from './receipt-payload';
 import { receiveOrder } from './receive-order';
 
@@ -15,20 +19,11 @@ export const insertReceipt = defineHandler({
   payloadSchema: receiptPayloadSchema,
 
   async preload(unitOfWork, payloads) {
-    const lines = payloads.flatMap((payload) => payload.lines);
-    const productIds = lines.map((line) => line.productId);
-    const purchaseLineIds = lines.flatMap((line) => line.purchaseLineId ?? []);
+    const productIds = payloads.flatMap(({ lines }) => lines.map((line) => line.productId));
+    const purchaseOrderIds = payloads.flatMap((payload) => payload.poId ?? []);
     await unitOfWork.preloadRows('products', 'id', productIds);
-    await unitOfWork.preloadRows('purchase_lines', 'id', purchaseLineIds);
-    await unitOfWork.preloadRows('customer_order_lines', 'productId', productIds);
-
-    const orderIds: string[] = [];
-    for (const id of productIds) {
-      const customerLines = await unitOfWork.findRows('customer_order_lines', 'productId', id);
-      orderIds.push(...customerLines.map((line) => line.orderId));
-    }
-    await unitOfWork.preloadRows('customer_orders', 'id', orderIds);
-    await unitOfWork.preloadRows('customer_order_lines', 'orderId', orderIds);
+    await unitOfWork.preloadRows('purchase_lines', 'poId', purchaseOrderIds);
+    await preloadReservationRows(unitOfWork, productIds);
   },
 
   async apply(context, payload) {
