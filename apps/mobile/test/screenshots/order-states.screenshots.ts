@@ -99,7 +99,7 @@ test('delivery without an order', async ({ openDevice, store }) => {
   for (const name of ['New order or delivery', 'Receive without an order']) {
     await pressButton(page, name);
   }
-  await captureScreen(page, 'orders-receiving-empty', 'Scan each copy');
+  await captureScreen(page, 'orders-receiving-empty', 'Nothing scanned yet');
   await scanCode(PRODUCT_CODE);
   await pressButton(page, 'Confirm 1 copy');
   await captureScreen(page, 'orders-receiving-no-order', 'Invoice number');

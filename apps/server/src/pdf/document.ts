@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { DEFAULT_FONT_FAMILY } from './fonts';
 import type { PaperSize } from './schemas';
@@ -53,20 +54,26 @@ export function createDocument({
   });
 }
 
+/** Yields to the event loop first, so that a long document does not delay other requests. */
+export async function startNextPage(document: PdfDocument): Promise<void> {
+  await setImmediate();
+  document.addPage();
+}
+
 export function finishDocument(document: PdfDocument): Promise<Buffer> {
   document.end();
   return buffer(document);
 }
 
 /** Renders a document with `title` as its heading, and the title and page number in each footer. */
-export function renderPdf(
+export async function renderPdf(
   { title, paperSize }: { title: string; paperSize: PaperSize },
-  drawContent: (document: PdfDocument) => void,
+  drawContent: (document: PdfDocument) => Promise<void>,
 ): Promise<Buffer> {
   const document = createDocument({ title, paperSize, margin: PAGE_MARGIN });
   appendText(document, title, 'title');
   document.y += 2 * PARAGRAPH_GAP;
-  drawContent(document);
+  await drawContent(document);
   drawFooters(document, title);
   return finishDocument(document);
 }

@@ -1,4 +1,10 @@
-import { drawRule, getContentWidth, PAGE_MARGIN, type PdfDocument } from './document';
+import {
+  drawRule,
+  getContentWidth,
+  PAGE_MARGIN,
+  startNextPage,
+  type PdfDocument,
+} from './document';
 import { drawText, hasSpace, measureTextHeight, type TextStyle } from './text';
 
 export interface TableColumn {
@@ -13,7 +19,11 @@ const SUMMARY_ROW_HEIGHT = 18;
 const SUMMARY_WIDTH = 220;
 
 /** Draws `rows` with wrapped cells. No row is split, and each page repeats the header. */
-export function drawTable(document: PdfDocument, columns: TableColumn[], rows: string[][]): void {
+export async function drawTable(
+  document: PdfDocument,
+  columns: TableColumn[],
+  rows: string[][],
+): Promise<void> {
   const headers = columns.map((column) => column.header);
   const cellOptions = columns.map(({ widthRatio, align }) => ({
     width: widthRatio * (getContentWidth(document) + CELL_PADDING) - CELL_PADDING,
@@ -42,7 +52,7 @@ export function drawTable(document: PdfDocument, columns: TableColumn[], rows: s
   for (const cells of rows) {
     const height = measureRow(cells, 'body');
     if (!hasSpace(document, height)) {
-      document.addPage();
+      await startNextPage(document);
       drawRow(headers, 'caption');
     }
     drawRow(cells, 'body', height);

@@ -31,7 +31,7 @@ export const orders = {
     emptyHint: 'Scan a barcode, type an ISBN or search your stock.',
     stopScanning: 'Done scanning',
     scanned: '{{qty, number}} on this order',
-    scanReady: 'Ready to scan',
+    scanReady: 'Scan a barcode',
     scanHint: 'Each scan adds one.',
     edit: 'Edit line',
     save: 'Save line',

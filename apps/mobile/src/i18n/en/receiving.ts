@@ -7,7 +7,7 @@ export const receiving = {
   scanned: 'Scanned',
   toCome: 'To come',
   allArrived: 'All arrived',
-  empty: 'Scan each copy as you unpack it',
+  empty: 'Nothing scanned yet',
   emptyHint: 'Stock changes when you confirm. Your scans are kept until then.',
   lineProgress: '{{received, number}}/{{ordered, number}}',
   complete: 'Complete',

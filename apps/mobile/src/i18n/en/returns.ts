@@ -36,8 +36,7 @@ export const returns = {
   confirmAction_one: 'Return {{count, number}} copy',
   confirmAction_other: 'Return {{count, number}} copies',
   waitingForAdmin: 'An administrator confirms this return.',
-  unavailableNotice:
-    'Reduce or remove the marked lines. Reserved or missing copies can’t be returned.',
+  unavailableNotice: 'Some copies are reserved or not in stock. Reduce or remove those lines.',
   markCredited: 'Mark credited',
   markedCredited: 'Marked as credited',
   markUncredited: 'Mark as awaiting credit',

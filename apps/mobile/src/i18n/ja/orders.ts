@@ -31,7 +31,7 @@ export const orders = {
     emptyHint: 'バーコードのスキャン、ISBNの入力、在庫の検索で追加できます。',
     stopScanning: 'スキャンを終了',
     scanned: 'この注文に計{{qty, number}}冊',
-    scanReady: 'スキャンできます',
+    scanReady: 'バーコードをスキャン',
     scanHint: '読み取るたびに1つ追加します。',
     edit: '明細を編集',
     save: '明細を保存',

@@ -30,9 +30,9 @@ export const purchaseOrders = {
   submit: '承認を申請',
   approve: '承認',
   markSent: '発注済みにする',
-  markSentTitle: '発注書を送りましたか？',
+  markSentTitle: '送付は済みましたか？',
   markSentMessage:
-    '先に{{supplier}}へ送ってください。発注済みにすると、変更やキャンセルはできません。',
+    '先に{{supplier}}へ発注書を送ってください。発注済みにすると、変更やキャンセルはできません。',
   confirmSent: '送りました',
   receive: '入荷検品',
   returnToDraft: '下書きに戻す',

@@ -7,11 +7,15 @@ import {
   UnitOfWork,
   type LabelSheet,
 } from '@spineout/logic';
-import { setImmediate } from 'node:timers/promises';
 import { createRowReader } from '../../database/row-reader';
 import type { ActorContext } from '../../database/store-transaction';
 import { drawBarcode, encodeBarcode } from '../../pdf/barcode';
-import { createDocument, finishDocument, type PdfDocument } from '../../pdf/document';
+import {
+  createDocument,
+  finishDocument,
+  startNextPage,
+  type PdfDocument,
+} from '../../pdf/document';
 import { createAmountFormatter } from '../../pdf/format';
 import { drawText, truncateText } from '../../pdf/text';
 import type { LabelRequest } from './schemas';
@@ -57,9 +61,7 @@ export async function renderLabelsPdf(
     const label = { title, code, priceText, barcode: encodeBarcode(code) };
     for (let copyIndex = 0; copyIndex < qty; copyIndex++) {
       if (labelIndex === countLabelsPerSheet(sheet)) {
-        // Yield to the event loop, so that a long document does not delay other requests.
-        await setImmediate();
-        document.addPage();
+        await startNextPage(document);
         labelIndex = 0;
       }
       drawLabel(document, label, calculateContentArea(document, sheet, labelIndex));

@@ -51,11 +51,11 @@ export async function renderPurchaseOrderPdf(
 
   const { subtotal, tax, total } = calculatePurchaseTotals(lines);
   const title = `${texts.purchaseOrder} ${order.number}${getTitleSuffix(texts, order.status)}`;
-  const content = await renderPdf({ title, paperSize }, (document) => {
+  const content = await renderPdf({ title, paperSize }, async (document) => {
     drawSupplierFields(document, texts, { store, supplier });
     drawField(document, texts.date, formatDate(order.sentAt ?? now));
     drawField(document, texts.note, order.note);
-    drawTable(document, buildColumns(texts), rows);
+    await drawTable(document, buildColumns(texts), rows);
     drawSummary(document, [
       [texts.subtotal, formatAmount(subtotal)],
       [texts.tax, formatAmount(tax)],

@@ -57,11 +57,11 @@ export async function renderReturnNotePdf(
   }
 
   const title = texts.returnNote + getTitleSuffix(texts, supplierReturn.status);
-  const content = await renderPdf({ title, paperSize }, (document) => {
+  const content = await renderPdf({ title, paperSize }, async (document) => {
     drawSupplierFields(document, texts, { store, supplier });
     drawField(document, texts.authorizationNumber, supplierReturn.reference);
     drawField(document, texts.date, formatDate(supplierReturn.confirmedAt ?? now));
-    drawTable(document, buildColumns(texts), rows);
+    await drawTable(document, buildColumns(texts), rows);
     drawSummary(document, [[texts.credit, formatAmount(calculateReturnCredit(lines))]]);
   });
   return { fileName: 'return-note.pdf', content };
