@@ -72,6 +72,12 @@ it("links a customer's uncovered copies on their own line", async () => {
   ]);
 });
 
+it('offers a supplier as the main action if no suggestion has one', async () => {
+  await renderSuggestions([buildProductInsert({ reorderLevel: 4 })]);
+
+  expect(screen.getByRole('button', { name: 'Choose a supplier' })).toBeEnabled();
+});
+
 it('orders a product without a usual supplier from the chosen supplier', async () => {
   const insert = buildProductInsert({ reorderLevel: 4 });
   const { listServerLines } = await renderSuggestions([...buildSalesHistory().mutations, insert]);

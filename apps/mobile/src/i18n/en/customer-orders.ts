@@ -2,7 +2,7 @@ export const customerOrders = {
   segment: 'Customer orders',
   searchPlaceholder: 'Name, phone or title',
   empty: 'No open customer orders',
-  emptyHint: 'Hold a book for a customer, or order one in.',
+  emptyHint: 'Hold a book for a customer, or order one from a supplier.',
   title: 'Customer order',
   create: 'New customer order',
   edit: 'Edit details',

@@ -1,7 +1,7 @@
 export const purchaseOrders = {
   segment: '発注',
   searchPlaceholder: '仕入先・番号・書名',
-  empty: '対応中の発注なし',
+  empty: '対応中の発注はありません',
   emptyHint: '仕入先を選び、必要な本をスキャンしてください。',
   create: '新しい発注',
   numbered: '発注 No.{{number}}',
@@ -23,7 +23,7 @@ export const purchaseOrders = {
   sentOn: '{{date}} 発注',
   partlyReceivedNotice: '一部入荷（{{ordered, number}}冊中{{received, number}}冊）',
   closedNotice: 'この発注は未入荷分を打ち切りました。',
-  cancelledNotice: 'この発注はキャンセルされました。',
+  cancelledNotice: 'キャンセル済みの発注です。',
   costEach: '単価 {{cost}}',
   noCost: '単価未設定',
   forCustomer: '客注：{{customer}}',

@@ -30,7 +30,7 @@ export const receiving = {
   concurrentReceipt:
     '検品中に、ほかの端末がこの発注の入荷を確定しました。同じ荷物でないか確認してください。',
   orderClosed: 'この発注は打ち切り済みのため、発注なしの入荷として記録します。',
-  unconfirmed_other: 'スキャン済みの{{count, number}}冊はまだ在庫に入っていません。',
+  unconfirmed_other: '未確定の入荷が{{count, number}}冊あります。',
   resume: '検品を続ける',
   post: '在庫に加える',
   postWithExtras: '超過分も受け入れる',

@@ -47,7 +47,7 @@ export const reports = {
     lastSoldColumn: '最終販売日',
     neverSold: '販売実績なし',
     startReturn: '返品を作成',
-    chooseGroup: 'どの仕入先に返品しますか？',
+    chooseGroup: '返品先を選択',
   },
   counts: {
     title: '棚卸差異',
@@ -61,7 +61,7 @@ export const reports = {
     expectedColumn: '帳簿数',
     countedColumn: '実数',
     varianceColumn: '差異',
-    empty: '反映済みの棚卸はありません',
+    empty: '反映済みの棚卸なし',
     emptyHint: '棚卸を反映すると、不足と過剰が表示されます。',
   },
 };

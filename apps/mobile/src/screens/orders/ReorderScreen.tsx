@@ -13,7 +13,7 @@ import {
   selectSuggestions,
 } from '@/features/reorder/reorder-drafts';
 import { useSuggestionGroups } from '@/features/reorder/reorder-hooks';
-import { listSuggestionGroups } from '@/features/reorder/reorder-queries';
+import { listSuggestionGroups, type SuggestionGroup } from '@/features/reorder/reorder-queries';
 import { SuggestionList } from '@/features/reorder/SuggestionList';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
@@ -51,44 +51,47 @@ export function ReorderScreen({ navigation }: ScreenProps<'Reorder'>): ReactNode
     else navigation.goBack();
   });
 
+  function renderGroups(groups: SuggestionGroup[]): ReactNode {
+    if (groups.length === 0) {
+      return (
+        <EmptyState icon={PackageCheck} title={t('reorder.empty')} message={t('reorder.emptyHint')}>
+          <Button
+            variant="secondary"
+            label={t('orders.purchase.create')}
+            onPress={newOrderSheet.open}
+          />
+        </EmptyState>
+      );
+    }
+    return (
+      <>
+        <SuggestionList
+          groups={groups}
+          overrides={overrides}
+          onOverridesChange={setOverrides}
+          fallbackSupplierId={fallbackSupplierId}
+          onChooseSupplier={supplierSheet.open}
+        />
+        <PageFooter>
+          {groups.some((group) => group.supplier !== null) ? (
+            <Button
+              label={t('reorder.create', { count: draftCount })}
+              isDisabled={draftCount === 0}
+              isBusy={createDrafts.isBusy}
+              onPress={createDrafts.run}
+            />
+          ) : (
+            <Button label={t('orders.suppliers.choose')} onPress={supplierSheet.open} />
+          )}
+        </PageFooter>
+      </>
+    );
+  }
+
   return (
     <Page>
       <TopBar title={t('reorder.title')} />
-      <QueryContent query={query}>
-        {(groups) =>
-          groups.length === 0 ? (
-            <EmptyState
-              icon={PackageCheck}
-              title={t('reorder.empty')}
-              message={t('reorder.emptyHint')}
-            >
-              <Button
-                variant="secondary"
-                label={t('orders.purchase.create')}
-                onPress={newOrderSheet.open}
-              />
-            </EmptyState>
-          ) : (
-            <>
-              <SuggestionList
-                groups={groups}
-                overrides={overrides}
-                onOverridesChange={setOverrides}
-                fallbackSupplierId={fallbackSupplierId}
-                onChooseSupplier={supplierSheet.open}
-              />
-              <PageFooter>
-                <Button
-                  label={t('reorder.create', { count: draftCount })}
-                  isDisabled={draftCount === 0}
-                  isBusy={createDrafts.isBusy}
-                  onPress={createDrafts.run}
-                />
-              </PageFooter>
-            </>
-          )
-        }
-      </QueryContent>
+      <QueryContent query={query}>{renderGroups}</QueryContent>
       <SupplierPickerSheet
         {...supplierSheet.props}
         supplierId={fallbackSupplierId}
