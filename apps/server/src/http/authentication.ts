@@ -1,61 +1,32 @@
-import {
-  getEffectiveSubscriptionStatus,
-  type Actor,
-  type SubscriptionStatus,
-} from '@spineout/logic';
-import { and, eq, sql } from 'drizzle-orm';
+import { getEffectiveSubscriptionStatus, type SubscriptionStatus } from '@spineout/logic';
+import { eq } from 'drizzle-orm';
 import type { Request } from 'express';
 import { addDays } from '../clock';
 import type { Database } from '../database/connection';
-import { deletedStoreTokens, members, sessions, stores } from '../database/schema';
+import { deletedStoreTokens, sessions } from '../database/schema';
 import { hashSecret } from '../secrets';
 import { ApiError } from './api-error';
+import { createSessionLoader, type StoredSession } from './session-loader';
 
 /** A session expires after this many days without a request. */
 export const SESSION_DAYS = 90;
 
-export interface Session {
-  tokenHash: string;
-  actor: Actor;
+export interface Session extends Pick<StoredSession, 'tokenHash' | 'actor' | 'syncState'> {
   /** The effective status at the time of the request. */
   subscriptionStatus: SubscriptionStatus;
-  /** Read with the session, so that a pull with no changes needs no second query. */
-  syncState: { epoch: string; latestVersion: number; lastSyncedAt: string | null };
 }
 
 type Authenticator = (request: Request, now: string) => Promise<Session>;
 
 export function createAuthenticator(database: Database): Authenticator {
-  const sessionQuery = database
-    .select({
-      expiresAt: sessions.expiresAt,
-      actor: { id: members.id, storeId: members.storeId, role: members.role },
-      subscription: {
-        subscriptionStatus: stores.subscriptionStatus,
-        subscriptionEndsAt: stores.subscriptionEndsAt,
-        graceEndsAt: stores.graceEndsAt,
-      },
-      syncState: {
-        epoch: stores.syncEpoch,
-        latestVersion: stores.latestSyncVersion,
-        lastSyncedAt: members.lastSyncedAt,
-      },
-    })
-    .from(sessions)
-    .innerJoin(
-      members,
-      and(eq(members.storeId, sessions.storeId), eq(members.id, sessions.memberId)),
-    )
-    .innerJoin(stores, eq(stores.id, sessions.storeId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), members.active))
-    .prepare('find_session');
+  const sessionLoader = createSessionLoader(database);
 
   return async (request, now) => {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw new ApiError('unauthenticated', 'Authorization must be "Bearer <token>"');
 
     const tokenHash = hashSecret(token);
-    const [row] = await sessionQuery.execute({ tokenHash });
+    const row = await sessionLoader.load(tokenHash);
     if (!row || row.expiresAt <= now) throw await createInvalidTokenError(database, tokenHash);
 
     // Extend the session at most once a day.
