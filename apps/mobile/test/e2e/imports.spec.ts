@@ -68,3 +68,15 @@ test('the product export reaches the share sheet', async ({ openDevice }) => {
   const [{ content }] = await getSharedItems();
   expect(Buffer.from(content).toString()).toContain(`${CODE},,Book,Emma`);
 });
+
+test("an export is in the app's language", async ({ openDevice }) => {
+  const { page, setLanguageTag, getSharedItems } = await openStore(openDevice);
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Export as a spreadsheet');
+  await setLanguageTag('ja-JP');
+
+  await Promise.all([page.waitForEvent('download'), pressButton(page, '商品')]);
+
+  const [{ content }] = await getSharedItems();
+  expect(Buffer.from(content).toString()).toContain(`${CODE},,書籍,Emma`);
+});

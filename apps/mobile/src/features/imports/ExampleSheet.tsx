@@ -14,7 +14,7 @@ export function ExampleSheet({ kind }: { kind: 'products' | 'sales' }): ReactNod
       {ROW_NAMES.map((rowName) => {
         const color = rowName === 'header' ? 'accentText' : 'textSecondary';
         return (
-          <HStack key={rowName} accessible gap="md" style={styles.row}>
+          <HStack key={rowName} accessible gap="sm" style={styles.row}>
             <Text variant="code" color={color} numberOfLines={1} style={styles.codeCell}>
               {t(`imports.example.${rowName}.code`)}
             </Text>
@@ -33,7 +33,8 @@ export function ExampleSheet({ kind }: { kind: 'products' | 'sales' }): ReactNod
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  codeCell: { flex: 5 },
-  titleCell: { flex: 3 },
-  qtyCell: { flex: 2 },
+  // The widths are in proportion to the longest text of each column.
+  codeCell: { flex: 13 },
+  titleCell: { flex: 7 },
+  qtyCell: { flex: 4 },
 });

@@ -172,10 +172,9 @@ export const counts = {
   apply: {
     label: 'Apply',
     title: 'Apply this count?',
-    message_one:
-      'Stock changes for {{count, number}} title, by {{amount}} at cost. This can’t be undone.',
-    message_other:
-      'Stock changes for {{count, number}} titles, by {{amount}} at cost. This can’t be undone.',
+    message_one: 'Stock changes for {{count, number}} title. This can’t be undone.',
+    message_other: 'Stock changes for {{count, number}} titles. This can’t be undone.',
+    netAtCost: 'Net at cost',
     noChangeMessage: 'No stock figure changes, and the count is finished. This can’t be undone.',
     confirm: 'Apply to stock',
     done: 'Count applied',

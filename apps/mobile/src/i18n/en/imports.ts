@@ -3,7 +3,7 @@ export const imports = {
   chooseOtherFile: 'Choose another file',
   changeFile: 'Change',
   formats: 'CSV, TSV or Excel (.xlsx), up to 20 MB. You see a preview before anything changes.',
-  offline: 'Connection needed to import a file.',
+  offline: 'Connection needed to import.',
   unreadableTitle: 'Couldn’t read this file',
   unsentTitle: 'Couldn’t send this file',
   leftOut: 'Left out',
@@ -141,7 +141,7 @@ export const imports = {
     introMessage:
       'Export the items sold from your till. Files may overlap: no sale is subtracted twice.',
     posted: 'New',
-    known: 'Recorded',
+    known: 'Already in',
     recount: 'To recount',
     sampleRows: 'First rows',
     saleDate: 'Day of these sales',

@@ -15,7 +15,7 @@ export const counts = {
   moveHere: '{{location}}に移動',
   movedHere: '{{location}}に移動しました',
   nothingCounted: 'まだカウントされていません',
-  moveHereHint: 'この棚卸の結果が在庫数になります。',
+  moveHereHint: 'この実数が在庫数になります。',
   empty: {
     title: '実施中の棚卸はありません',
     admin: '棚ごとでも全店でも。営業中でも、電波がなくても棚卸できます。',
@@ -45,7 +45,7 @@ export const counts = {
     scanMore: '追加でスキャン',
     reopen: 'カウントを再開',
     discard: '棚卸を破棄',
-    discardTitle: 'この棚卸を破棄しますか？',
+    discardTitle: '棚卸を破棄しますか？',
     discardMessage: '在庫は変わりません。「{{name}}」は再開できなくなります。',
     discarded: '棚卸を破棄しました',
   },
@@ -54,7 +54,7 @@ export const counts = {
     search: 'この棚卸を検索',
     closeSearch: 'カメラに戻る',
     savedHere_other: 'オフライン・{{count, number}}件保存',
-    inReview: '確認中も追加でスキャンできます。',
+    inReview: '確認中もスキャンできます。',
     recountRequested: '数え直してください',
     countedQty: '実数{{qty}}',
     empty: {
@@ -144,8 +144,8 @@ export const counts = {
   },
   line: {
     title: 'この商品を確認',
-    addCopies: '別の場所にある分を加える',
-    addCopiesHint: '平台、客注棚、ストッカーなど。',
+    addCopies: '別の場所の分を加える',
+    addCopiesHint: '平台、客注棚、倉庫など。',
     addQtyLabel: '加える数',
     recount: 'この商品を数え直す',
     recountHint: '実数を消して棚卸を再開します。',
@@ -163,7 +163,8 @@ export const counts = {
   apply: {
     label: '反映',
     title: '棚卸を反映しますか？',
-    message_other: '{{count, number}}点の在庫が変わります（原価 {{amount}}）。元には戻せません。',
+    message_other: '{{count, number}}点の在庫が変わります。元には戻せません。',
+    netAtCost: '差引（原価）',
     noChangeMessage: '在庫数は変わらず、棚卸が終了します。元には戻せません。',
     confirm: '在庫に反映',
     done: '棚卸を反映しました',
@@ -175,7 +176,7 @@ export const counts = {
       },
       count_start: {
         title: '開始時点を基準にする',
-        hint: '実数に、この増減をさらに加えます。',
+        hint: '実数にこの増減を加えます。',
       },
     },
     baselineResults:

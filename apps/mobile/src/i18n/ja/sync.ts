@@ -43,7 +43,7 @@ export const sync = {
   flaggedMark: '未送信',
   rejectedTitle: '未反映：{{change}}',
   discard: '破棄',
-  discardTitle: 'この変更を破棄しますか？',
+  discardTitle: '変更を破棄しますか？',
   discardMessage: '「{{change}}」をこの端末から削除し、送信しません。',
   remedyDone: '保存しました',
   openProduct: '商品を開く',

@@ -6,12 +6,13 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getResponseData } from '@/api/api-client';
-import { ConfirmSheet, Notice, type SheetProps } from '@/components';
+import { ConfirmSheet, GroupRow, Notice, RowGroup, Text, type SheetProps } from '@/components';
 import { useAction } from '@/features/errors/useAction';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { useSession } from '@/features/session/SessionContext';
 import { useSyncState } from '@/features/sync-status/useSyncState';
 import { useShowToast } from '@/state/AppStoresContext';
+import { getVarianceColor } from '../count-display';
 import { BaselineOption } from './BaselineOption';
 import { ZeroUncountedOption, type ApplyOptionProps } from './ZeroUncountedOption';
 
@@ -58,16 +59,25 @@ export function ApplySheet({
       message={
         adjustedLineCount === 0
           ? t('counts.apply.noChangeMessage')
-          : t('counts.apply.message', {
-              count: adjustedLineCount,
-              amount: formatMoneyDelta(netAmount),
-            })
+          : t('counts.apply.message', { count: adjustedLineCount })
       }
       confirmLabel={t('counts.apply.confirm')}
       isBusy={apply.isBusy}
       errorMessage={isOffline ? t('errors.unreachable') : apply.errorMessage}
       onConfirm={apply.run}
     >
+      {adjustedLineCount > 0 && (
+        <RowGroup>
+          <GroupRow
+            title={t('counts.apply.netAtCost')}
+            trailing={
+              <Text variant="amount" color={getVarianceColor(netAmount)}>
+                {formatMoneyDelta(netAmount)}
+              </Text>
+            }
+          />
+        </RowGroup>
+      )}
       {unsyncedNames.length > 0 && (
         <Notice
           tone="warning"

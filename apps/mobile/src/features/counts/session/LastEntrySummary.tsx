@@ -9,6 +9,9 @@ import { formatMisplacement } from '../count-display';
 import type { SessionLine } from './session-queries';
 import type { LastAction } from './useCountEntries';
 
+// A longer quantity is set smaller, to leave room for the title.
+const MAX_MAIN_FIGURE_LENGTH = 2;
+
 interface LastEntrySummaryProps {
   count: Count;
   line: SessionLine;
@@ -51,7 +54,9 @@ export const LastEntrySummary = memo(function LastEntrySummary({
           {isMisplaced ? formatMisplacement(t, line.location) : t('counts.session.setHint')}
         </Text>
       </VStack>
-      <Text variant="mainFigure">{qty}</Text>
+      <Text variant={qty.length > MAX_MAIN_FIGURE_LENGTH ? 'detailTitle' : 'mainFigure'}>
+        {qty}
+      </Text>
     </Touchable>
   );
 });
