@@ -1,21 +1,20 @@
 import type { Count } from '@spineout/logic';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Notice, SearchInput, VStack } from '@/components';
 import { ProductScanPanel } from '@/features/scanning/ProductScanPanel';
 import { useAccount } from '@/features/session/AccountContext';
+import { useSession } from '@/features/session/SessionContext';
 import { spacing } from '@/theme';
 import { useCountSyncInterval } from '../count-hooks';
-import { CloseCountFooter } from './CloseCountFooter';
-import { LastEntryButtons } from './LastEntryButtons';
-import { LastEntryPanel } from './LastEntryPanel';
+import { createEntryStore } from './entry-store';
 import type { SessionLine, SessionSegment } from './session-queries';
+import { SessionFooter } from './SessionFooter';
 import { SessionLineList } from './SessionLineList';
 import { SessionProgress } from './SessionProgress';
 import { SessionSegments } from './SessionSegments';
 import { SetQuantitySheet } from './SetQuantitySheet';
-import { useCountEntries } from './useCountEntries';
 import { useKeepAwake } from './useKeepAwake';
 
 interface CountSessionProps {
@@ -33,8 +32,11 @@ export function CountSession({
   onSearchTextChange,
 }: CountSessionProps): ReactNode {
   const { t } = useTranslation();
-  const { isAdmin, isReadOnly } = useAccount();
-  const entries = useCountEntries(count.id);
+  const { isReadOnly } = useAccount();
+  const session = useSession();
+  // Only SessionFooter subscribes to the store, so a scan does not render this component.
+  const entryStore = useMemo(() => createEntryStore(session, count.id), [session, count.id]);
+  const { addEntry } = entryStore.getState();
   const [segment, setSegment] = useState(initialSegment);
   const [selectedLine, setSelectedLine] = useState<SessionLine | null>(null);
   const listName = searchText === null ? segment : 'search';
@@ -60,7 +62,7 @@ export function CountSession({
             {!isReadOnly && (
               <ProductScanPanel
                 newProductLocation={count.scopeLocation}
-                onProduct={(product) => entries.addEntry(product.id, 1, 'scan')}
+                onProduct={(product) => addEntry(product.id, 1, 'scan')}
               />
             )}
             <SessionProgress countId={count.id} />
@@ -77,22 +79,18 @@ export function CountSession({
           onLinePress={setSelectedLine}
         />
       </VStack>
-      {entries.lastAction && !isReadOnly && (
-        <LastEntryPanel
+      {!isReadOnly && (
+        <SessionFooter
           count={count}
-          lastAction={entries.lastAction}
+          entryStore={entryStore}
+          isSearching={searchText !== null}
           onSetQuantity={setSelectedLine}
-        >
-          <LastEntryButtons productId={entries.lastAction.productId} entries={entries} />
-        </LastEntryPanel>
-      )}
-      {!entries.lastAction && isAdmin && !isReadOnly && searchText === null && (
-        <CloseCountFooter count={count} />
+        />
       )}
       <SetQuantitySheet
         count={count}
         line={selectedLine}
-        addEntry={entries.addEntry}
+        addEntry={addEntry}
         onClose={() => setSelectedLine(null)}
       />
     </>

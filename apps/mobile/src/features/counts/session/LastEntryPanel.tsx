@@ -6,7 +6,7 @@ import { useLocalQuery } from '@/features/session/useLocalQuery';
 import { createThemedStyles, radii, sizes, spacing, useIsShortWindow } from '@/theme';
 import { LastEntrySummary } from './LastEntrySummary';
 import { findSessionLine, type SessionLine } from './session-queries';
-import type { LastAction } from './useCountEntries';
+import type { LastAction } from './entry-store';
 
 interface LastEntryPanelProps extends PropsWithChildren {
   count: Count;

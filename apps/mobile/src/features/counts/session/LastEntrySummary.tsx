@@ -7,7 +7,7 @@ import { useFormatters } from '@/features/format/FormattersProvider';
 import { spacing } from '@/theme';
 import { formatMisplacement } from '../count-display';
 import type { SessionLine } from './session-queries';
-import type { LastAction } from './useCountEntries';
+import type { LastAction } from './entry-store';
 
 // A longer quantity is set smaller, to leave room for the title.
 const MAX_MAIN_FIGURE_LENGTH = 2;

@@ -11,7 +11,7 @@ import { formatMisplacement } from '../count-display';
 import { buildMoveToScope } from '../count-mutations';
 import { CountQuantityForm } from '../CountQuantityForm';
 import type { SessionLine } from './session-queries';
-import type { CountEntries } from './useCountEntries';
+import type { CountEntries } from './entry-store';
 
 interface SetQuantitySheetProps {
   count: Count;

@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { useSession } from '@/features/session/SessionContext';
+import { createStore, type StoreApi } from 'zustand';
+import type { Session } from '@/state/session';
 import { buildIncrement } from '../count-mutations';
 
 interface CountEntry {
@@ -20,17 +20,15 @@ export interface CountEntries {
   undoEntry: () => Promise<void>;
 }
 
-/** Records this phone's entries in a count, and undoes them newest first. */
-export function useCountEntries(countId: string): CountEntries {
-  const { executeMutations } = useSession();
-  // A ref, so that two presses of Undo before the next render take different entries.
-  const entriesRef = useRef<CountEntry[]>([]);
-  const [canUndo, setCanUndo] = useState(false);
-  const [lastAction, setLastAction] = useState<LastAction | null>(null);
+export type EntryStore = StoreApi<CountEntries>;
 
-  return {
-    lastAction,
-    canUndo,
+/** Records this phone's entries in a count, and undoes them newest first. */
+export function createEntryStore({ executeMutations }: Session, countId: string): EntryStore {
+  const entries: CountEntry[] = [];
+
+  return createStore<CountEntries>((setState) => ({
+    lastAction: null,
+    canUndo: false,
 
     async addEntry(productId, increment, kind) {
       const items = await executeMutations([buildIncrement({ countId, productId, increment })]);
@@ -39,20 +37,19 @@ export function useCountEntries(countId: string): CountEntries {
         increment,
         occurredAt: item.createdAt,
       }));
-      entriesRef.current.push(...newEntries);
-      setCanUndo(true);
-      setLastAction({ productId, kind });
+      entries.push(...newEntries);
+      setState({ canUndo: true, lastAction: { productId, kind } });
     },
 
     async undoEntry() {
       // The entry leaves the stack first, so that one which a recount has reset cannot block it.
-      const entry = entriesRef.current.pop();
+      const entry = entries.pop();
       if (!entry) return;
-      setCanUndo(entriesRef.current.length > 0);
+      setState({ canUndo: entries.length > 0 });
       await executeMutations([
         buildIncrement({ ...entry, countId, increment: -entry.increment, entryDelta: -1 }),
       ]);
-      setLastAction({ productId: entry.productId, kind: 'undo' });
+      setState({ lastAction: { productId: entry.productId, kind: 'undo' } });
     },
-  };
+  }));
 }
