@@ -103,7 +103,7 @@ test('acceptance check 7: receiving a linked line makes the customer order ready
   await pressButton(page, 'All arrived');
   await pressButton(page, 'Confirm 1 copy');
   await pressButton(page, 'Add to stock');
-  await pressButton(page, 'Tuesday book club');
+  await pressButton(page, /^Tuesday book club/);
 
   await expect(page.getByText('1 reserved')).toBeVisible();
   await expectServerRows(store, 'customer_orders', [{ status: 'ready' }]);
