@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.group,
   },
   message: { flex: 1 },
-  actionLabel: { maxWidth: '34%', textDecorationLine: 'underline' },
+  actionLabel: { maxWidth: '40%', textDecorationLine: 'underline' },
 });

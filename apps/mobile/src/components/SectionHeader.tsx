@@ -30,5 +30,5 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode 
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget, marginTop: -4, marginBottom: -4 },
-  title: { flex: 1, paddingVertical: spacing.md },
+  title: { flex: 1, marginVertical: spacing.md },
 });

@@ -1,5 +1,6 @@
 import { buildProductInsert, buildStockLevelInsert } from '@spineout/logic/dev/sample-rows';
-import { fillField, pressButton, waitUntilSynced } from './support/actions';
+import { fillField, openTab, pressButton, waitUntilSynced } from './support/actions';
+import { DEMO_ADMIN } from './support/demo-store';
 import { expect, test } from './support/fixtures';
 
 const KNOWN_CODE = '9780141439549';

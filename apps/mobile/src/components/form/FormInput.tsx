@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Controller, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { InputField, type InputFieldProps } from './InputField';
 
-interface FormInputProps<Values extends FieldValues, Output> extends InputFieldProps {
+export interface FormFieldProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   name: FieldPath<Values>;
   /** The field that the keyboard's return key focuses. */
@@ -15,7 +15,7 @@ export function FormInput<Values extends FieldValues, Output>({
   name,
   nextName,
   ...fieldProps
-}: FormInputProps<Values, Output>): ReactNode {
+}: FormFieldProps<Values, Output> & InputFieldProps): ReactNode {
   const nextFieldProps: Partial<InputFieldProps> | undefined = nextName && {
     enterKeyHint: 'next',
     submitBehavior: 'submit',

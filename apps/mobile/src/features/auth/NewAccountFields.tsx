@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormInput, SectionHeader, VStack } from '@/components';
-import { EMAIL_INPUT_PROPS } from './input-props';
+import { EmailInput } from './EmailInput';
 import { NewPasswordInput } from './NewPasswordInput';
 
 /** The fields of `newAccountSchema`, bound to the enclosing `FormProvider`. */
@@ -23,14 +23,7 @@ export function NewAccountFields({ onSubmit }: { onSubmit: () => void }): ReactN
           autoCapitalize="words"
         />
       </VStack>
-      <FormInput
-        form={form}
-        name="email"
-        nextName="password"
-        label={t('auth.email')}
-        placeholder={t('auth.emailPlaceholder')}
-        {...EMAIL_INPUT_PROPS}
-      />
+      <EmailInput form={form} name="email" nextName="password" />
       <NewPasswordInput
         form={form}
         name="password"

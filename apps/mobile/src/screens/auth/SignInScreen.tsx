@@ -18,7 +18,7 @@ import {
   VStack,
   Wordmark,
 } from '@/components';
-import { EMAIL_INPUT_PROPS } from '@/features/auth/input-props';
+import { EmailInput } from '@/features/auth/EmailInput';
 import { useStartSession } from '@/features/auth/useStartSession';
 import { SubmitButton } from '@/features/forms/SubmitButton';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
@@ -54,14 +54,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         {reason !== null && reason !== 'requested' && (
           <Notice tone="warning" message={t(`auth.signOutReasons.${reason}`)} />
         )}
-        <FormInput
-          form={form}
-          name="email"
-          nextName="password"
-          label={t('auth.email')}
-          placeholder={t('auth.emailPlaceholder')}
-          {...EMAIL_INPUT_PROPS}
-        />
+        <EmailInput form={form} name="email" nextName="password" />
         <FormInput
           form={form}
           name="password"
