@@ -19,11 +19,11 @@ import { DOCUMENT_TEXTS, type DocumentTexts } from '../../pdf/translations';
 
 function buildColumns(texts: DocumentTexts): TableColumn[] {
   return [
-    { header: texts.code, widthRatio: 0.18 },
+    { header: texts.code, widthRatio: 0.16 },
     { header: texts.title, widthRatio: 0.3 },
-    { header: texts.invoice, widthRatio: 0.17 },
+    { header: texts.invoice, widthRatio: 0.18 },
     { header: texts.qty, widthRatio: 0.07, align: 'right' },
-    { header: texts.unitCost, widthRatio: 0.13, align: 'right' },
+    { header: texts.unitCost, widthRatio: 0.14, align: 'right' },
     { header: texts.amount, widthRatio: 0.15, align: 'right' },
   ];
 }
