@@ -5,7 +5,7 @@ import type { CycleResult, SyncEngine } from './sync-engine';
 
 export const DEFAULT_SYNC_INTERVAL_MS = 30_000;
 export const COUNT_SYNC_INTERVAL_MS = 5_000;
-const WRITE_DEBOUNCE_MS = 400;
+const DEBOUNCE_MS = 400;
 
 /** Starts sync cycles after writes, on reconnection, on a timer and after failures. */
 export class SyncScheduler {
@@ -51,7 +51,12 @@ export class SyncScheduler {
   notifyWrite(): void {
     if (this.hasUnsentWrite) return;
     this.hasUnsentWrite = true;
-    if (!this.isBackingOff() && this.isPushDue()) this.scheduleCycle(WRITE_DEBOUNCE_MS);
+    if (!this.isBackingOff() && this.isPushDue()) this.scheduleCycle(DEBOUNCE_MS);
+  }
+
+  /** Schedules a cycle for a screen that shows other phones' work. It respects a backoff. */
+  requestRefresh(): void {
+    if (!this.isBackingOff()) this.scheduleCycle(DEBOUNCE_MS);
   }
 
   setIntervalMs(intervalMs: number): void {
@@ -70,7 +75,7 @@ export class SyncScheduler {
     this.serverErrorCount = 0;
     this.otherErrorCount = 0;
     if (hasMore) return 0;
-    return this.isPushDue() ? WRITE_DEBOUNCE_MS : this.intervalMs;
+    return this.isPushDue() ? DEBOUNCE_MS : this.intervalMs;
   }
 
   /** In a count, only the first scan after a pause is pushed at once. The timer sends the rest. */

@@ -56,6 +56,24 @@ describe('SyncScheduler', () => {
     expect(cycleTimesMs).toEqual([0, 400]);
   });
 
+  it('syncs 400 ms after requestRefresh', async () => {
+    const { scheduler, cycleTimesMs } = await startScheduler();
+
+    scheduler.requestRefresh();
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect(cycleTimesMs).toEqual([0, 400]);
+  });
+
+  it('ignores requestRefresh during a backoff', async () => {
+    const { scheduler, cycleTimesMs } = await startScheduler(SERVER_ERROR);
+
+    scheduler.requestRefresh();
+    await jest.advanceTimersByTimeAsync(2_000);
+
+    expect(cycleTimesMs).toEqual([0, 2_000]);
+  });
+
   it('sends the first scan of a count after 400 ms and the next with the 5 s timer', async () => {
     const { scheduler, cycleTimesMs } = await startCountWithOneScan();
 
