@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type ReactNode, type Ref, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-export interface VirtualListProps<Item> extends FlashListProps<Item> {
+interface VirtualListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 

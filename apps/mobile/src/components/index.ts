@@ -53,3 +53,4 @@ export * from './useAnnouncement';
 export * from './useListContentStyle';
 export * from './useToastAnchor';
 export type { SheetProps } from './sheet/SheetPanel';
+export * from './VirtualList';

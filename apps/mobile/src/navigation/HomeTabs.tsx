@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useAccount } from '@/features/session/AccountContext';
+import { useSession } from '@/features/session/SessionContext';
 import { useServices } from '@/platform/ServicesContext';
 import { CountsScreen } from '@/screens/counts/CountsScreen';
 import { OrdersScreen } from '@/screens/orders/OrdersScreen';
@@ -29,6 +30,7 @@ export function HomeTabs(): ReactNode {
 function HomeTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { platform } = useServices();
   const { isReadOnly } = useAccount();
+  const { syncScheduler } = useSession();
   const activeTabName = state.routeNames[state.index];
   const hasScanButton = !isReadOnly && activeTabName !== 'Settings';
   const TabBar = platform === 'ios' ? FloatingTabBar : MaterialTabBar;
@@ -38,6 +40,7 @@ function HomeTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     const target = state.routes.find((route) => route.name === tabName)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     navigation.navigate(tabName);
+    syncScheduler.requestRefresh();
   }
 
   return (

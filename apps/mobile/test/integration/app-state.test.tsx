@@ -1,6 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { advanceTime, buildStockedProduct, pressButton, renderApp } from '../support/render-app';
+import {
+  advanceTime,
+  buildStockedProduct,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../support/render-app';
 
 // Two of these are shorter than the delay between a write and its push.
 const SHORT_DURATION_MS = 50;
@@ -37,6 +43,15 @@ it('pulls on returning to the foreground', async () => {
   await server.store.applyMutations(buildStockedProduct({ title: 'Dracula' }).mutations);
 
   await changeAppState('active');
+
+  expect(screen.getByRole('button', { name: /^Dracula/ })).toBeOnTheScreen();
+});
+
+it('pulls on a tab press', async () => {
+  const { server } = await renderStock();
+  await server.store.applyMutations(buildStockedProduct({ title: 'Dracula' }).mutations);
+
+  await pressControl('tab', 'Stock');
 
   expect(screen.getByRole('button', { name: /^Dracula/ })).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { normalizeSearchText, splitSearchTerms } from '@spineout/logic';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { RadioRow } from '../form/ChoiceRows';
 import { SearchInput } from '../form/SearchInput';
 import { RowGroup, RowGroupCell } from '../RowGroup';
 import { VStack } from '../Stack';
+import { VirtualList } from '../VirtualList';
 import { BottomSheet } from './BottomSheet';
 import type { SheetProps } from './SheetPanel';
 
@@ -86,12 +86,10 @@ function SearchableOptions<Value>({
   return (
     <>
       <SearchInput placeholder={t('common.search')} value={query} onChangeText={setQuery} />
-      <FlashList
+      <VirtualList
         data={matchingOptions}
         keyExtractor={(option) => String(option.value)}
         contentContainerStyle={styles.listEnd}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <RowGroupCell index={index} rowCount={matchingOptions.length}>
             {renderOption(item)}

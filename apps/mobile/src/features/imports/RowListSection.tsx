@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -11,6 +10,7 @@ import {
   useListContentStyle,
   useSheet,
   VStack,
+  VirtualList,
 } from '@/components';
 
 const INLINE_ROW_COUNT = 3;
@@ -66,7 +66,7 @@ export function RowListSection<Row extends { rowNumber: number }>({
         {children}
       </RowGroup>
       <BottomSheet {...sheet.props} title={title} layout="list">
-        <FlashList
+        <VirtualList
           data={rows}
           keyExtractor={(row) => String(row.rowNumber)}
           contentContainerStyle={contentStyle}

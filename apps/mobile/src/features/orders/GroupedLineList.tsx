@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -7,6 +6,7 @@ import {
   type TextAction,
   useListContentStyle,
   VStack,
+  VirtualList,
 } from '@/components';
 import { spacing } from '@/theme';
 
@@ -30,7 +30,7 @@ export function GroupedLineList<Line extends { id: string }>({
 }: GroupedLineListProps<Line>): ReactNode {
   const contentStyle = useListContentStyle();
   return (
-    <FlashList
+    <VirtualList
       data={groups.flatMap((group) => group.lines.map((line, index) => ({ group, line, index })))}
       keyExtractor={({ line }) => line.id}
       getItemType={({ index }) => (index === 0 ? 'firstLine' : 'line')}
@@ -48,8 +48,6 @@ export function GroupedLineList<Line extends { id: string }>({
       )}
       ListHeaderComponent={header}
       contentContainerStyle={contentStyle}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

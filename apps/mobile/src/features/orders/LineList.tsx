@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,6 +11,7 @@ import {
   useListContentStyle,
   VStack,
   type TextAction,
+  VirtualList,
 } from '@/components';
 import { spacing } from '@/theme';
 
@@ -48,7 +48,7 @@ export function LineList<Line extends { id: string }>({
   const contentStyle = useListContentStyle();
   const isLongList = lines.length > MAX_SHORT_LIST_LENGTH;
   return (
-    <FlashList
+    <VirtualList
       data={lines}
       keyExtractor={(line) => line.id}
       renderItem={({ item, index }) => (
@@ -87,8 +87,6 @@ export function LineList<Line extends { id: string }>({
         </VStack>
       }
       contentContainerStyle={contentStyle}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

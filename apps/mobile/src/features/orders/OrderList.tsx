@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import Archive from 'lucide-react-native/icons/archive';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, SearchInput, SectionHeader, VStack } from '@/components';
+import { EmptyState, SearchInput, SectionHeader, VStack, VirtualList } from '@/components';
 import { QueryContent } from '@/features/errors/QueryContent';
 import { useTabBarInset } from '@/features/home/useTabBarInset';
 import type { PagedQuery } from '@/features/session/usePagedLocalQuery';
@@ -86,7 +85,7 @@ export function OrderList<Order extends { id: string }>({
   return (
     <QueryContent query={orders.query}>
       {(data) => (
-        <FlashList
+        <VirtualList
           data={data}
           keyExtractor={(order) => order.id}
           renderItem={({ item }) => renderOrder(item)}
@@ -95,9 +94,7 @@ export function OrderList<Order extends { id: string }>({
           ListFooterComponent={isUnfiltered ? footer : null}
           contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: tabBarInset }}
           refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={orders.loadMore}
         />
       )}

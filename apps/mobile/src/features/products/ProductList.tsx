@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { PageRowSeparator } from '@/components';
+import { PageRowSeparator, VirtualList } from '@/components';
 import { QueryContent } from '@/features/errors/QueryContent';
 import { useProductSearch } from './product-hooks';
 import type { ProductSearch, ProductSummary } from './product-search';
@@ -29,15 +29,13 @@ export function ProductList({ search, onProductPress, ...listProps }: ProductLis
   return (
     <QueryContent query={query}>
       {(products) => (
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={products}
           keyExtractor={(product) => product.id}
           renderItem={({ item }) => <ProductRow product={item} onPress={onProductPress} />}
           ItemSeparatorComponent={PageRowSeparator}
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={loadMore}
           onEndReachedThreshold={2}
           {...listProps}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { RowGroupCell, useListContentStyle, VStack } from '@/components';
+import { RowGroupCell, useListContentStyle, VStack, VirtualList } from '@/components';
 import { spacing } from '@/theme';
 
 interface ReportListProps<Row> extends PropsWithChildren {
@@ -21,7 +20,7 @@ export function ReportList<Row>({
 }: ReportListProps<Row>): ReactNode {
   const contentStyle = useListContentStyle();
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={getRowKey}
       renderItem={({ item, index }) => (
@@ -36,7 +35,6 @@ export function ReportList<Row>({
       }
       ListEmptyComponent={emptyState}
       contentContainerStyle={contentStyle}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Supplier } from '@spineout/logic';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
@@ -13,6 +12,7 @@ import {
   TopBar,
   useListContentStyle,
   useSheet,
+  VirtualList,
 } from '@/components';
 import { QueryContent } from '@/features/errors/QueryContent';
 import { useAction } from '@/features/errors/useAction';
@@ -64,13 +64,12 @@ export function SupplierReturnsScreen({ navigation }: ScreenProps<'SupplierRetur
       );
     }
     return (
-      <FlashList
+      <VirtualList
         data={returns}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ReturnCard supplierReturn={item} />}
         ListFooterComponent={unsoldStockButton}
         contentContainerStyle={contentStyle}
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={loadMore}
       />
     );

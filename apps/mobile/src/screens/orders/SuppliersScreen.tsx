@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Supplier } from '@spineout/logic';
 import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
@@ -15,6 +14,7 @@ import {
   RowGroupCell,
   TopBar,
   useListContentStyle,
+  VirtualList,
 } from '@/components';
 import { QueryContent } from '@/features/errors/QueryContent';
 import { useFormatters } from '@/features/format/FormattersProvider';
@@ -45,11 +45,10 @@ export function SuppliersScreen({ navigation }: ScreenProps<'Suppliers'>): React
       );
     }
     return (
-      <FlashList
+      <VirtualList
         data={suppliers}
         keyExtractor={(supplier) => supplier.id}
         contentContainerStyle={contentStyle}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <RowGroupCell index={index} rowCount={suppliers.length}>
             <GroupRow

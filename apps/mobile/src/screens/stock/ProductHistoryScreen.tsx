@@ -1,7 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page, RowGroupCell, SectionHeader, TopBar, useListContentStyle } from '@/components';
+import {
+  Page,
+  RowGroupCell,
+  SectionHeader,
+  TopBar,
+  useListContentStyle,
+  VirtualList,
+} from '@/components';
 import { QueryContent } from '@/features/errors/QueryContent';
 import { useProduct } from '@/features/products/product-hooks';
 import { usePagedLocalQuery } from '@/features/session/usePagedLocalQuery';
@@ -25,7 +31,7 @@ export function ProductHistoryScreen({ route }: ScreenProps<'ProductHistory'>): 
       <TopBar title={t('stock.history')} />
       <QueryContent query={query}>
         {(entries) => (
-          <FlashList
+          <VirtualList
             data={entries}
             keyExtractor={(entry) => entry.id}
             renderItem={({ item, index }) => (

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Count } from '@spineout/logic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { RowGroupCell, SectionHeader, VStack } from '@/components';
+import { RowGroupCell, SectionHeader, VStack, VirtualList } from '@/components';
 import { useTabBarInset } from '@/features/home/useTabBarInset';
 import { useSyncRefreshControl } from '@/features/sync-status/useSyncRefreshControl';
 import { spacing } from '@/theme';
@@ -33,11 +32,10 @@ export function CountList({ unfinished, finished, emptyState }: CountListProps):
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={finished}
       keyExtractor={(count) => count.id}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       renderItem={({ item, index }) => (
         <RowGroupCell index={index} rowCount={finished.length}>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Count } from '@spineout/logic';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState, type ReactNode } from 'react';
@@ -15,6 +14,7 @@ import {
   Text,
   VStack,
   type SheetProps,
+  VirtualList,
 } from '@/components';
 import { useAction } from '@/features/errors/useAction';
 import { joinDetails } from '@/features/format/join-details';
@@ -70,7 +70,7 @@ function RecountForm({ count, entries, onRecounted }: RecountFormProps): ReactNo
   return (
     <VStack gap="md" isFlexible style={styles.form}>
       <Text color="textSecondary">{t('counts.recount.hint')}</Text>
-      <FlashList
+      <VirtualList
         data={listedEntries}
         keyExtractor={(entry) => entry.line.id}
         ListHeaderComponent={

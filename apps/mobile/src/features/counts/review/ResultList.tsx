@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { calculateVarianceTotals } from '@spineout/logic';
 import Check from 'lucide-react-native/icons/check';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
@@ -15,6 +14,7 @@ import {
   RowGroupCell,
   useListContentStyle,
   VStack,
+  VirtualList,
 } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { useSyncRefreshControl } from '@/features/sync-status/useSyncRefreshControl';
@@ -80,11 +80,10 @@ export function ResultList({ entries, heading, footer, onEntryPress }: ResultLis
   ];
 
   return (
-    <FlashList
+    <VirtualList
       data={visibleEntries}
       keyExtractor={(entry) => entry.line.id}
       contentContainerStyle={contentStyle}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       renderItem={({ item, index }) => (
         <RowGroupCell index={index} rowCount={visibleEntries.length}>

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Count } from '@spineout/logic';
 import { memo, useCallback, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PageRowSeparator } from '@/components';
+import { PageRowSeparator, VirtualList } from '@/components';
 import { QueryContent } from '@/features/errors/QueryContent';
 import { usePagedLocalQuery } from '@/features/session/usePagedLocalQuery';
 import { EmptyLineList } from './EmptyLineList';
@@ -42,7 +41,7 @@ export const SessionLineList = memo(function SessionLineList({
   return (
     <QueryContent query={query}>
       {(lines) => (
-        <FlashList
+        <VirtualList
           data={lines}
           keyExtractor={(line) => line.productId}
           renderItem={renderItem}
@@ -51,9 +50,7 @@ export const SessionLineList = memo(function SessionLineList({
           drawDistance={DRAW_DISTANCE}
           onEndReached={loadMore}
           onEndReachedThreshold={2}
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={<EmptyLineList count={count} listName={listName} />}
         />
       )}
