@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { CameraView } from '@/platform/native/CameraView';
 import { useBarcodeOutput } from '@/platform/native/useBarcodeOutput';
 
@@ -36,6 +37,17 @@ it('scans only the part of the frame that a low view shows', () => {
 
   expect(useBarcodeOutput).toHaveBeenLastCalledWith(
     expect.objectContaining({ visibleFraction: 0.4 }),
+  );
+});
+
+it('scans the whole frame on a landscape screen', () => {
+  renderCameraView({ hasTorch: true });
+  jest.spyOn(Dimensions, 'get').mockReturnValueOnce({ width: 1280, height: 800 });
+
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 1280, height: 160 } } });
+
+  expect(useBarcodeOutput).toHaveBeenLastCalledWith(
+    expect.objectContaining({ visibleFraction: 1 }),
   );
 });
 

@@ -76,3 +76,19 @@ describe.each([
     expect(onBarcodesDetected).not.toHaveBeenCalled();
   });
 });
+
+it.each([
+  ['bounding box', { width: 1280, height: 720 }, { top: 0, bottom: 0 }],
+  ['frame resolution', undefined, { top: 10, bottom: 20 }],
+])('on Android, reports a barcode without a %s', (_title, currentResolution, boundingBox) => {
+  const onBarcodesDetected = jest.fn();
+  useBarcodeScannerOutput.mockReturnValueOnce({ currentResolution });
+  renderHook(() =>
+    useAndroidOutput({ visibleFraction: 0.4, onBarcodesDetected, onError: jest.fn() }),
+  );
+
+  const [{ onBarcodeScanned }] = useBarcodeScannerOutput.mock.lastCall;
+  onBarcodeScanned([{ rawValue: '9780306406157', format: 'ean-13', boundingBox }]);
+
+  expect(onBarcodesDetected).toHaveBeenCalledTimes(1);
+});

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet, type LayoutRectangle } from 'react-native';
 import { Camera, useCameraDevice } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../camera';
 import { useBarcodeOutput } from './useBarcodeOutput';
@@ -32,12 +32,19 @@ export function CameraView({
       torchMode={canSetTorchMode ? torchMode : undefined}
       orientationSource="interface"
       enableNativeTapToFocusGesture
-      onLayout={({ nativeEvent: { layout } }) =>
-        setVisibleFraction(layout.height / (layout.width * FRAME_ASPECT_RATIO))
+      onLayout={({ nativeEvent }) =>
+        setVisibleFraction(calculateVisibleFraction(nativeEvent.layout))
       }
       onStarted={() => setIsSessionRunning(true)}
       onStopped={() => setIsSessionRunning(false)}
       onError={onError}
     />
   );
+}
+
+function calculateVisibleFraction({ width, height }: LayoutRectangle): number {
+  // Android 16 ignores the portrait lock on a tablet. A barcode's centerY assumes a portrait frame,
+  // so a landscape screen scans the whole frame.
+  const screen = Dimensions.get('screen');
+  return screen.width > screen.height ? 1 : height / (width * FRAME_ASPECT_RATIO);
 }

@@ -14,8 +14,8 @@ export interface BarcodeOutputOptions extends Pick<
 interface ScannerResult {
   value: string | undefined;
   format: string;
-  /** The barcode's center, as a fraction of the upright frame's height. */
-  centerY: number;
+  /** The barcode's center, as a fraction of the upright frame's height. Null if unknown. */
+  centerY: number | null;
 }
 
 /**
@@ -28,7 +28,7 @@ export function reportBarcodes(
 ): void {
   const barcodes: DetectedBarcode[] = [];
   for (const { value, format, centerY } of results) {
-    const isVisible = Math.abs(centerY - 0.5) <= visibleFraction / 2;
+    const isVisible = centerY === null || Math.abs(centerY - 0.5) <= visibleFraction / 2;
     if (isVisible && value !== undefined && isSupportedFormat(format)) {
       barcodes.push({ value, format });
     }

@@ -13,7 +13,8 @@ export function useBarcodeOutput(options: BarcodeOutputOptions): CameraOutput {
       const results = barcodes.map(({ rawValue, format, boundingBox: { top, bottom } }) => ({
         value: rawValue,
         format,
-        centerY: frameHeight ? (top + bottom) / 2 / frameHeight : 0.5,
+        // The library replaces a missing box with zeros.
+        centerY: frameHeight && bottom > 0 ? (top + bottom) / 2 / frameHeight : null,
       }));
       reportBarcodes(results, options);
     },
