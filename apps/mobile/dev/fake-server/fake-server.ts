@@ -18,7 +18,7 @@ const DEFAULT_ROUTES = [
   ...orderRoutes,
 ];
 
-export interface RecordedRequest extends Pick<FakeRoute, 'method' | 'path'> {
+interface RecordedRequest extends Pick<FakeRoute, 'method' | 'path'> {
   query: Record<string, string>;
   body: unknown;
 }

@@ -1,7 +1,7 @@
 import type { SettingsStorage, TokenStorage } from '@/platform/services';
 
-export function createFakeTokenStorage(initialToken: string | null = null): TokenStorage {
-  let storedToken = initialToken;
+export function createFakeTokenStorage(): TokenStorage {
+  let storedToken: string | null = null;
   return {
     getToken: async () => storedToken,
     async setToken(token) {

@@ -10,9 +10,9 @@ import type { Count, CountLine, CountLineOutcome } from './tables';
 
 /** The time from which movements are added to a counted quantity. */
 export const SNAPSHOT_BASELINES = ['first_scan', 'count_start'] as const;
-export type SnapshotBaseline = (typeof SNAPSHOT_BASELINES)[number];
+type SnapshotBaseline = (typeof SNAPSHOT_BASELINES)[number];
 
-export type RecountReason = 'moved_while_counting' | 'several_members';
+type RecountReason = 'moved_while_counting' | 'several_members';
 type SkipReason = Exclude<CountLineOutcome, 'counted' | 'zeroed' | 'uncounted' | 'superseded'>;
 
 export interface BaselineEffect extends StockLevelEffect {

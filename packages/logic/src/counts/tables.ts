@@ -39,7 +39,7 @@ const countLineOutcomeSchema = z.enum([
 ]);
 export type CountLineOutcome = z.infer<typeof countLineOutcomeSchema>;
 
-export const countLineSchema = z.object({
+const countLineSchema = z.object({
   id: idSchema,
   countId: idSchema,
   productId: idSchema,

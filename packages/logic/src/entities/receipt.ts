@@ -29,4 +29,3 @@ export const receiptLineSchema = z.object({
   /** The invoiced cost, which may differ from the approved cost on the purchase line. */
   unitCost: priceSchema,
 });
-export type ReceiptLine = z.infer<typeof receiptLineSchema>;

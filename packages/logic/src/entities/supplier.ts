@@ -8,7 +8,7 @@ import {
   timestampSchema,
 } from './fields';
 
-export const MAX_LEAD_DAYS = 365;
+const MAX_LEAD_DAYS = 365;
 
 export const supplierSchema = z.object({
   id: idSchema,

@@ -22,7 +22,7 @@ export const tableSchemas = {
 };
 
 export type TableName = keyof typeof tableSchemas;
-export type RowByTable = { [Table in TableName]: z.infer<(typeof tableSchemas)[Table]> };
+type RowByTable = { [Table in TableName]: z.infer<(typeof tableSchemas)[Table]> };
 export type Row<Table extends TableName> = RowByTable[Table];
 export type ColumnName<Table extends TableName> = keyof Row<Table> & string;
 
