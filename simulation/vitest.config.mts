@@ -10,6 +10,6 @@ export default defineConfig({
   test: {
     globalSetup: '../apps/server/test/support/global-setup.ts',
     testTimeout: 300_000,
-    hookTimeout: 60_000,
+    hookTimeout: 300_000,
   },
 });

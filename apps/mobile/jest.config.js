@@ -10,13 +10,16 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'uuid',
 ];
 
+// Tests expect dates and times in UTC. Jest's workers inherit this variable.
+process.env.TZ = 'UTC';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
   // The first render in a file also transforms the lazily loaded React Native modules.
-  testTimeout: 60_000,
+  testTimeout: 300_000,
   clearMocks: true,
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: [

@@ -3,7 +3,7 @@ import { createApiClient, getResponseData, type ApiClient } from '@/api/api-clie
 
 const PASSWORD = 'simulation-password';
 // Long enough that a busy machine cannot change the course of a seed.
-const REQUEST_TIMEOUT_MS = 120_000;
+export const REQUEST_TIMEOUT_MS = 120_000;
 
 export interface Account {
   memberId: string;

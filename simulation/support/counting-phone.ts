@@ -1,11 +1,13 @@
 import { buildCountInsert, buildCountScan } from '@spineout/logic/dev/sample-counts';
 import { buildProductInsert } from '@spineout/logic/dev/sample-rows';
 import { createApiClient } from '@/api/api-client';
+import { REQUEST_TIMEOUT_MS } from './accounts';
 import { startBackend } from './backend';
 import { startPhone } from './phone';
 
-/** Starts a backend on the current time, and one phone that has synced a count of one product. */
+/** Starts a backend, and one phone that has synced a count of one product. */
 export async function startCountingPhone() {
+  // A process from `startServerProcess` reads the system clock, and must accept this session.
   const backend = await startBackend(Date.now());
   const [apiUrl] = backend.serverUrls;
   let targetUrl = apiUrl;
@@ -16,7 +18,8 @@ export async function startCountingPhone() {
 
   const phone = await startPhone({
     account: backend.owner,
-    createApi: (token) => createApiClient({ apiUrl, fetch: fetchFromTarget }, { token }),
+    createApi: (token) =>
+      createApiClient({ apiUrl, fetch: fetchFromTarget }, { token, timeoutMs: REQUEST_TIMEOUT_MS }),
     getDeviceTimeMs: () => backend.clock.timeMs,
   });
 

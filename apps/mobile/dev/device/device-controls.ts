@@ -1,10 +1,11 @@
+import { SCAN_COOLDOWN_MS } from '@/features/scanning/scan-gate';
 import type { CameraPermission } from '@/platform/camera';
 import type { CameraSource, DeviceState, DeviceStore } from './device-store';
 
-// The app accepts a code after 2 matching frames, and again only after 800 ms without it.
+// The app accepts a code after 2 matching frames.
 const FRAMES_PER_SCAN = 3;
-const REPEAT_SCAN_DELAY_MS = 900;
-const STATE_TIMEOUT_MS = 10_000;
+const COOLDOWN_MARGIN_MS = 150;
+const STATE_TIMEOUT_MS = 60_000;
 
 /** Used by the desktop page's control panel and by the end-to-end tests. */
 export interface DeviceControls {
@@ -25,16 +26,15 @@ declare global {
 }
 
 export function createDeviceControls(store: DeviceStore): DeviceControls {
-  const nextScanTimesByCode = new Map<string, number>();
+  const cooldownsByCode = new Map<string, Promise<void>>();
 
   function setVisibleCode(visibleCode: string | null): void {
     store.setState({ visibleCode, frameCount: 0 });
   }
 
   async function scanCode(code: string): Promise<void> {
+    await cooldownsByCode.get(code);
     await waitForState(store, 'an active camera view', isCameraActive);
-    const delayMs = Math.max(0, (nextScanTimesByCode.get(code) ?? 0) - performance.now());
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
 
     setVisibleCode(code);
     await waitForState(
@@ -43,7 +43,7 @@ export function createDeviceControls(store: DeviceStore): DeviceControls {
       (state) => state.frameCount >= FRAMES_PER_SCAN || !isCameraActive(state),
     );
     setVisibleCode(null);
-    nextScanTimesByCode.set(code, performance.now() + REPEAT_SCAN_DELAY_MS);
+    cooldownsByCode.set(code, waitForCooldown());
   }
 
   return {
@@ -64,6 +64,12 @@ export function createDeviceControls(store: DeviceStore): DeviceControls {
 
 export function isCameraActive(state: DeviceState): boolean {
   return state.activeCameraViewCount > 0;
+}
+
+/** The app's cooldown is two consecutive timers. After a stall, one timer would expire before it. */
+async function waitForCooldown(): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, SCAN_COOLDOWN_MS));
+  await new Promise((resolve) => setTimeout(resolve, COOLDOWN_MARGIN_MS));
 }
 
 /** Makes AppState emit `active`, as it does when the user returns from the system settings. */

@@ -83,11 +83,12 @@ test('a burst of 200 hardware scans loses none', async ({ openDevice, store }) =
   await startCount(device, store.admin);
   await expect(device.page.getByTestId('hardware-scanner-input')).toBeFocused();
 
-  await device.page.keyboard.type(`${KNOWN_CODE}\n`.repeat(200));
+  for (let scanIndex = 0; scanIndex < 200; scanIndex++) {
+    await device.page.keyboard.insertText(KNOWN_CODE);
+    await device.page.keyboard.press('Enter');
+  }
 
-  await expect
-    .poll(() => store.pullRows('count_lines'), { timeout: 60_000 })
-    .toMatchObject([{ counted: 200 }]);
+  await expect.poll(() => store.pullRows('count_lines')).toMatchObject([{ counted: 200 }]);
 });
 
 test('hardware scans still count while an unknown code waits for its title', async ({

@@ -5,6 +5,5 @@ export default defineConfig(endToEndConfig, {
   testDir: '.',
   testMatch: '*.screenshots.ts',
   globalSetup: '../e2e/support/global-setup.ts',
-  timeout: 300_000,
   projects: [{ name: 'ios' }, { name: 'android' }],
 });

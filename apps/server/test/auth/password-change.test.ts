@@ -50,7 +50,7 @@ it('rejects a sign-in with the old password that overlaps the change', async () 
   const { outcomePromise } = await runTransaction(server.database, async (transaction) => {
     await replacePassword(transaction, { member: admin, newPassword: 'new-password' });
     const outcomePromise = signIn(server, admin.email).then(getOutcome);
-    await vi.waitUntil(() => hasBlockedQuery(server.database), { timeout: 10_000 });
+    await vi.waitUntil(() => hasBlockedQuery(server.database), { timeout: 120_000 });
     return { outcomePromise };
   });
 

@@ -8,6 +8,11 @@ export async function findAxeViolations(page: Page) {
   const violations: string[] = [];
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    // The app receives the change in the first frame, and has rendered it by the second.
+    await page.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+    });
     const results = await new AxeBuilder({ page })
       // This input takes the focus to receive a scanner's keystrokes, and is not a control.
       .exclude('[data-testid="hardware-scanner-input"]')

@@ -41,14 +41,13 @@ export function createApiSession(token: string) {
 
   /** Returns the server's current rows of `table`. */
   async function pullRows(table: string) {
-    const rows: Record<string, unknown>[] = [];
     let page = await sendRequest('GET', '/sync');
-    rows.push(...(page.changes[table] ?? []));
+    const pages = [page];
     while (page.hasMore) {
       page = await sendRequest('GET', `/sync?since=${encodeURIComponent(page.cursor)}`);
-      rows.push(...(page.changes[table] ?? []));
+      pages.push(page);
     }
-    return rows;
+    return pages.flatMap<Record<string, unknown>>(({ changes }) => changes[table] ?? []);
   }
 
   return { token, sendRequest, pushItems, pullRows };
