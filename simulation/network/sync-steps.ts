@@ -59,7 +59,10 @@ async function runStepOnFaultyLink(simulation: Simulation, client: Client): Prom
   if (!exchange) return condition === 'offline' ? undefined : runStep(simulation, client);
 
   const context = { simulation, ...client, ...exchange };
-  if (condition === 'offline') return link.deliverTimeout();
+  if (condition === 'offline') {
+    countEvent(simulation, 'fault.timeOutOffline');
+    return link.deliverTimeout();
+  }
   if (condition === 'serverOutage') return answerWithGatewayError(context);
   if (condition === 'slow' && exceedsSlowLink(exchange)) {
     countEvent(simulation, 'fault.timeOutOnSlowLink');

@@ -173,6 +173,14 @@ describe('zeroUncounted', () => {
     expect(count.getOnHand()).toBe(expectedOnHand);
   });
 
+  it("records the observation at the count's start", async () => {
+    const { store, product, applyCount } = await createTestCount();
+
+    await applyCount({ zeroUncounted: true });
+
+    expect(store.getProduct(product.id).lastCountedAt).toBe('2027-01-09T09:00:00.000Z');
+  });
+
   it('skips a product that moved since the start', async () => {
     const count = await createTestCount();
     await count.sellCopies(10, '09:30');

@@ -5,7 +5,15 @@ import {
 } from '@spineout/logic/dev/sample-counts';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openCount } from '../support/count-fixtures';
-import { advanceTime, fillField, pressButton, pressControl, scanCode } from '../support/render-app';
+import {
+  advanceTime,
+  buildStockedProduct,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  scanCode,
+} from '../support/render-app';
 
 describe('Counts tab', () => {
   async function startLocationCount(locationName) {
@@ -31,6 +39,19 @@ describe('Counts tab', () => {
     await startLocationCount(/^Classics/);
 
     expect(screen.getByText('A count of these products is already in progress.')).toBeOnTheScreen();
+  });
+
+  it('starts a count offline', async () => {
+    const { services } = await renderApp({
+      mutations: buildStockedProduct({ onHand: 3 }).mutations,
+    });
+    await act(async () => services.networkMonitor.setOnline(false));
+    await pressControl('tab', 'Counts');
+    await pressButton('Start a count');
+
+    await pressButton('Start counting');
+
+    expect(screen.getByRole('tab', { name: /^Not counted.*1$/ })).toBeOnTheScreen();
   });
 
   it('has no start button for staff', async () => {
@@ -179,6 +200,14 @@ describe('Count session', () => {
     await advanceTime();
 
     expect(getServerLine(emma).counted).toBe(2);
+  });
+
+  it('opens no keyboard for the hardware scanner', async () => {
+    await openCount();
+
+    const input = screen.getByTestId('hardware-scanner-input', { includeHiddenElements: true });
+
+    expect(input.props.showSoftInputOnFocus).toBe(false);
   });
 
   it('discards the count after a confirmation', async () => {

@@ -23,6 +23,15 @@ function getHeading(name) {
   return screen.getByRole('heading', { name });
 }
 
+it.each([
+  ['with', 'admin'],
+  ['without', null],
+])('hides the splash screen %s a saved session', async (_title, role) => {
+  const { services } = await renderApp({ role });
+
+  expect(services.splashScreen.isVisible()).toBe(false);
+});
+
 describe('sign-in', () => {
   it('opens the Stock tab', async () => {
     await renderApp({ role: null });

@@ -47,3 +47,13 @@ export function buildMemberOutcomes(status: string) {
 export function buildAdminOutcomes(status: string) {
   return { ...buildMemberOutcomes(status), staff: '403 forbidden' };
 }
+
+/** By default both roles may send the payload, and another store cannot find the fixture. */
+export function defineCase(table, op, createFixture, buildPayload, outcomes = {}): HandlerCase {
+  return {
+    table,
+    op,
+    preparePayload: async ({ admin }) => buildPayload(await createFixture(admin)),
+    expected: { admin: 'applied', staff: 'applied', otherStore: 'not_found', ...outcomes },
+  };
+}

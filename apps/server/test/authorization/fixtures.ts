@@ -1,4 +1,5 @@
 import { TABLE_NAMES } from '@spineout/logic';
+import openApiDocument from '../../openapi.json';
 import { addMember, collectRows, pullPages, registerTestStore, startTestStore } from '../support';
 import type { HandlerCase, OperationCase, TargetStore } from './case-types';
 
@@ -8,6 +9,11 @@ export const operationCases: OperationCase[] = caseModules.flatMap(
   (cases) => cases.operationCases ?? [],
 );
 export const handlerCases: HandlerCase[] = caseModules.flatMap((cases) => cases.handlerCases ?? []);
+
+export const operations = Object.entries(openApiDocument.paths).flatMap(
+  ([pathTemplate, pathItem]) =>
+    Object.entries(pathItem).map(([method, operation]) => ({ ...operation, method, pathTemplate })),
+);
 
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 

@@ -1,15 +1,18 @@
 import { describe, expect, it } from 'vitest';
-import openApiDocument from '../../openapi.json';
 import { getOutcome } from '../support';
-import { findLeakedIds, operationCases, readStoreData, startTwoStores } from './fixtures';
-
-const operations = Object.entries(openApiDocument.paths).flatMap(([path, pathItem]) =>
-  Object.entries(pathItem).map(([method, { operationId }]) => ({ operationId, method, path })),
-);
+import {
+  findLeakedIds,
+  operationCases,
+  operations,
+  readStoreData,
+  startTwoStores,
+} from './fixtures';
 
 function sendRequest(client, operationId, request) {
-  const { method, path } = operations.find((operation) => operation.operationId === operationId);
-  const call = client[method](request.path ?? path);
+  const { method, pathTemplate } = operations.find(
+    (operation) => operation.operationId === operationId,
+  );
+  const call = client[method](request.path ?? pathTemplate);
   return request.file
     ? call.attach('file', Buffer.from(request.file), 'file.csv')
     : call.send(request.body);

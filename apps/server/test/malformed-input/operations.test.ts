@@ -1,9 +1,8 @@
 import { expect, it } from 'vitest';
 import { z } from 'zod';
-import openApiDocument from '../../openapi.json';
 import { rateLimits } from '../../src/database/schema';
 import { cursorSchema, decodeCursor, encodeCursor } from '../../src/modules/sync/cursor';
-import { operationCases, startTwoStores } from '../authorization/fixtures';
+import { operationCases, operations, startTwoStores } from '../authorization/fixtures';
 import { pullPage, startTestStore } from '../support';
 import { generateVariants, MALFORMED_TEXTS } from './generate-variants';
 
@@ -18,10 +17,6 @@ const UNPARSABLE_BODIES = [
     '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\ntruncated',
   ],
 ];
-
-const operations = Object.entries(openApiDocument.paths).flatMap(([pathTemplate, pathItem]) =>
-  Object.entries(pathItem).map(([method, operation]) => ({ ...operation, method, pathTemplate })),
-);
 
 /** Returns one function per malformed request. Each sends its request with a supertest client. */
 function generateRequests({ method, pathTemplate, parameters = [], requestBody }, validRequest) {
@@ -79,7 +74,6 @@ it.each(operations.filter(({ parameters, requestBody }) => parameters || request
 
     expect(await listServerErrors(stores, requests)).toEqual([]);
   },
-  120_000,
 );
 
 it('answers no malformed cursor with a 5xx', async () => {

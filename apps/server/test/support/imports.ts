@@ -8,16 +8,15 @@ export function uploadFile(member: TestMember, path: string, content: string | B
   return options ? request.field('options', JSON.stringify(options)) : request;
 }
 
-export async function importProducts(member: TestMember, lines: string[], options?) {
-  const { body } = await uploadFile(member, '/imports/products', lines.join('\n'), options).expect(
-    200,
-  );
-  return body;
+export function importProducts(member: TestMember, lines: string[], options?) {
+  return importLines(member, '/imports/products', lines, options);
 }
 
-export async function importSales(member: TestMember, lines: string[], options?) {
-  const { body } = await uploadFile(member, '/imports/sales', lines.join('\n'), options).expect(
-    200,
-  );
+export function importSales(member: TestMember, lines: string[], options?) {
+  return importLines(member, '/imports/sales', lines, options);
+}
+
+async function importLines(member: TestMember, path: string, lines: string[], options?) {
+  const { body } = await uploadFile(member, path, lines.join('\n'), options).expect(200);
   return body;
 }

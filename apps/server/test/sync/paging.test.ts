@@ -1,5 +1,5 @@
 import { TABLE_NAMES } from '@spineout/logic';
-import fastCheck from 'fast-check';
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
   applyItems,
@@ -88,10 +88,10 @@ it('sends the effects of a push before the remaining history', async () => {
   });
 });
 
-const stepArbitrary = fastCheck.record({
-  limit: fastCheck.integer({ min: 1, max: 3 }),
-  productIndex: fastCheck.nat(2),
-  buildChange: fastCheck.constantFrom(
+const stepArbitrary = fc.record({
+  limit: fc.integer({ min: 1, max: 3 }),
+  productIndex: fc.nat(2),
+  buildChange: fc.constantFrom(
     (product) => buildSale(product.id),
     (product) => buildUpdate('products', product, { location: 'A1' }),
     (product) => buildItem('products', 'delete', { id: product.id }),
@@ -104,7 +104,7 @@ it.each([1, 2, 3, 4, 5, 6])('converges when rows change between pages (seed %i)'
   const { admin, products } = await startStoreWithHistory();
   const pages = [];
 
-  for (const step of fastCheck.sample(stepArbitrary, { seed, numRuns: 15 })) {
+  for (const step of fc.sample(stepArbitrary, { seed, numRuns: 15 })) {
     pages.push(await pullPage(admin, { since: pages.at(-1)?.cursor, limit: step.limit }));
     await pushItems(admin, [step.buildChange(products[step.productIndex])]);
   }

@@ -166,6 +166,25 @@ it('swaps the codes of two products within a batch', async () => {
   expect((await pullRow(admin, 'products', first.id)).code).toBe('9780141439518');
 });
 
+it('updates different fields in each row of a batch', async () => {
+  const { admin } = await startTestStore();
+  const first = await createProduct(admin, { location: 'A1', retailPrice: 900 });
+  const second = await createProduct(admin, { location: 'B2', retailPrice: 800 });
+
+  await applyItems(admin, [
+    buildUpdate('products', first, { location: null }),
+    buildUpdate('products', second, { retailPrice: 1200 }),
+  ]);
+
+  expect([
+    await pullRow(admin, 'products', first.id),
+    await pullRow(admin, 'products', second.id),
+  ]).toMatchObject([
+    { location: null, retailPrice: 900 },
+    { location: 'B2', retailPrice: 1200 },
+  ]);
+});
+
 it('logs the losing value of a conflicting edit', async () => {
   const { admin, product } = await startStoreWithProduct();
   await applyItems(admin, [buildUpdate('products', product, { location: 'A1' })]);

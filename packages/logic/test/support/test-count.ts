@@ -1,7 +1,7 @@
 import { buildCountInsert, buildCountScan, buildCountStatusUpdate } from '../../dev/sample-counts';
 import { buildSaleInsert } from '../../dev/sample-rows';
-import { applyCount, buildFieldUpdate, getCountLineId, reviewCount } from '../../src';
-import { buildTimestamp, createTestStore } from './test-store';
+import { applyCount, getCountLineId, reviewCount } from '../../src';
+import { buildProductUpdate, buildTimestamp, createTestStore } from './test-store';
 
 /** Starts a count at 09:00 in a store that has 10 copies of one product, in Classics at cost 600. */
 export async function createTestCount(countFields = {}) {
@@ -40,12 +40,7 @@ export async function startCount(store, product, { time = '09:00', ...countField
       applyAt(scanTime, buildCountScan(countId, product.id, { increment, ...fields }), role),
     sellCopies: (qty, saleTime) => applyAt(saleTime, buildSaleInsert(product.id, qty)),
     setStatus: (status) => applyAt('17:00', buildCountStatusUpdate(countId, status)),
-    updateProduct: (changes) =>
-      applyAt('16:00', {
-        table: 'products',
-        op: 'update',
-        payload: buildFieldUpdate(product, changes),
-      }),
+    updateProduct: (changes) => applyAt('16:00', buildProductUpdate(product, changes)),
     recountLine: (resetTime) =>
       applyAt(resetTime, { table: 'count_recounts', op: 'insert', payload: lineKey }),
     setExcluded: (isExcluded) =>

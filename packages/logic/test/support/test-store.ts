@@ -8,13 +8,12 @@ import {
 } from '../../dev/sample-rows';
 import {
   applyOutboxItems,
+  buildFieldUpdate,
   UnitOfWork,
   type MutationContext,
   type Role,
   type Store,
 } from '../../src';
-
-export type TestStore = ReturnType<typeof createTestStore>;
 
 interface ItemOptions {
   role?: Role;
@@ -27,6 +26,10 @@ export const NOW = '2027-01-09T23:00:00.000Z';
 /** Returns the timestamp of `time`, such as `09:30`, on the day of `NOW`. */
 export function buildTimestamp(time: string) {
   return `2027-01-09T${time}:00.000Z`;
+}
+
+export function buildProductUpdate(product, values) {
+  return { table: 'products', op: 'update', payload: buildFieldUpdate(product, values) };
 }
 
 export function createTestStore(overrides: Partial<Store> = {}) {

@@ -19,6 +19,22 @@ describe('executeMutations', () => {
     expect((await readProduct(productId)).onHand).toBe(9);
   });
 
+  it('updates a derived column with its field', async () => {
+    const { database, execute, productId } = await openSyncedEngine();
+    const payload = {
+      id: productId,
+      changes: { title: 'Emma' },
+      previousValues: { title: 'Middlemarch' },
+    };
+
+    await execute({ table: 'products', op: 'update', payload });
+
+    const rows = await database.read((executor) =>
+      executor.execute('SELECT searchText FROM products'),
+    );
+    expect(rows).toEqual([{ searchText: expect.stringContaining('emma') }]);
+  });
+
   it('queues none of the mutations when one is rejected', async () => {
     const { execute, productId, readOutbox } = await openSyncedEngine();
 

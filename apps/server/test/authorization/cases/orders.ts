@@ -15,6 +15,7 @@ import {
 import {
   buildAdminOutcomes,
   buildMemberOutcomes,
+  defineCase,
   type HandlerCase,
   type OperationCase,
 } from '../case-types';
@@ -39,16 +40,6 @@ export const operationCases: OperationCase[] = [
     expected: { ...buildMemberOutcomes('200'), otherStore: '404 not_found' },
   },
 ];
-
-/** By default both roles may send the payload, and another store cannot find the fixture. */
-export function defineCase(table, op, createFixture, buildPayload, outcomes = {}): HandlerCase {
-  return {
-    table,
-    op,
-    preparePayload: async ({ admin }) => buildPayload(await createFixture(admin)),
-    expected: { admin: 'applied', staff: 'applied', otherStore: 'not_found', ...outcomes },
-  };
-}
 
 const copyRow = (row) => ({ ...row, id: randomUUID() });
 const pickId = ({ id }) => ({ id });

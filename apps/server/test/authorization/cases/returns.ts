@@ -4,8 +4,12 @@ import { randomUUID } from 'node:crypto';
 import { createProduct } from '../../support';
 import { createSupplier } from '../../support/orders';
 import { createReturnLine } from '../../support/returns';
-import { buildMemberOutcomes, type HandlerCase, type OperationCase } from '../case-types';
-import { defineCase } from './orders';
+import {
+  buildMemberOutcomes,
+  defineCase,
+  type HandlerCase,
+  type OperationCase,
+} from '../case-types';
 
 export const operationCases: OperationCase[] = [
   {
