@@ -8,7 +8,7 @@ vi.mock('uuid', async (importOriginal) => {
   return { ...(await importOriginal<object>()), v7: generateSequentialId };
 });
 
-const { SIMULATION_SEEDS = '1,2,3', SIMULATION_ACTION_COUNT } = process.env;
+const { SIMULATION_SEEDS = '2,3,4', SIMULATION_ACTION_COUNT } = process.env;
 const seeds = SIMULATION_SEEDS.split(',').map(Number);
 const actionCount = Number(SIMULATION_ACTION_COUNT ?? 500);
 const roundCount = Math.ceil(actionCount / ACTIONS_PER_ROUND);
@@ -63,7 +63,7 @@ it(
   'covers every mutation handler and required event',
   { timeout: MAX_COVERAGE_ROUND_COUNT * ROUND_TIMEOUT_MS },
   async () => {
-    const simulation = await startSimulation(4);
+    const simulation = await startSimulation(1);
 
     for (let roundIndex = 0; roundIndex < MAX_COVERAGE_ROUND_COUNT; roundIndex++) {
       if (listCoverageGaps(simulation).length > 0) await runRounds(simulation, 1);
