@@ -23,7 +23,7 @@ export function createRouter(dependencies: Dependencies, routes: Route[]): Route
     const session = await authenticateRequest(request, now);
     if (route.access === 'admin') requireAdminRole(session);
     if (isSubscriptionRequired(route)) requireSubscription(session);
-    return route.handle(Object.assign(context, session), await readInput(route, request, response));
+    return route.handle({ ...context, ...session }, await readInput(route, request, response));
   }
 
   const router = Router();

@@ -127,6 +127,7 @@ function insertMovement(
   context: MutationContext,
   movement: Omit<StockMovement, 'memberId' | 'createdAt'>,
 ): void {
+  // V8 copies an object several times faster if no new property follows the spread.
   context.unitOfWork.putRow('stock_movements', {
     memberId: context.actor.id,
     createdAt: context.createdAt,

@@ -68,7 +68,9 @@ export class TableCache<CachedRow extends { id: string }> {
         insertedRows.push(row);
       } else if (row !== storedRow) {
         updatedRows.push(row);
-        for (const field in row) if (row[field] !== storedRow[field]) updatedFields.add(field);
+        for (const field in storedRow) {
+          if (row[field] !== storedRow[field]) updatedFields.add(field);
+        }
       }
     }
     const previousRows = [...storedRows.values()].filter((row) => row !== currentRows.get(row.id));
