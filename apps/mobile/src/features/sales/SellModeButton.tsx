@@ -23,11 +23,6 @@ export function SellModeButton({ variant }: { variant?: 'secondary' }): ReactNod
   }
 
   return (
-    <Button
-      variant={variant}
-      icon={ShoppingBag}
-      label={t('sales.open')}
-      onPress={openSellMode}
-    />
+    <Button variant={variant} icon={ShoppingBag} label={t('sales.open')} onPress={openSellMode} />
   );
 }
