@@ -1,5 +1,4 @@
 import type { Row, TableChanges, TableName } from '@spineout/logic';
-import type { SqlValue } from '@/platform/database-driver';
 import type { Transaction } from './local-database';
 import { getRowCodec } from './row-codec';
 import { executeWithValues, IN_JSON_ARRAY, insertValues } from './sql';
