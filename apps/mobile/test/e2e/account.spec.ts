@@ -55,8 +55,9 @@ test('sends a sale that was queued before the lapse after renewal', async ({
   await setOnline(true);
   await expect(page.getByText('will be sent after renewal')).toBeVisible();
 
+  await setOnline(false);
   await setSubscription(store, '--status', 'active');
-  await pressButton(page, 'Check again');
+  await setOnline(true);
   await waitUntilSynced(page);
 
   expect(await store.pullRows('stock_movements')).toMatchObject([{ delta: -1 }]);

@@ -120,3 +120,13 @@ it('sends a sale that was queued before the lapse after renewal', async () => {
 
   expect(getServerOnHand()).toBe(2);
 });
+
+it("removes a sale's Undo when the subscription lapses", async () => {
+  const { server, services } = await renderAppWithUnsentSale();
+  const undoButton = screen.getByRole('button', { name: 'Undo' });
+
+  server.setSubscriptionStatus('inactive');
+  await setOnline(services, true);
+
+  expect(undoButton).not.toBeOnTheScreen();
+});
