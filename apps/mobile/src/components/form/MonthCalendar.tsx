@@ -26,7 +26,7 @@ interface MonthCalendarProps {
   onSelect: (date: Date) => void;
 }
 
-/** A month of days in the order and words of the app's language. Its parent has the page gutter. */
+/** A month in weeks from Sunday, named in the app's language. Its parent has the page gutter. */
 export function MonthCalendar({ selectedDate, onSelect }: MonthCalendarProps): ReactNode {
   const styles = useStyles();
   const { t, i18n } = useTranslation();
