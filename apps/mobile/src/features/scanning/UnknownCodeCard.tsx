@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { isIsbn } from '@spineout/logic';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import Plus from 'lucide-react-native/icons/plus';
@@ -35,7 +36,7 @@ export function UnknownCodeCard({
     : joinDetails(book?.author, book?.publisher);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(t('scanning.unknownCode')), [code, t]);
-  useAndroidBackButton(true, onDismiss);
+  useAndroidBackButton(useIsFocused(), onDismiss);
 
   return (
     <Card style={[styles.card, { paddingBottom: Math.max(spacing.gutter, insets.bottom) }]}>
