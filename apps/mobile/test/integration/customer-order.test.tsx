@@ -49,10 +49,35 @@ it("shows the linked purchase order's expected date", async () => {
   expect(screen.getByText('Expected Mar 5, 2020')).toBeOnTheScreen();
 });
 
+it('marks a linked purchase order as overdue after its expected date', async () => {
+  await renderCustomerOrder({
+    status: 'sent',
+    sentAt: '2020-03-01T12:00:00.000Z',
+    customerQty: 2,
+    isLinked: true,
+  });
+
+  expect(screen.getByText('Overdue · Order 38 · Sent')).toBeOnTheScreen();
+});
+
 it("includes the coverage in a line's accessible name", async () => {
   await renderCustomerOrder({ customerQty: 2 });
 
   expect(screen.getByRole('button', { name: /2 needed/ })).toBeOnTheScreen();
+});
+
+it('prompts for the price of a line whose unitPrice is 0', async () => {
+  await renderCustomerOrder({ customerQty: 2, unitPrice: 0 });
+
+  expect(screen.getByText('Tap to set a price')).toBeOnTheScreen();
+});
+
+it('shows the quantity instead of the price prompt after collection', async () => {
+  await renderCustomerOrder({ onHand: 2, customerQty: 2, unitPrice: 0 });
+
+  await pressButtons('Mark collected', 'Confirm collection');
+
+  expect(screen.getByText('2 × No price')).toBeOnTheScreen();
 });
 
 it('shows the deposit of an order without lines', async () => {

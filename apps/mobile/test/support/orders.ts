@@ -24,6 +24,7 @@ export async function renderOrders({
   role = 'admin',
   onHand = 0,
   customerQty = 0,
+  unitPrice = 1000,
   isLinked = false,
   sentAt = null,
 } = {}) {
@@ -35,6 +36,7 @@ export async function renderOrders({
   const customerOrder = buildCustomerOrderInsert({ deposit: 500 });
   const customerLine = buildCustomerLineInsert(customerOrder.payload.id, emma.id, {
     qty: customerQty,
+    unitPrice,
   });
 
   const server = createFakeServer();

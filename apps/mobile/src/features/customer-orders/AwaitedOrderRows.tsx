@@ -6,6 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupRow, IconTile, RowGroup } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
+import { joinDetails } from '@/features/format/join-details';
+import { countDaysUntil } from '@/features/orders/due-dates';
 import { groupBy } from '@/features/orders/group-by';
 import {
   formatOrderStatus,
@@ -28,6 +30,7 @@ export function AwaitedOrderRows({ order }: { order: CustomerOrderDetail }): Rea
     <RowGroup>
       {groupBy(awaitedLines, (line) => line.poId).map(([line]) => {
         const expectedAt = getExpectedDeliveryTime(line, line.leadDays);
+        const isOverdue = expectedAt !== null && countDaysUntil(expectedAt) < 0;
         return (
           <GroupRow
             key={line.poId}
@@ -36,7 +39,8 @@ export function AwaitedOrderRows({ order }: { order: CustomerOrderDetail }): Rea
                 ? t('orders.purchase.expectedOn', { date: formatDate(expectedAt) })
                 : t('orders.customer.notSent')
             }
-            subtitle={formatOrderStatus(t, line)}
+            titleColor={isOverdue ? 'error' : undefined}
+            subtitle={joinDetails(isOverdue && t('orders.overdue'), formatOrderStatus(t, line))}
             leading={
               expectedAt ? (
                 <IconTile icon={Truck} />

@@ -9,14 +9,18 @@ import type { CustomerLineDetail } from './customer-order-queries';
 
 export function CustomerLineRow({
   line,
+  isEditable,
   onPress,
 }: {
   line: CustomerLineDetail;
+  isEditable: boolean;
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { qty, unitPrice, reserved, onOrderQty, uncoveredQty, linkedLines } = line;
+  const price = unitPrice === 0 ? t('products.noPrice') : formatMoney(unitPrice);
+  const hasPricePrompt = isEditable && unitPrice === 0;
 
   function formatSource(): string | null {
     if (linkedLines.length === 0) return reserved === qty ? t('orders.customer.fromStock') : null;
@@ -45,13 +49,10 @@ export function CustomerLineRow({
         </VStack>
       }
     >
-      <Text variant="secondary" color={unitPrice === 0 ? 'warning' : 'textSecondary'}>
-        {unitPrice === 0
+      <Text variant="secondary" color={hasPricePrompt ? 'warning' : 'textSecondary'}>
+        {hasPricePrompt
           ? t('orders.customer.setPrice')
-          : joinDetails(
-              t('orders.lines.qtyAtPrice', { qty, price: formatMoney(unitPrice) }),
-              formatSource(),
-            )}
+          : joinDetails(t('orders.lines.qtyAtPrice', { qty, price }), formatSource())}
       </Text>
     </LineRow>
   );

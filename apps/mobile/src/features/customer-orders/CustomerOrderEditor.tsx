@@ -56,7 +56,13 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
       {isScanning && <LineScanner onProduct={addProduct} describeProduct={describeProduct} />}
       <LineList
         lines={isScanning ? [...lines].reverse() : lines}
-        renderLine={(line) => <CustomerLineRow line={line} onPress={() => editor.openLine(line)} />}
+        renderLine={(line) => (
+          <CustomerLineRow
+            line={line}
+            isEditable={isEditable}
+            onPress={() => editor.openLine(line)}
+          />
+        )}
         onRemove={isEditable ? editor.removeLine : undefined}
         header={!isScanning && <CustomerOrderHeader order={order} />}
         sectionTitle={joinDetails(

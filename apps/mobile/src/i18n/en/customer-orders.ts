@@ -32,7 +32,7 @@ export const customerOrders = {
   reservedCount: '{{count, number}} reserved',
   onOrderCount: '{{count, number}} on order',
   uncoveredCount: '{{count, number}} needed',
-  fromOrder: 'from order {{number}}',
+  fromOrder: 'from\u00a0order\u00a0{{number}}',
   fromStock: 'from stock',
   setPrice: 'Tap to set a price',
   notSent: 'Not sent to the supplier',
