@@ -75,14 +75,16 @@ export async function readOutboxEntries(
   );
 }
 
+/** Reads only the items in the index outbox_items_sent, so a long offline queue costs no more. */
 export function readOutboxSummary(executor: SqlExecutor): Promise<OutboxSummary> {
   return selectOne<OutboxSummary>(
     executor,
-    `SELECT count(*) FILTER (WHERE state = 'pending') AS pendingCount,
+    `SELECT (SELECT count(*) FROM outbox_items)
+              - count(*) FILTER (WHERE state <> 'pending') AS pendingCount,
             count(*) FILTER (WHERE state = 'pending' AND attempts >= ?) AS flaggedCount,
             count(*) FILTER (WHERE state = 'acknowledged') AS acknowledgedCount,
             count(*) FILTER (WHERE state = 'rejected') AS rejectedCount
-     FROM outbox_items`,
+     FROM outbox_items WHERE state <> 'pending' OR attempts > 0`,
     [MAX_PUSH_ATTEMPTS],
   );
 }

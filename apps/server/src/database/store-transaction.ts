@@ -1,10 +1,17 @@
-import { MutationError, UnitOfWork, type Actor, type MutationContext } from '@spineout/logic';
+import {
+  MutationError,
+  UnitOfWork,
+  type Actor,
+  type MutationContext,
+  type Store,
+} from '@spineout/logic';
 import { randomUUID } from 'node:crypto';
 import type { QueryExecutor } from './connection';
 import { assignOrderNumbers } from './order-numbers';
 import { runPreparedQuery } from './query';
 import { createRowReader } from './row-reader';
 import { writeChanges } from './row-writer';
+import { syncedTables } from './synced-tables';
 import { runTransaction } from './transaction';
 
 export interface StoreTransaction {
@@ -28,18 +35,20 @@ export async function runStoreTransaction<Result>(
 ): Promise<Result> {
   return runTransaction(database, async (transaction) => {
     // Lock the store row first so that sync_version follows commit order.
-    const [store] = await runPreparedQuery<{ syncVersion: number }>(
+    const [lockedRow] = await runPreparedQuery<Store & { syncVersion: number }>(
       transaction,
       `update stores set latest_sync_version = latest_sync_version + 1 where id = $1
-       returning latest_sync_version::float8 as "syncVersion"`,
+       returning latest_sync_version::float8 as "syncVersion", ${syncedTables.stores.selectList}`,
       [storeId],
     );
-    if (!store) throw new MutationError('not_found', `no store has id ${storeId}`);
+    if (!lockedRow) throw new MutationError('not_found', `no store has id ${storeId}`);
 
+    const { syncVersion, ...store } = lockedRow;
     const unitOfWork = new UnitOfWork(createRowReader(transaction, storeId));
+    unitOfWork.addStoredRow('stores', store);
     const result = await operation({ transaction, unitOfWork });
     const changes = unitOfWork.getChanges();
-    await writeChanges({ transaction, storeId, syncVersion: store.syncVersion }, changes);
+    await writeChanges({ transaction, storeId, syncVersion }, changes);
     await assignOrderNumbers(transaction, storeId, changes);
     return result;
   });

@@ -31,6 +31,11 @@ export class UnitOfWork {
     for (const value of missingValues) loadedValues.add(value);
   }
 
+  /** Caches a row that the caller has read from storage by other means. */
+  addStoredRow<Table extends TableName>(table: Table, row: Row<Table>): void {
+    this.getCache(table).addStoredRow(row);
+  }
+
   async findRow<Table extends TableName>(
     table: Table,
     id: string,

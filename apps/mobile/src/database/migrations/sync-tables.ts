@@ -13,6 +13,8 @@ export const SYNC_TABLES = [
     attempts INTEGER NOT NULL DEFAULT 0,
     errorCode TEXT
   )`,
+  `CREATE INDEX outbox_items_sent ON outbox_items (state, attempts)
+   WHERE state <> 'pending' OR attempts > 0`,
 
   // rowJson is the last server version of a locally changed row, or NULL if the server has none.
   `CREATE TABLE base_rows (

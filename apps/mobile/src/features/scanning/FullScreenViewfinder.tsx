@@ -52,7 +52,7 @@ export function FullScreenViewfinder({
             <ViewfinderFrame
               width={frameWidth}
               height={Math.round(frameWidth * 0.54)}
-              outcome={scanInput.recentOutcome}
+              recentScanStore={scanInput.recentScanStore}
             />
           </>
         )}

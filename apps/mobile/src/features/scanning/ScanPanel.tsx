@@ -46,7 +46,7 @@ function ScanPanelContent({ scanInput, children }: ScanPanelProps): ReactNode {
           <ViewfinderFrame
             width={Math.min(230, Math.round(window.width * 0.56))}
             height={Math.round(minHeight * 0.72)}
-            outcome={scanInput.recentOutcome}
+            recentScanStore={scanInput.recentScanStore}
           />
         )}
         {state !== 'ready' && state !== 'loading' && (

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { ScanOutcome } from '@/platform/services';
+import { useStore } from 'zustand';
 import { useColors } from '@/theme';
+import type { RecentScanStore } from './useScanFeedback';
 
+const HIGHLIGHT_DURATION_MS = 700;
 const STROKE_WIDTH = 4;
 const CORNER_RADIUS = 18;
 const MAX_CORNER_LENGTH = 40;
@@ -11,12 +13,26 @@ const MAX_CORNER_LENGTH = 40;
 interface ViewfinderFrameProps {
   width: number;
   height: number;
-  outcome: ScanOutcome | null;
+  recentScanStore: RecentScanStore;
 }
 
 /** Four corner marks, which turn green or red for a moment after a scan. */
-export function ViewfinderFrame({ width, height, outcome }: ViewfinderFrameProps): ReactNode {
+export function ViewfinderFrame({
+  width,
+  height,
+  recentScanStore,
+}: ViewfinderFrameProps): ReactNode {
   const colors = useColors();
+  const recentScan = useStore(recentScanStore);
+  useEffect(() => {
+    if (recentScan.outcome === null) return;
+    const timer = setTimeout(
+      () => recentScanStore.setState({ outcome: null }),
+      HIGHLIGHT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [recentScan, recentScanStore]);
+
   const inset = STROKE_WIDTH / 2;
   const cornerLength = Math.min(MAX_CORNER_LENGTH, height / 3);
 
@@ -39,7 +55,7 @@ export function ViewfinderFrame({ width, height, outcome }: ViewfinderFrameProps
         <Path
           d={corners.join('')}
           fill="none"
-          stroke={colors[outcome ?? 'text']}
+          stroke={colors[recentScan.outcome ?? 'text']}
           strokeWidth={STROKE_WIDTH}
           strokeLinecap="round"
         />

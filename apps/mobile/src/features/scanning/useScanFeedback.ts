@@ -1,33 +1,32 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ScanOutcome } from '@/platform/services';
 import { useServices } from '@/platform/ServicesContext';
 import { usePreferences } from '@/state/AppStoresContext';
 
-const FRAME_HIGHLIGHT_MS = 700;
+interface RecentScan {
+  outcome: ScanOutcome | null;
+}
+
+/** A store, so that a scan renders the viewfinder's frame and not the whole scanner. */
+export type RecentScanStore = StoreApi<RecentScan>;
 
 interface ScanFeedbackControls {
-  /** The outcome that the viewfinder's frame shows, for a moment after each scan. */
-  recentOutcome: ScanOutcome | null;
+  recentScanStore: RecentScanStore;
   playFeedback: (outcome: ScanOutcome) => void;
 }
 
 export function useScanFeedback(): ScanFeedbackControls {
   const { scanFeedback } = useServices();
   const { isScanSoundOn } = usePreferences();
-  const [recentScan, setRecentScan] = useState<{ outcome: ScanOutcome } | null>(null);
-
-  useEffect(() => {
-    if (!recentScan) return;
-    const timer = setTimeout(() => setRecentScan(null), FRAME_HIGHLIGHT_MS);
-    return () => clearTimeout(timer);
-  }, [recentScan]);
+  const [recentScanStore] = useState(() => createStore<RecentScan>(() => ({ outcome: null })));
 
   return {
-    recentOutcome: recentScan?.outcome ?? null,
+    recentScanStore,
     playFeedback: (outcome) => {
       scanFeedback.playHaptic(outcome);
       if (isScanSoundOn) scanFeedback.playSound(outcome);
-      setRecentScan({ outcome });
+      recentScanStore.setState({ outcome });
     },
   };
 }

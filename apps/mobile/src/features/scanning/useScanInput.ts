@@ -9,7 +9,7 @@ import type { ScanOutcome } from '@/platform/services';
 import { useShowToast } from '@/state/AppStoresContext';
 import { ScanGate } from './scan-gate';
 import { useCameraAccess, type CameraAccess } from './useCameraAccess';
-import { useScanFeedback } from './useScanFeedback';
+import { type RecentScanStore, useScanFeedback } from './useScanFeedback';
 
 export interface ScanInput {
   camera: CameraAccess;
@@ -18,7 +18,7 @@ export interface ScanInput {
   isListening: boolean;
   isTorchOn: boolean;
   toggleTorch: () => void;
-  recentOutcome: ScanOutcome | null;
+  recentScanStore: RecentScanStore;
   submitCameraFrame: (barcodes: DetectedBarcode[]) => void;
   submitScannerText: (text: string) => void;
   submitCode: (code: ValidProductCode) => void;
@@ -34,7 +34,7 @@ export function useScanInput(onCode: (code: ValidProductCode) => Promise<ScanOut
   const camera = useCameraAccess();
   const isFocused = useIsFocused();
   const isSheetOpen = useIsSheetOpen();
-  const { recentOutcome, playFeedback } = useScanFeedback();
+  const { recentScanStore, playFeedback } = useScanFeedback();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [gate] = useState(() => new ScanGate());
   const isListening = isFocused && !isSheetOpen;
@@ -72,7 +72,7 @@ export function useScanInput(onCode: (code: ValidProductCode) => Promise<ScanOut
     isListening,
     isTorchOn,
     toggleTorch: () => setIsTorchOn(!isTorchOn),
-    recentOutcome,
+    recentScanStore,
     submitCameraFrame,
     submitScannerText,
     submitCode,
