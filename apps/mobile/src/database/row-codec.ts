@@ -9,7 +9,8 @@ import {
 import { z } from 'zod';
 import type { SqlValue } from '@/platform/database-driver';
 
-type DerivedColumns<Table extends TableName> = Record<string, (row: Row<Table>) => SqlValue>;
+type ColumnEncoder<Table extends TableName> = (row: Row<Table>) => SqlValue;
+type DerivedColumns<Table extends TableName> = Record<string, ColumnEncoder<Table>>;
 
 // These columns let SQL filter by a rule of packages/logic without restating it.
 const DERIVED_COLUMNS: { [Table in TableName]?: DerivedColumns<Table> } = {
@@ -25,7 +26,7 @@ export interface RowCodec<Table extends TableName> {
   derivedColumns: string[];
   /** The row's fields followed by `derivedColumns`, in the order of `encodeRow`. */
   allColumns: string[];
-  encodeColumn: (row: Row<Table>, column: string) => SqlValue;
+  createEncoder: (column: string) => ColumnEncoder<Table>;
   encodeRow: (row: Row<Table>) => SqlValue[];
   /** The SQL for a row as JSON. One text value crosses the driver faster than a value per column. */
   jsonExpression: string;
@@ -46,18 +47,15 @@ function createRowCodec<Table extends TableName>(table: Table): RowCodec<Table> 
   const derivations: DerivedColumns<Table> = DERIVED_COLUMNS[table] ?? {};
   const derivedColumns = Object.keys(derivations);
   const allColumns = [...Object.keys(shape), ...derivedColumns];
-
-  function encodeColumn(row: Row<Table>, column: string): SqlValue {
-    const fields: Record<string, unknown> = row;
-    const deriveValue = derivations[column];
-    return deriveValue ? deriveValue(row) : encodeValue(fields[column]);
-  }
+  const createEncoder = (column: string): ColumnEncoder<Table> =>
+    derivations[column] ?? ((row: Record<string, unknown>) => encodeValue(row[column]));
+  const encoders = allColumns.map(createEncoder);
 
   return {
     derivedColumns,
     allColumns,
-    encodeColumn,
-    encodeRow: (row) => allColumns.map((column) => encodeColumn(row, column)),
+    createEncoder,
+    encodeRow: (row) => encoders.map((encodeColumn) => encodeColumn(row)),
     jsonExpression: `json_object(${jsonArguments.join()})`,
   };
 }

@@ -44,22 +44,23 @@ async function updateRows(
   { table, updatedRows, updatedFields, previousRows }: TableChanges,
 ): Promise<void> {
   if (updatedFields.length === 0) return;
-  const { derivedColumns, encodeColumn } = getRowCodec(table);
+  const { derivedColumns, createEncoder } = getRowCodec(table);
   const previousRowsById = new Map(previousRows.map((row) => [row.id, row]));
-  const updatedDerivedColumns = derivedColumns.filter((column) =>
-    updatedRows.some(
-      (row) =>
-        encodeColumn(row, column) !== encodeColumn(previousRowsById.get(row.id) ?? row, column),
-    ),
-  );
+  const updatedDerivedColumns = derivedColumns.filter((column) => {
+    const encodeColumn = createEncoder(column);
+    return updatedRows.some(
+      (row) => encodeColumn(row) !== encodeColumn(previousRowsById.get(row.id) ?? row),
+    );
+  });
 
   const columns = [...updatedFields, ...updatedDerivedColumns];
+  const encoders = ['id', ...columns].map(createEncoder);
   const assignments = columns.map((column) => `${column} = source.${column}`);
   await executeWithValues(
     transaction,
     (valuesClause) => `WITH source (id, ${columns.join()}) AS (${valuesClause})
       UPDATE ${table} SET ${assignments.join()} FROM source WHERE ${table}.id = source.id`,
-    updatedRows.map((row) => [row.id, ...columns.map((column) => encodeColumn(row, column))]),
+    updatedRows.map((row) => encoders.map((encodeColumn) => encodeColumn(row))),
   );
   transaction.markChanged(table);
 }
