@@ -46,7 +46,6 @@ export const insertProduct = defineHandler({
     }
 
     context.unitOfWork.putRow('products', {
-      ...payload,
       storeId: context.actor.storeId,
       onHand: 0,
       reserved: 0,
@@ -55,6 +54,7 @@ export const insertProduct = defineHandler({
       lastCountedAt: null,
       createdAt: context.createdAt,
       updatedAt: context.createdAt,
+      ...payload,
     });
     return 'applied';
   },

@@ -42,7 +42,7 @@ export async function postStockMovement(
   movement: PhysicalMovement,
 ): Promise<void> {
   const product = await requireProduct(context, movement.productId);
-  insertMovement(context, { ...movement, productId: product.id, isCorrection: false });
+  insertMovement(context, { isCorrection: false, ...movement, productId: product.id });
 
   if (!isReflectedInStockLevel(product, movement.occurredAt)) {
     await saveOnHand(context, { ...product, onHand: product.onHand + movement.delta });
