@@ -152,6 +152,15 @@ describe('Count session', () => {
     expect(getServerCount().status).toBe('review');
   });
 
+  it('offers Review once another phone has closed the count', async () => {
+    const { server, countId } = await openCount({ countedQtys: { emma: 2 } });
+
+    await server.store.applyMutations([buildCountStatusUpdate(countId, 'review')]);
+    await advanceTime(5_000);
+
+    expect(screen.getByRole('button', { name: 'Review' })).toBeOnTheScreen();
+  });
+
   it('has no Close for review button for staff', async () => {
     await openCount({ role: 'staff', countedQtys: { emma: 2 } });
 

@@ -20,6 +20,11 @@ export function formatCountDetails(t: TFunction, formatters: DateFormatters, cou
   return joinDetails(scope, t('counts.startedAt', { time: formatStart(count.createdAt) }));
 }
 
+/** Labels the action that opens Count review, which first closes an open count. */
+export function formatReviewAction(t: TFunction, count: Count): string {
+  return t(count.status === 'open' ? 'counts.actions.close' : 'counts.actions.openReview');
+}
+
 /** Says where a misplaced product belongs. */
 export function formatMisplacement(t: TFunction, location: string | null): string {
   return location === null ? t('counts.hasNoLocation') : t('counts.belongsIn', { location });

@@ -68,7 +68,7 @@ export async function readRecordEntries(
   return entries.sort(compareEntries);
 }
 
-/** The largest differences come first, and lines with no expected stock come last. */
+/** The largest differences come first. Among equal ones, a line with `expected` 0 comes last. */
 function compareEntries(first: ResultEntry, second: ResultEntry): number {
   const firstVariance = Math.abs(first.result.variance);
   const secondVariance = Math.abs(second.result.variance);

@@ -3,6 +3,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, PageFooter } from '@/components';
+import { formatReviewAction } from '../count-display';
 import { useCountProgress } from '../count-hooks';
 import { useCountNavigation } from '../useCountNavigation';
 
@@ -16,7 +17,7 @@ export function CloseCountFooter({ count }: { count: Count }): ReactNode {
     <PageFooter>
       <Button
         icon={ClipboardCheck}
-        label={t('counts.actions.close')}
+        label={formatReviewAction(t, count)}
         isBusy={changeStatus.isBusy}
         onPress={() => changeStatus.run('review')}
       />

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { GroupRow, IconTile, RowGroup, VStack } from '@/components';
 import { useAccount } from '@/features/session/AccountContext';
 import { spacing } from '@/theme';
+import { formatReviewAction } from '../count-display';
 import { useCountNavigation } from '../useCountNavigation';
 import type { SessionListName } from './session-queries';
 
@@ -28,7 +29,9 @@ export function EmptyLineList({ count, listName }: EmptyLineListProps): ReactNod
       <RowGroup>
         <GroupRow
           title={t(`counts.session.empty.${listName}.title`)}
-          subtitle={t(canClose ? 'counts.actions.close' : `counts.session.empty.${listName}.hint`)}
+          subtitle={
+            canClose ? formatReviewAction(t, count) : t(`counts.session.empty.${listName}.hint`)
+          }
           leading={<IconTile icon={ICONS[listName]} />}
           onPress={canClose ? () => changeStatus.run('review') : undefined}
         />
