@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Notice, PageScrollView, Text } from '@/components';
 import { useSyncState } from '@/features/sync-status/useSyncState';
-import { ExampleSheet } from './ExampleSheet';
+import { ExampleTable } from './ExampleTable';
 
 const ICONS = { products: FileSpreadsheet, sales: ReceiptText };
 
@@ -34,7 +34,7 @@ export function ImportIntro({ kind, onPickFile }: ImportIntroProps): ReactNode {
         title={t(`imports.${kind}.introTitle`)}
         message={t(`imports.${kind}.introMessage`)}
       />
-      <ExampleSheet kind={kind} />
+      <ExampleTable kind={kind} />
       <Text variant="secondary" color="textSecondary" align="center">
         {t('imports.formats')}
       </Text>

@@ -7,7 +7,7 @@ import { spacing } from '@/theme';
 const ROW_NAMES = ['header', 'first', 'second'] as const;
 
 /** A miniature of a file that can be imported. */
-export function ExampleSheet({ kind }: { kind: 'products' | 'sales' }): ReactNode {
+export function ExampleTable({ kind }: { kind: 'products' | 'sales' }): ReactNode {
   const { t } = useTranslation();
   return (
     <TitledRowGroup title={t('imports.example.title')}>
