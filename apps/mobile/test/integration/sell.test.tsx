@@ -264,3 +264,21 @@ it.each(['Scan', /Emma/])(
     expect(screen.queryByRole('button', { name: /^Sell/ })).toBeNull();
   },
 );
+
+it('restores a cleared refund as a refund after reopening', async () => {
+  await renderSellMode();
+  await pressControl('tab', 'Refund');
+
+  await pressButtons('Clear', 'Close', 'Scan', 'Sell or refund', 'Undo');
+
+  expect(screen.getByRole('button', { name: /^Record refund/ })).toBeOnTheScreen();
+});
+
+it("has no Sell one in a basket line's product detail", async () => {
+  await renderSellMode();
+
+  await pressButton(/^Dracula/);
+
+  expect(screen.getByRole('button', { name: 'Edit product' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Sell one' })).toBeNull();
+});

@@ -20,12 +20,12 @@ import { useBasketActions } from './useBasketActions';
 export function BasketEditor({ mode, lines }: Basket): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { addProduct, changeQty, changeMode, clearLines, recordBasket } = useBasketActions();
+  const { addProduct, changeQty, changeMode, clearBasket, recordBasket } = useBasketActions();
   const reservedSheet = useSheet();
   const itemCount = countSaleItems(lines);
   const totals = calculateSaleTotals(lines);
   const reservedLine = mode === 'sale' ? lines.find(includesReservedCopy) : undefined;
-  const clearAction = { label: t('sales.clear'), onPress: () => clearLines(lines) };
+  const clearAction = { label: t('sales.clear'), onPress: () => clearBasket({ mode, lines }) };
 
   return (
     <>

@@ -23,7 +23,7 @@ export function SaleLineRow({ line, mode, onStep }: SaleLineRowProps): ReactNode
   return (
     <LineRow
       product={line}
-      onPress={() => navigation.navigate('ProductDetail', { productId: line.id })}
+      onPress={() => navigation.navigate('ProductDetail', { productId: line.id, isInBasket: true })}
       trailing={
         <Stepper
           subject={line.title}

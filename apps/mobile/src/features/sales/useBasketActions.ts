@@ -21,8 +21,8 @@ interface BasketActions {
   addProduct: (product: Product) => Promise<void>;
   changeQty: (line: SaleLine, delta: number) => void;
   changeMode: (mode: SaleMode) => void;
-  /** Empties the basket, and offers to restore `clearedLines`. */
-  clearLines: (clearedLines: SaleLine[]) => void;
+  /** Empties the basket, and offers to restore `clearedBasket`. */
+  clearBasket: (clearedBasket: Basket) => void;
   recordBasket: Action<[]>;
 }
 
@@ -38,17 +38,21 @@ export function useBasketActions(): BasketActions {
     return updateBasket(({ mode, lines }) => ({ mode, lines: getLines(lines) }));
   }
 
-  function prependLines(newLines: SaleLine[]): Promise<void> {
-    return updateLines((lines) => mergeSaleLines([...newLines, ...lines]));
+  /** Keeps the lines added since only if their mode is the same, so no sale becomes a refund. */
+  function restoreBasket({ mode, lines }: Basket): Promise<void> {
+    return updateBasket((basket) => ({
+      mode,
+      lines: basket.mode === mode ? mergeSaleLines([...lines, ...basket.lines]) : lines,
+    }));
   }
 
-  const clearLines = useAction(async (clearedLines: SaleLine[]) => {
+  const clearBasket = useAction(async (clearedBasket: Basket) => {
     await updateLines(() => []);
     showToast({
       message: t('sales.cleared'),
       action: {
         label: t('common.undo'),
-        onPress: () => void prependLines(clearedLines).catch(showError),
+        onPress: () => void restoreBasket(clearedBasket).catch(showError),
       },
     });
   });
@@ -69,11 +73,14 @@ export function useBasketActions(): BasketActions {
   }
 
   return {
-    addProduct: (product) => prependLines([{ ...product, qty: 1, movementId: uuidV7() }]),
+    addProduct: (product) =>
+      updateLines((lines) =>
+        mergeSaleLines([{ ...product, qty: 1, movementId: uuidV7() }, ...lines]),
+      ),
     changeQty: (line, delta) =>
       void updateLines((lines) => changeLineQty(lines, line.id, delta)).catch(showError),
     changeMode: (mode) => void updateBasket(({ lines }) => ({ mode, lines })).catch(showError),
-    clearLines: clearLines.run,
+    clearBasket: clearBasket.run,
     recordBasket: useAction(() => updateBasket(recordLines)),
   };
 }

@@ -35,7 +35,8 @@ export function ProductDetailScreen({
 }: ScreenProps<'ProductDetail'>): ReactNode {
   const { t } = useTranslation();
   const { isReadOnly } = useAccount();
-  const query = useProduct(route.params.productId);
+  const { productId, isInBasket } = route.params;
+  const query = useProduct(productId);
   return (
     <Page>
       <TopBar>
@@ -44,32 +45,43 @@ export function ProductDetailScreen({
             <IconButton
               icon={Tag}
               label={t('labels.print')}
-              onPress={() => navigation.navigate('Labels', route.params)}
+              onPress={() => navigation.navigate('Labels', { productId })}
             />
             <IconButton
               icon={Pencil}
               label={t('products.edit')}
-              onPress={() => navigation.navigate('ProductEdit', route.params)}
+              onPress={() => navigation.navigate('ProductEdit', { productId })}
             />
           </>
         )}
       </TopBar>
       <QueryContent query={query} skeleton={<ProductDetailSkeleton />}>
-        {(product) => (product ? <ProductDetail product={product} /> : <MissingProductState />)}
+        {(product) =>
+          product ? (
+            <ProductDetail product={product} hasActions={!isReadOnly && !isInBasket} />
+          ) : (
+            <MissingProductState />
+          )
+        }
       </QueryContent>
     </Page>
   );
 }
 
-function ProductDetail({ product }: { product: Product }): ReactNode {
+function ProductDetail({
+  product,
+  hasActions,
+}: {
+  product: Product;
+  hasActions: boolean;
+}): ReactNode {
   const { t } = useTranslation();
-  const { isReadOnly } = useAccount();
   const { formatMoney, formatRate } = useFormatters();
   const formatPrice = (price: number): string =>
     price === 0 ? t('products.noPrice') : formatMoney(price);
 
   return (
-    <PageScrollView footer={!isReadOnly && <ProductActions product={product} />}>
+    <PageScrollView footer={hasActions && <ProductActions product={product} />}>
       <ProductHero product={product} />
       <StockCard product={product} />
       <ProductOrderSection product={product} />
