@@ -27,16 +27,19 @@ async function insertRows(
   const { storeIdSqlName, columns } = syncedTables[table];
   // The store id comes from the transaction, never from a row.
   const rowColumns = columns.filter((column) => column.sqlName !== storeIdSqlName);
+  const arrayParameters = rowColumns.map(({ sqlType }, index) => `$${index + 3}::${sqlType}[]`);
   await runPreparedQuery(
     transaction,
     `insert into ${table} (${storeIdSqlName}, sync_version, ${buildColumnList(rowColumns)})
-     select $1, $2, source.*
-     from json_to_recordset($3) as source(${buildRecordType(rowColumns)})`,
-    [storeId, syncVersion, JSON.stringify(insertedRows)],
+     select $1, $2, * from unnest(${arrayParameters.join(', ')})`,
+    [storeId, syncVersion, ...rowColumns.map((column) => listColumnValues(insertedRows, column))],
   );
 }
 
-/** Each row looks up its values by id, because a joined update is quadratic without statistics. */
+/**
+ * Each row looks up its values by id, because a joined update is quadratic without statistics.
+ * `offset 0` keeps the planner from repeating that lookup for each column.
+ */
 async function updateRows(
   { transaction, storeId, syncVersion }: WriteTarget,
   { table, updatedRows, updatedFields }: TableChanges,
@@ -48,14 +51,17 @@ async function updateRows(
   if (updatedColumns.length === 0) return;
 
   const valuesById = Object.fromEntries(
-    updatedRows.map((row) => [row.id, pickFields(row, updatedFields)]),
+    updatedRows.map((row) => [row.id, listRowValues(row, updatedColumns)]),
+  );
+  const valueExpressions = updatedColumns.map(
+    ({ sqlType }, index) => `(row_values ->> ${index})::${sqlType}`,
   );
   await runQuery(
     transaction,
     `update ${table}
      set sync_version = $2, (${buildColumnList(updatedColumns)}) = (
-       select * from jsonb_to_record($3::jsonb -> ${table}.id::text)
-         as source(${buildRecordType(updatedColumns)}))
+       select ${valueExpressions.join(', ')}
+       from (select $3::jsonb -> ${table}.id::text as row_values offset 0) as source)
      where ${storeIdSqlName} = $1 and id = any($4)`,
     [storeId, syncVersion, JSON.stringify(valuesById), Object.keys(valuesById)],
   );
@@ -78,16 +84,17 @@ async function deleteRows(
   );
 }
 
-function pickFields(row: Record<string, unknown>, fields: string[]): Record<string, unknown> {
-  const values: Record<string, unknown> = {};
-  for (const field of fields) values[field] = row[field];
-  return values;
+function listColumnValues(
+  rows: Record<string, unknown>[],
+  { field, sqlType }: SyncedColumn,
+): unknown[] {
+  return rows.map((row) => (sqlType === 'jsonb' ? JSON.stringify(row[field]) : row[field]));
+}
+
+function listRowValues(row: Record<string, unknown>, columns: SyncedColumn[]): unknown[] {
+  return columns.map(({ field }) => row[field]);
 }
 
 function buildColumnList(columns: SyncedColumn[]): string {
   return columns.map((column) => `"${column.sqlName}"`).join(', ');
-}
-
-function buildRecordType(columns: SyncedColumn[]): string {
-  return columns.map((column) => `"${column.field}" ${column.sqlType}`).join(', ');
 }
