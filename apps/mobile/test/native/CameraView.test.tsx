@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { CameraView } from '@/platform/native/CameraView';
 import { useBarcodeOutput } from '@/platform/native/useBarcodeOutput';
 
@@ -11,11 +11,19 @@ jest.mock('@/platform/native/useBarcodeOutput');
 
 const { useCameraDevice } = jest.requireMock('react-native-vision-camera');
 
+const onError = jest.fn();
+
+afterEach(() => jest.restoreAllMocks());
+
+function buildCameraView(isActive: boolean) {
+  return (
+    <CameraView isActive={isActive} isTorchOn onBarcodesDetected={jest.fn()} onError={onError} />
+  );
+}
+
 function renderCameraView(device: { hasTorch: boolean } | undefined, isActive = true) {
   useCameraDevice.mockReturnValue(device);
-  render(
-    <CameraView isActive={isActive} isTorchOn onBarcodesDetected={jest.fn()} onError={jest.fn()} />,
-  );
+  render(buildCameraView(isActive));
 }
 
 it('renders nothing without a camera device', () => {
@@ -71,4 +79,64 @@ it('sets no torch mode on a device without a torch', () => {
   fireEvent(screen.root, 'started');
 
   expect(screen.root.props.torchMode).toBeUndefined();
+});
+
+it.each([
+  ['ios', 2],
+  ['android', undefined],
+] as const)('on %s, sets zoom to %s', (platform, expectedZoom) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  renderCameraView({ hasTorch: true });
+
+  expect(screen.root.props.zoom).toBe(expectedZoom);
+});
+
+it('reports a session error', () => {
+  renderCameraView({ hasTorch: true });
+  const error = new Error('Camera is disabled');
+
+  screen.root.props.onError(error);
+
+  expect(onError).toHaveBeenCalledWith(error);
+});
+
+describe('on Android', () => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+
+  it('releases the capture session when isActive becomes false', () => {
+    renderCameraView({ hasTorch: true });
+
+    screen.rerender(buildCameraView(false));
+
+    expect(screen.toJSON()).toBeNull();
+  });
+
+  it('sets no torch mode before the next session starts', () => {
+    renderCameraView({ hasTorch: true });
+    fireEvent(screen.root, 'started');
+    screen.rerender(buildCameraView(false));
+
+    screen.rerender(buildCameraView(true));
+
+    expect(screen.root.props.torchMode).toBeUndefined();
+  });
+
+  it('ignores a canceled torch request', () => {
+    renderCameraView({ hasTorch: true });
+
+    screen.root.props.onError(
+      new Error(
+        'androidx.camera.core.CameraControl$OperationCanceledException: Camera is not active.',
+      ),
+    );
+
+    expect(onError).not.toHaveBeenCalled();
+  });
+
+  it('draws the preview in a TextureView', () => {
+    renderCameraView({ hasTorch: true });
+
+    expect(screen.root.props.implementationMode).toBe('compatible');
+  });
 });
