@@ -17,7 +17,10 @@ jest.mock('react-native-file-access', () => ({}));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-keychain', () => ({ getGenericPassword: async () => false }));
-jest.mock('react-native-localize', () => jest.requireActual('react-native-localize/mock'));
+jest.mock('react-native-localize', () => ({
+  ...jest.requireActual('react-native-localize/mock'),
+  getLocales: jest.fn(),
+}));
 jest.mock('react-native-sound', () => Object.assign(jest.fn(), { setCategory: jest.fn() }));
 jest.mock('react-native-vision-camera', () => ({}));
 
@@ -25,6 +28,9 @@ const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('../../index');
 const [[appName, getRootComponent]] = registerComponent.mock.calls;
 const Root = getRootComponent();
+const { getLocales } = jest.requireMock('react-native-localize');
+
+beforeEach(() => getLocales.mockReturnValue([{ languageTag: 'en-US' }]));
 
 it('registers the component name that the native projects load', () => {
   expect(appName).toBe('Spineout');
@@ -40,4 +46,15 @@ it('hides the splash screen', async () => {
   render(<Root />);
 
   await waitFor(() => expect(BootSplash.hide).toHaveBeenCalled());
+});
+
+it('reads the device language again when the root is mounted again', async () => {
+  render(<Root />);
+  await screen.findByRole('button', { name: 'Sign in' });
+  screen.unmount();
+  getLocales.mockReturnValue([{ languageTag: 'ja-JP' }]);
+
+  render(<Root />);
+
+  expect(await screen.findByRole('button', { name: 'ログイン' })).toBeOnTheScreen();
 });

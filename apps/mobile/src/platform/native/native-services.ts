@@ -5,7 +5,6 @@ import { camera } from './camera';
 import { databaseDriver } from './database-driver';
 import { filePicker } from './file-picker';
 import { keepAwake } from './keep-awake';
-import { getDeviceLocale } from './locale';
 import { createNetworkMonitor } from './network-monitor';
 import { createScanFeedback } from './scan-feedback';
 import { screenReader } from './screen-reader';
@@ -14,7 +13,8 @@ import { shareSheet } from './share-sheet';
 import { splashScreen } from './splash-screen';
 import { tokenStorage } from './token-storage';
 
-export function createNativeServices(configuredApiUrl?: string): Services {
+/** Creates the services that last as long as the process. */
+export function createNativeServices(configuredApiUrl?: string): Omit<Services, 'locale'> {
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     apiUrl: resolveApiUrl(configuredApiUrl),
@@ -30,6 +30,5 @@ export function createNativeServices(configuredApiUrl?: string): Services {
     filePicker,
     shareSheet,
     splashScreen,
-    locale: getDeviceLocale(),
   };
 }
