@@ -1,27 +1,29 @@
-import type { Row, RowReader, TableName } from '@spineout/logic';
+import type { RowReader, TableName } from '@spineout/logic';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { QueryExecutor } from './connection';
-import { runQuery } from './query';
+import { restrictToIds, runQuery } from './query';
 import { syncedTables } from './synced-tables';
 
 export function createRowReader(executor: QueryExecutor, storeId: string): RowReader {
-  /** `condition` refers to `value` as $2. */
-  function selectRows<Table extends TableName>(
-    table: Table,
-    condition: string,
-    value: unknown,
-  ): Promise<Row<Table>[]> {
-    const { selectList, storeIdSqlName } = syncedTables[table];
-    return runQuery(
-      executor,
-      `select ${selectList} from ${table} where ${storeIdSqlName} = $1 and ${condition}`,
-      [storeId, value],
-    );
-  }
-
   return {
-    readRows: (table, column, values) =>
-      selectRows(table, `"${toSnakeCase(column)}" = any($2)`, values),
-    readMovementsAfter: (timestamp) => selectRows('stock_movements', 'occurred_at > $2', timestamp),
+    readRows(table, column, values) {
+      const select = buildStoreSelect(table);
+      const query =
+        column === 'id'
+          ? restrictToIds(select)
+          : `${select} and "${toSnakeCase(column)}" = any($2)`;
+      return runQuery(executor, query, [storeId, values]);
+    },
+
+    readMovementsAfter(timestamp) {
+      const query = `${buildStoreSelect('stock_movements')} and occurred_at > $2`;
+      return runQuery(executor, query, [storeId, timestamp]);
+    },
   };
+}
+
+/** Selects the rows of the store whose id is $1. */
+function buildStoreSelect(table: TableName): string {
+  const { selectList, storeIdSqlName } = syncedTables[table];
+  return `select ${selectList} from ${table} where ${storeIdSqlName} = $1`;
 }

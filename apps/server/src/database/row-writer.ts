@@ -27,43 +27,42 @@ async function insertRows(
   const { storeIdSqlName, columns } = syncedTables[table];
   // The store id comes from the transaction, never from a row.
   const rowColumns = columns.filter((column) => column.sqlName !== storeIdSqlName);
-  const arrayParameters = rowColumns.map(({ sqlType }, index) => `$${index + 3}::${sqlType}[]`);
   await runPreparedQuery(
     transaction,
     `insert into ${table} (${storeIdSqlName}, sync_version, ${buildColumnList(rowColumns)})
-     select $1, $2, * from unnest(${arrayParameters.join(', ')})`,
+     select $1, $2, * from unnest(${buildArrayParameters(rowColumns)})`,
     [storeId, syncVersion, ...rowColumns.map((column) => listColumnValues(insertedRows, column))],
   );
 }
 
 /**
- * Each row looks up its values by id, because a joined update is quadratic without statistics.
- * `offset 0` keeps the planner from repeating that lookup for each column.
+ * The store id is a column of the source. As a constant, it would make a planner without statistics
+ * expect few rows in the store, and compare each of them with each source row.
  */
 async function updateRows(
   { transaction, storeId, syncVersion }: WriteTarget,
   { table, updatedRows, updatedFields }: TableChanges,
 ): Promise<void> {
+  if (updatedFields.length === 0) return;
   const { storeIdSqlName, columns } = syncedTables[table];
-  const updatedColumns = columns.filter(
-    (column) => column.sqlName !== storeIdSqlName && updatedFields.includes(column.field),
+  const sourceColumns = columns.filter(
+    ({ sqlName, field }) =>
+      field === 'id' || (sqlName !== storeIdSqlName && updatedFields.includes(field)),
   );
-  if (updatedColumns.length === 0) return;
-
-  const valuesById = Object.fromEntries(
-    updatedRows.map((row) => [row.id, listRowValues(row, updatedColumns)]),
-  );
-  const valueExpressions = updatedColumns.map(
-    ({ sqlType }, index) => `(row_values ->> ${index})::${sqlType}`,
-  );
+  const assignments = sourceColumns
+    .filter(({ field }) => field !== 'id')
+    .map(({ sqlName }) => `"${sqlName}" = source."${sqlName}"`);
   await runQuery(
     transaction,
-    `update ${table}
-     set sync_version = $2, (${buildColumnList(updatedColumns)}) = (
-       select ${valueExpressions.join(', ')}
-       from (select $3::jsonb -> ${table}.id::text as row_values offset 0) as source)
-     where ${storeIdSqlName} = $1 and id = any($4)`,
-    [storeId, syncVersion, JSON.stringify(valuesById), Object.keys(valuesById)],
+    `update ${table} as target set ${[...assignments, 'sync_version = $2'].join(', ')}
+     from unnest($1::uuid[], ${buildArrayParameters(sourceColumns)})
+       as source(store_id, ${buildColumnList(sourceColumns)})
+     where target.${storeIdSqlName} = source.store_id and target.id = source.id`,
+    [
+      updatedRows.map(() => storeId),
+      syncVersion,
+      ...sourceColumns.map((column) => listColumnValues(updatedRows, column)),
+    ],
   );
 }
 
@@ -91,8 +90,9 @@ function listColumnValues(
   return rows.map((row) => (sqlType === 'jsonb' ? JSON.stringify(row[field]) : row[field]));
 }
 
-function listRowValues(row: Record<string, unknown>, columns: SyncedColumn[]): unknown[] {
-  return columns.map(({ field }) => row[field]);
+/** Returns one array parameter per column, from $3 on. */
+function buildArrayParameters(columns: SyncedColumn[]): string {
+  return columns.map(({ sqlType }, index) => `$${index + 3}::${sqlType}[]`).join(', ');
 }
 
 function buildColumnList(columns: SyncedColumn[]): string {

@@ -1,5 +1,5 @@
 import type { QueryExecutor } from '../../database/connection';
-import { runPreparedQuery, runQuery } from '../../database/query';
+import { restrictToIds, runPreparedQuery, runQuery } from '../../database/query';
 import type { pushResults } from '../../database/schema';
 import type { PushResult } from './schemas';
 
@@ -20,9 +20,11 @@ export async function readPushResults(
 ): Promise<PushResult[]> {
   const rows = await runQuery<Omit<typeof pushResults.$inferSelect, 'storeId'>>(
     transaction,
-    `select id, status, error_code as "errorCode", error_message as "errorMessage"
-     from push_results where store_id = $1 and id = any($2)`,
-    [storeId, itemIds],
+    restrictToIds(
+      `select id, status, error_code as "errorCode", error_message as "errorMessage"
+       from push_results where store_id = $1`,
+    ),
+    [storeId, [...new Set(itemIds)]],
   );
   return rows.map(({ id, status, errorCode, errorMessage }) => ({
     id,

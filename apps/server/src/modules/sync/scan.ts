@@ -56,27 +56,29 @@ export async function continueScan(
 }
 
 export async function countScanRows(snapshot: QueryExecutor, scan: Scan): Promise<number> {
-  const rowCounts = await aggregateTables(snapshot, scan, 'count(*)');
+  const rowCounts = await selectValuePerTable(snapshot, scan, 'count(*)');
   return SCANNED_TABLES.reduce((sum, table) => sum + Number(rowCounts[table]), 0);
 }
 
 /** Finds the tables with rows in one query, because most pulls return rows of few tables. */
 async function listRemainingTables(snapshot: QueryExecutor, scan: Scan): Promise<ScannedTable[]> {
-  // Unlike exists, min is answered from the sync index instead of by a sequential scan.
-  const minVersions = await aggregateTables(snapshot, scan, 'min(sync_version)');
+  // Unlike exists or min, this always reads a single entry of the sync index.
+  const firstRowClauses = 'order by sync_version limit 1';
+  const minVersions = await selectValuePerTable(snapshot, scan, 'sync_version', firstRowClauses);
   const firstTableIndex = scan.position ? SCANNED_TABLES.indexOf(scan.position.table) : 0;
   return SCANNED_TABLES.slice(firstTableIndex).filter((table) => minVersions[table]);
 }
 
-/** Evaluates the SQL expression `aggregate` over each table's rows in `scan`. */
-async function aggregateTables(
+/** Selects `expression` from each table's rows in `scan`. Each result must have at most one row. */
+async function selectValuePerTable(
   snapshot: QueryExecutor,
   scan: Scan,
-  aggregate: string,
+  expression: string,
+  finalClauses = '',
 ): Promise<Record<string, string | null>> {
   const subqueries = SCANNED_TABLES.map(
-    (table) =>
-      `(select ${aggregate} from ${table} where ${buildScanCondition(scan, table)}) as ${table}`,
+    (table) => `(select ${expression} from ${table}
+                 where ${buildScanCondition(scan, table)} ${finalClauses}) as ${table}`,
   );
   const [valuesByTable = {}] = await runPreparedQuery<Record<string, string | null>>(
     snapshot,
