@@ -1,12 +1,26 @@
-import compression from 'compression';
 import express, { type Express } from 'express';
-import helmet from 'helmet';
-import { constants as zlibConstants } from 'node:zlib';
+import helmet, { type HelmetOptions } from 'helmet';
 import type { Dependencies } from './dependencies';
-import { handleError, handleUnknownRoute } from './http/error-handler';
+import { createErrorHandler, handleUnknownRoute } from './http/error-handler';
 import { createRequestLogger } from './http/request-logger';
 import { createRouter } from './http/router';
 import { routes } from './routes';
+
+// The server sends no HTML, so it denies all content and omits the headers that only affect pages.
+const SECURITY_HEADER_OPTIONS: HelmetOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
@@ -14,17 +28,9 @@ export function createApp(dependencies: Dependencies): Express {
   app.set('etag', false);
 
   app.use(createRequestLogger(dependencies.logger));
-  app.use(helmet());
-  app.use(
-    compression({
-      // A smaller response fits TCP's initial window, so compression would save no round trip.
-      threshold: '14kb',
-      level: zlibConstants.Z_BEST_SPEED,
-      brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
-    }),
-  );
+  app.use(helmet(SECURITY_HEADER_OPTIONS));
   app.use(createRouter(dependencies, routes));
   app.use(handleUnknownRoute);
-  app.use(handleError);
+  app.use(createErrorHandler(dependencies.logger));
   return app;
 }

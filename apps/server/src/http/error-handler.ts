@@ -1,6 +1,8 @@
 import { MutationError } from '@spineout/logic';
-import type { NextFunction, Request, Response } from 'express';
+import type { ErrorRequestHandler, Request } from 'express';
+import type { Logger } from 'pino';
 import { ApiError, STATUS_BY_ERROR_CODE } from './api-error';
+import { REQUEST_ID_HEADER } from './request-logger';
 
 interface ErrorDescription {
   status: number;
@@ -12,18 +14,17 @@ export function handleUnknownRoute(request: Request): never {
   throw new ApiError('not_found', `no route matches ${request.method} ${request.path}`);
 }
 
-export function handleError(
-  error: unknown,
-  request: Request,
-  response: Response,
-  next: NextFunction,
-): void {
-  if (response.headersSent) return next(error);
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, _request, response, next) => {
+    if (response.headersSent) return next(error);
 
-  const { status, code, message } = describeError(error);
-  if (status >= 500) request.log.error({ error }, 'unexpected error');
-  if (error instanceof ApiError) response.set(error.headers);
-  response.status(status).json({ error: { code, message } });
+    const { status, code, message } = describeError(error);
+    if (status >= 500) {
+      logger.error({ requestId: response.get(REQUEST_ID_HEADER), error }, 'unexpected error');
+    }
+    if (error instanceof ApiError) response.set(error.headers);
+    response.status(status).json({ error: { code, message } });
+  };
 }
 
 function describeError(error: unknown): ErrorDescription {

@@ -1,21 +1,22 @@
-import type { Request, RequestHandler, Response } from 'express';
 import { randomUUID } from 'node:crypto';
+import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { pinoHttp } from 'pino-http';
+
+export const REQUEST_ID_HEADER = 'X-Request-Id';
 
 /** Logs one line per request, without headers or bodies, and returns its id in `X-Request-Id`. */
 export function createRequestLogger(logger: Logger): RequestHandler {
-  return pinoHttp<Request, Response>({
-    logger,
-    genReqId(_request, response) {
-      const requestId = randomUUID();
-      response.setHeader('X-Request-Id', requestId);
-      return requestId;
-    },
-    wrapSerializers: false,
-    serializers: {
-      req: ({ id, method, path }: Request) => ({ id, method, path }),
-      res: ({ statusCode }: Response) => ({ statusCode }),
-    },
-  });
+  return ({ method, path }, response, next) => {
+    const requestId = randomUUID();
+    const startTime = performance.now();
+    response.setHeader(REQUEST_ID_HEADER, requestId);
+    response.on('close', () => {
+      const durationMs = Math.round(performance.now() - startTime);
+      logger.info(
+        { requestId, method, path, statusCode: response.statusCode, durationMs },
+        response.writableFinished ? 'request completed' : 'request aborted',
+      );
+    });
+    next();
+  };
 }

@@ -9,7 +9,7 @@ import type { RateLimiter } from './rate-limiter';
 export interface RequestContext extends Dependencies {
   /** The time at which the request arrived. */
   now: string;
-  clientAddress: string;
+  getClientAddress: () => string;
   rateLimiter: RateLimiter;
 }
 

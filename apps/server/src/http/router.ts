@@ -6,7 +6,8 @@ import { createAuthenticator, requireAdminRole, requireSubscription } from './au
 import { defaultBodyFormat } from './body-format';
 import { getClientAddress } from './client-address';
 import { RateLimiter } from './rate-limiter';
-import { downloadSchema, isSubscriptionRequired, type Route, type RouteInput } from './route';
+import { isSubscriptionRequired, type Route, type RouteInput } from './route';
+import { sendResult } from './send-result';
 
 export function createRouter(dependencies: Dependencies, routes: Route[]): Router {
   const authenticateRequest = createAuthenticator(dependencies.database);
@@ -14,7 +15,12 @@ export function createRouter(dependencies: Dependencies, routes: Route[]): Route
 
   async function runRoute(route: Route, request: Request, response: Response): Promise<unknown> {
     const now = dependencies.clock.getTimestamp();
-    const context = { now, rateLimiter, clientAddress: getClientAddress(request), ...dependencies };
+    const context = {
+      now,
+      rateLimiter,
+      getClientAddress: () => getClientAddress(request),
+      ...dependencies,
+    };
     if (route.access === 'public') {
       return route.handle(context, await readInput(route, request, response));
     }
@@ -31,7 +37,7 @@ export function createRouter(dependencies: Dependencies, routes: Route[]): Route
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ':$1');
     router[route.method](expressPath, async (request, response) => {
       response.set('Cache-Control', 'no-store');
-      sendResult(route, response, await runRoute(route, request, response));
+      await sendResult(route, request, response, await runRoute(route, request, response));
     });
   }
   return router;
@@ -53,15 +59,4 @@ function parseInput(inputName: string, schema: z.ZodType, value: unknown): unkno
   const [issue] = result.error.issues;
   const fieldPath = [inputName, ...(issue?.path ?? [])].join('.');
   throw new ApiError('invalid_request', `${fieldPath}: ${issue?.message}`);
-}
-
-function sendResult(route: Route, response: Response, result: unknown): void {
-  if (route.downloadContentType) {
-    const { fileName, content } = downloadSchema.parse(result);
-    response.attachment(fileName).type(route.downloadContentType).send(content);
-  } else if (route.response) {
-    response.json(result);
-  } else {
-    response.status(204).end();
-  }
 }

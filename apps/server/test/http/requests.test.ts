@@ -1,7 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { runTransaction } from '../../src/database/transaction';
-import { getOutcome, PASSWORD, startTestServer, startTestStore } from '../support';
+import {
+  applyItems,
+  buildProductInsert,
+  getOutcome,
+  PASSWORD,
+  startTestServer,
+  startTestStore,
+} from '../support';
 
 it.each([
   ['malformed JSON', '400 invalid_request', 'application/json', '{"email":'],
@@ -32,9 +39,36 @@ it('logs the id that it returns in X-Request-Id', async () => {
   const response = await server.client.get('/health');
 
   expect(JSON.parse(server.logLines[0])).toMatchObject({
-    req: { id: response.headers['x-request-id'], method: 'GET', path: '/health' },
-    res: { statusCode: 200 },
+    requestId: response.headers['x-request-id'],
+    method: 'GET',
+    path: '/health',
+    statusCode: 200,
   });
+});
+
+it('forbids a browser to render a response', async () => {
+  const server = await startTestServer();
+
+  expect((await server.client.get('/health')).headers).toMatchObject({
+    'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+    'content-type': 'application/json; charset=utf-8',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
+it.each([
+  [1, undefined],
+  [50, 'gzip'],
+])('sends %i products with Content-Encoding %s', async (productCount, expectedEncoding) => {
+  const { admin } = await startTestStore();
+  await applyItems(
+    admin,
+    Array.from({ length: productCount }, () => buildProductInsert()),
+  );
+
+  const response = await admin.client.get('/sync').set('Accept-Encoding', 'gzip');
+
+  expect(response.headers['content-encoding']).toBe(expectedEncoding);
 });
 
 it('logs no token or password', async () => {

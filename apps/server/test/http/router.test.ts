@@ -2,7 +2,7 @@ import { MutationError } from '@spineout/logic';
 import { sql } from 'drizzle-orm';
 import express from 'express';
 import { expect, it } from 'vitest';
-import { handleError } from '../../src/http/error-handler';
+import { createErrorHandler } from '../../src/http/error-handler';
 import { createRequestLogger } from '../../src/http/request-logger';
 import { definePublicRoute, downloadSchema } from '../../src/http/route';
 import { createRouter } from '../../src/http/router';
@@ -15,7 +15,7 @@ function startServerWithRoute(definition) {
       express().use(
         createRequestLogger(dependencies.logger),
         createRouter(dependencies, [route]),
-        handleError,
+        createErrorHandler(dependencies.logger),
       ),
   });
 }

@@ -8,11 +8,11 @@ import { hashPassword, verifyPassword } from './passwords';
 
 /** Answers 403 for a wrong `password`, because a 401 would sign the member out. */
 export async function requireCurrentPassword(
-  { database, actor, rateLimiter, clientAddress }: SessionContext,
+  { database, actor, rateLimiter, getClientAddress }: SessionContext,
   password: string,
 ): Promise<void> {
   const user = await requireUser(database, actor);
-  await rateLimiter.limitAccountFailures(clientAddress, user.email, async () => {
+  await rateLimiter.limitAccountFailures(getClientAddress(), user.email, async () => {
     if (!(await verifyPassword(user.passwordHash, password))) {
       throw new ApiError('invalid_password', 'password does not match the current password');
     }

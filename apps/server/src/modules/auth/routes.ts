@@ -22,7 +22,7 @@ export const authRoutes = [
     response: tokenResponseSchema,
     errorCodes: ['invalid_credentials', 'rate_limited'],
     handle: (context, { body }) =>
-      context.rateLimiter.limitAccountFailures(context.clientAddress, body.email, () =>
+      context.rateLimiter.limitAccountFailures(context.getClientAddress(), body.email, () =>
         signInWithPassword(context, body.email, body.password),
       ),
   }),
@@ -68,7 +68,7 @@ export const authRoutes = [
     response: tokenResponseSchema,
     errorCodes: ['invalid_code', 'rate_limited'],
     handle: (context, { body }) =>
-      context.rateLimiter.limitAddressFailures(context.clientAddress, () =>
+      context.rateLimiter.limitAddressFailures(context.getClientAddress(), () =>
         acceptSignInCode(context, body),
       ),
   }),

@@ -49,8 +49,8 @@ export const inviteRoutes = [
     response: tokenResponseSchema,
     errorCodes: ['invalid_code', 'email_taken', 'rate_limited'],
     async handle(context, { body }) {
-      const { database, rateLimiter, clientAddress, now } = context;
-      const member = await rateLimiter.limitAccountFailures(clientAddress, body.email, () =>
+      const { database, rateLimiter, getClientAddress, now } = context;
+      const member = await rateLimiter.limitAccountFailures(getClientAddress(), body.email, () =>
         acceptInvite(context, body),
       );
       return createSession(database, member, now);

@@ -19,7 +19,7 @@ export const storeRoutes = [
     response: tokenResponseSchema,
     errorCodes: ['email_taken', 'rate_limited'],
     async handle(context, { body }) {
-      await context.rateLimiter.countRegistration(context.clientAddress);
+      await context.rateLimiter.countRegistration(context.getClientAddress());
       const administrator = await registerStore(context, body);
       return createSession(context.database, administrator, context.now);
     },
