@@ -5,12 +5,14 @@ export interface Checkpoint {
   cursor: string | null;
   lastSyncedAt: string | null;
   clockOffsetMs: number;
+  isHistoryIncomplete: boolean;
 }
 
 export const INITIAL_CHECKPOINT: Checkpoint = {
   cursor: null,
   lastSyncedAt: null,
   clockOffsetMs: 0,
+  isHistoryIncomplete: true,
 };
 
 // The key contains the database's random id, so a new database never inherits a cursor.

@@ -8,16 +8,14 @@ import {
   type ItemResult,
   type Mutation,
   type OutboxItem,
-  type Row,
   type Subscription,
-  type TableName,
 } from '@spineout/logic';
 import { v7 as uuidV7 } from 'uuid';
 import type { LocalDatabase, Transaction } from '@/database/local-database';
 import { createRowReader } from '@/database/row-reader';
-import { deleteRows, upsertRows, writeChanges } from '@/database/row-writer';
+import { writeChanges } from '@/database/row-writer';
 import { selectOne } from '@/database/sql';
-import { restoreBaseRows, saveBaseRows } from './base-rows';
+import { writeChangeSets, type ChangeSet } from './change-set';
 import {
   appendOutboxItems,
   deleteOutboxItems,
@@ -25,11 +23,7 @@ import {
   readOutboxEntries,
 } from './outbox';
 import type { SyncClock } from './sync-clock';
-
-export interface ServerChanges {
-  changes: { [Table in TableName]?: Row<Table>[] };
-  deletions: { table: string; id: string }[];
-}
+import { appendUndoEntry, drainUndoLog } from './undo-log';
 
 /** The phone's copy of the store: the server's rows with the outbox items applied on top. */
 export class LocalReplica {
@@ -70,30 +64,30 @@ export class LocalReplica {
   }
 
   /** Writes the pages of one pull. With `isFullSync`, they replace all synced rows. */
-  applyPull(pages: readonly ServerChanges[], isFullSync: boolean): Promise<void> {
-    return this.rebaseOutbox(async (transaction) => {
+  applyPull(pages: readonly ChangeSet[], isFullSync: boolean): Promise<void> {
+    return this.database.write(async (transaction) => {
       if (isFullSync) await clearSyncedTables(transaction);
-      for (const page of pages) await writeServerChanges(transaction, page);
       await finalizeAcknowledgedItems(transaction);
+      await this.rebaseOutbox(transaction, pages);
     });
   }
 
   /** Removes items from the outbox and undoes their local effects. */
   discardItems(itemIds: readonly string[]): Promise<void> {
-    return this.rebaseOutbox((transaction) => deleteOutboxItems(transaction, itemIds));
+    return this.database.write(async (transaction) => {
+      await deleteOutboxItems(transaction, itemIds);
+      await this.rebaseOutbox(transaction, []);
+    });
   }
 
-  /** Undoes the local mutations, runs `updateBase`, and replays the items that remain. */
-  private rebaseOutbox(updateBase: (transaction: Transaction) => Promise<unknown>): Promise<void> {
-    return this.database.write(async (transaction) => {
-      await restoreBaseRows(transaction);
-      await updateBase(transaction);
+  /** Undoes the local mutations, writes `pages`, and replays the items that are still queued. */
+  private async rebaseOutbox(transaction: Transaction, pages: readonly ChangeSet[]): Promise<void> {
+    await writeChangeSets(transaction, [...(await drainUndoLog(transaction)), ...pages]);
 
-      const entries = await readOutboxEntries(transaction, ['pending', 'acknowledged']);
-      const items = entries.map((entry) => entry.item);
-      // An item whose replay is rejected stays queued, because the server decides.
-      await this.applyItems(transaction, await this.readAccount(transaction), items);
-    });
+    const entries = await readOutboxEntries(transaction, ['pending', 'acknowledged']);
+    const items = entries.map((entry) => entry.item);
+    // An item whose replay is rejected stays queued, because the server decides.
+    await this.applyItems(transaction, await this.readAccount(transaction), items);
   }
 
   private async applyItems(
@@ -104,7 +98,7 @@ export class LocalReplica {
     const unitOfWork = new UnitOfWork(createRowReader(transaction));
     const results = await applyOutboxItems({ unitOfWork, actor, now: this.clock.getNow() }, items);
     const changes = unitOfWork.getChanges();
-    await saveBaseRows(transaction, changes);
+    await appendUndoEntry(transaction, changes);
     await writeChanges(transaction, changes);
     return results;
   }
@@ -124,15 +118,5 @@ async function clearSyncedTables(transaction: Transaction): Promise<void> {
     await transaction.execute(`DELETE FROM ${table}`);
     transaction.markChanged(table);
   }
-}
-
-async function writeServerChanges(
-  transaction: Transaction,
-  { changes, deletions }: ServerChanges,
-): Promise<void> {
-  for (const table of TABLE_NAMES) {
-    const deletedIds = deletions.filter((row) => row.table === table).map((row) => row.id);
-    await deleteRows(transaction, table, deletedIds);
-    await upsertRows<TableName>(transaction, table, changes[table] ?? []);
-  }
+  await transaction.execute('DELETE FROM undo_log');
 }

@@ -1,10 +1,15 @@
-import { MAX_PUSH_BYTE_COUNT, MAX_PUSH_ITEM_COUNT, type OutboxItem } from '@spineout/logic';
+import { MAX_PUSH_BYTE_COUNT, MAX_PUSH_ITEM_COUNT } from '@spineout/logic';
 import { z } from 'zod';
 import { getResponseData, type ApiClient } from '@/api/api-client';
 import { hasApiErrorCode } from '@/api/api-error';
 import type { LocalDatabase } from '@/database/local-database';
 import { AdaptiveSize } from './adaptive-size';
-import { acknowledgeOutboxItems, readOutboxEntries, recordFailedAttempt } from './outbox';
+import {
+  acknowledgeOutboxItems,
+  readOutboxEntries,
+  recordFailedAttempt,
+  type OutboxEntry,
+} from './outbox';
 
 // One UTF-16 code unit takes at most 3 bytes in UTF-8.
 const MAX_BATCH_JSON_LENGTH = Math.floor(MAX_PUSH_BYTE_COUNT / 3);
@@ -23,32 +28,35 @@ export class OutboxPusher {
   async pushItems(itemCount: number): Promise<void> {
     let acknowledgedCount = 0;
     while (acknowledgedCount < itemCount) {
-      const items = await this.readBatch();
-      if (items.length === 0) return;
-      acknowledgedCount += await this.sendBatch(items);
+      const batch = await this.readBatch();
+      if (batch.length === 0) return;
+      acknowledgedCount += await this.sendBatch(batch);
     }
   }
 
-  private async readBatch(): Promise<OutboxItem[]> {
+  private async readBatch(): Promise<OutboxEntry[]> {
     const entries = await this.database.read((executor) =>
       readOutboxEntries(executor, ['pending'], this.batchSize.value),
     );
-    const items: OutboxItem[] = [];
+    const batch: OutboxEntry[] = [];
     let jsonLength = 0;
-    for (const { item } of entries) {
-      jsonLength += JSON.stringify(item).length;
-      if (items.length > 0 && jsonLength > MAX_BATCH_JSON_LENGTH) break;
-      items.push(item);
+    for (const entry of entries) {
+      jsonLength += JSON.stringify(entry.item).length;
+      if (batch.length > 0 && jsonLength > MAX_BATCH_JSON_LENGTH) break;
+      batch.push(entry);
     }
-    return items;
+    return batch;
   }
 
-  /** Returns the number of `items` that the server answered. */
-  private async sendBatch(items: OutboxItem[]): Promise<number> {
+  /** Returns the number of entries in `batch` that the server answered. */
+  private async sendBatch(batch: OutboxEntry[]): Promise<number> {
+    const items = batch.map((entry) => entry.item);
     try {
       const call = this.api.POST('/sync/push', { body: { items } });
       const { results } = await getResponseData(call, pushResponseSchema);
-      await this.database.write((transaction) => acknowledgeOutboxItems(transaction, results));
+      await this.database.write((transaction) =>
+        acknowledgeOutboxItems(transaction, batch, results),
+      );
       this.batchSize.increase();
       return results.length;
     } catch (error) {

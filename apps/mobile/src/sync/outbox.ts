@@ -1,6 +1,12 @@
 import type { OutboxItem } from '@spineout/logic';
 import type { SqlExecutor, Transaction } from '@/database/local-database';
-import { IN_JSON_ARRAY, insertValues, selectAll, selectOne } from '@/database/sql';
+import {
+  executeWithValues,
+  IN_JSON_ARRAY,
+  insertValues,
+  selectAll,
+  selectOne,
+} from '@/database/sql';
 
 /** A pending item with this many failed attempts is flagged. */
 export const MAX_PUSH_ATTEMPTS = 5;
@@ -100,22 +106,21 @@ export async function recordFailedAttempt(
   transaction.markChanged('outbox_items');
 }
 
-/** Records the server's answers. Only a rejected item has an `errorCode`. */
+/** Records the server's answers to `entries`. Only a rejected item has an `errorCode`. */
 export async function acknowledgeOutboxItems(
   transaction: Transaction,
+  entries: readonly OutboxEntry[],
   results: readonly { id: string; errorCode?: string }[],
 ): Promise<void> {
-  await transaction.execute(
-    `UPDATE outbox_items SET state = 'acknowledged' WHERE id ${IN_JSON_ARRAY}`,
-    [JSON.stringify(results.map((result) => result.id))],
+  const sequencesById = new Map(entries.map(({ item, sequence }) => [item.id, sequence]));
+  // Only sequence is indexed, but a new item can reuse the sequence of a discarded one.
+  await executeWithValues(
+    transaction,
+    (valuesClause) => `WITH result (sequence, id, errorCode) AS (${valuesClause})
+      UPDATE outbox_items AS item SET state = 'acknowledged', errorCode = result.errorCode
+      FROM result WHERE item.sequence = result.sequence AND item.id = result.id`,
+    results.map(({ id, errorCode = null }) => [sequencesById.get(id) ?? null, id, errorCode]),
   );
-  for (const { id, errorCode } of results) {
-    if (errorCode === undefined) continue;
-    await transaction.execute('UPDATE outbox_items SET errorCode = ? WHERE id = ?', [
-      errorCode,
-      id,
-    ]);
-  }
   transaction.markChanged('outbox_items');
 }
 

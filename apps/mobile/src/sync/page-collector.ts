@@ -3,14 +3,14 @@ import { z } from 'zod';
 import { getResponseData, type ApiClient } from '@/api/api-client';
 import { hasApiErrorCode } from '@/api/api-error';
 import { AdaptiveSize } from './adaptive-size';
-import type { ServerChanges } from './local-replica';
+import type { ChangeSet } from './change-set';
 import type { SyncClock } from './sync-clock';
 
 const MIN_PAGE_SIZE = 25;
 
 const pageEnvelopeSchema = z.object({ cursor: z.string(), serverTime: z.iso.datetime() });
 
-export interface PullPage extends ServerChanges {
+export interface PullPage extends ChangeSet {
   cursor: string;
   hasMore: boolean;
   /** True if, with this page, the phone lacks nothing except old history. */
@@ -26,7 +26,7 @@ export interface CollectedPull {
   isFullSync: boolean;
 }
 
-export function countPageRows(pages: readonly ServerChanges[]): number {
+export function countPageRows(pages: readonly ChangeSet[]): number {
   const rowLists = pages.flatMap((page) => [...Object.values(page.changes), page.deletions]);
   return rowLists.reduce((rowCount, rows) => rowCount + rows.length, 0);
 }

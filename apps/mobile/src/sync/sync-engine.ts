@@ -28,6 +28,8 @@ export interface SyncStatus {
   lastError: Error | null;
   /** The downloaded fraction of the first sync. */
   firstSyncProgress: number;
+  /** True until old history has been pulled, which follows the first sync. */
+  isHistoryIncomplete: boolean;
 }
 
 export interface CycleResult {
@@ -64,6 +66,7 @@ export class SyncEngine {
       lastSyncedAt: checkpoint.lastSyncedAt,
       lastError: null,
       firstSyncProgress: 0,
+      isHistoryIncomplete: checkpoint.isHistoryIncomplete,
     }));
     this.pusher = new OutboxPusher(options.database, options.api);
     this.pageCollector = new PageCollector(options.api, this.clock, (firstSyncProgress) =>
@@ -124,13 +127,11 @@ export class SyncEngine {
     }
 
     // The cursor is saved after the commit, so an interruption only repeats rows.
-    this.cursor = lastPage.cursor;
-    await saveCheckpoint(settingsStorage, database.id, {
-      cursor: lastPage.cursor,
-      lastSyncedAt: lastPage.serverTime,
-      clockOffsetMs,
-    });
-    this.status.setState({ lastSyncedAt: lastPage.serverTime });
-    return lastPage.hasMore;
+    const { cursor, serverTime: lastSyncedAt, hasMore: isHistoryIncomplete } = lastPage;
+    this.cursor = cursor;
+    const checkpoint = { cursor, lastSyncedAt, clockOffsetMs, isHistoryIncomplete };
+    await saveCheckpoint(settingsStorage, database.id, checkpoint);
+    this.status.setState({ lastSyncedAt, isHistoryIncomplete });
+    return isHistoryIncomplete;
   }
 }

@@ -16,11 +16,5 @@ export const SYNC_TABLES = [
   `CREATE INDEX outbox_items_sent ON outbox_items (state, attempts)
    WHERE state <> 'pending' OR attempts > 0`,
 
-  // rowJson is the last server version of a locally changed row, or NULL if the server has none.
-  `CREATE TABLE base_rows (
-    tableName TEXT NOT NULL,
-    id TEXT NOT NULL,
-    rowJson TEXT,
-    PRIMARY KEY (tableName, id)
-  )`,
+  'CREATE TABLE undo_log (sequence INTEGER PRIMARY KEY, changeSet TEXT NOT NULL)',
 ];

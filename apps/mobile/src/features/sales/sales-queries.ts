@@ -70,13 +70,3 @@ export function listProductSales(
     [startsAt, endsAt, limit],
   );
 }
-
-/** `onHand` is the sum of a product's movements, so a difference means that some are not pulled yet. */
-export async function isHistoryIncomplete(executor: SqlExecutor): Promise<boolean> {
-  const { difference } = await selectOne<{ difference: number }>(
-    executor,
-    `SELECT (SELECT total(onHand) FROM products) - (SELECT total(delta) FROM stock_movements)
-     AS difference`,
-  );
-  return difference !== 0;
-}

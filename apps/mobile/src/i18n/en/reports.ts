@@ -2,7 +2,8 @@ export const reports = {
   title: 'Reports',
   adminOnly: 'Reports are for administrators',
   adminOnlyHint: 'Ask an administrator if you need these figures.',
-  historyIncomplete: 'Older sales are still downloading, so these figures are incomplete.',
+  historyIncomplete:
+    'Older sales and counts are still downloading, so these figures are incomplete.',
   export: 'Export as CSV',
   titles: 'Titles',
   copies: 'Copies',

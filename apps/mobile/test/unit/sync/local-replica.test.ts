@@ -93,6 +93,42 @@ describe('rebase', () => {
     expect((await readProduct(productId)).onHand).toBe(10);
   });
 
+  it('restores the server version of a row that several transactions changed', async () => {
+    const { engine, server, execute, productId, readProduct } = await openSyncedEngine();
+    await execute(buildSaleInsert(productId));
+    await execute(buildSaleInsert(productId));
+    rejectPushedItems(server);
+
+    await engine.runCycle();
+
+    expect((await readProduct(productId)).onHand).toBe(10);
+  });
+
+  it('deletes a rejected insert that a later transaction updated', async () => {
+    const { engine, server, execute, readProduct } = await openSyncedEngine();
+    const insert = buildProductInsert();
+    await execute(insert);
+    await execute(buildSaleInsert(insert.payload.id));
+    rejectPushedItems(server);
+
+    await engine.runCycle();
+
+    expect(await readProduct(insert.payload.id)).toBeNull();
+  });
+
+  it('restores a row whose deletion was rejected', async () => {
+    const { engine, server, execute, readProduct } = await openSyncedEngine();
+    const insert = buildProductInsert({ title: 'Emma' });
+    await execute(insert);
+    await engine.runCycle();
+    await execute({ table: 'products', op: 'delete', payload: { id: insert.payload.id } });
+    rejectPushedItems(server);
+
+    await engine.runCycle();
+
+    expect((await readProduct(insert.payload.id)).title).toBe('Emma');
+  });
+
   it('keeps a rejected item with its errorCode', async () => {
     const { engine, server, execute, productId, readOutbox } = await openSyncedEngine();
     await execute(buildSaleInsert(productId));

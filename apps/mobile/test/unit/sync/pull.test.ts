@@ -107,6 +107,18 @@ describe('pull', () => {
     expect(engine.clock.getNow()).toBe('2030-01-01T00:00:00.000Z');
   });
 
+  it.each([true, false])('restores isHistoryIncomplete %s after a restart', async (hasMore) => {
+    const server = createFakeServer();
+    server.overrideRoute(
+      defineFakeRoute('get', '/sync', ({ store }) => ({ ...store.readPage(null, 100), hasMore })),
+    );
+    const stoppedEngine = await openSyncedEngine({ server });
+
+    const { engine } = await openTestEngine(stoppedEngine);
+
+    expect(engine.status.getState().isHistoryIncomplete).toBe(hasMore);
+  });
+
   it('halves the page size after a timeout', async () => {
     const { engine, server } = await openSyncedEngine();
     server.setFailure('timeout');
@@ -138,6 +150,17 @@ describe('pull', () => {
     await engine.runCycle();
 
     expect(server.requests[0].query.since).toBeUndefined();
+  });
+
+  it('restores no locally changed row when the cursor has expired', async () => {
+    const first = await openSyncedEngine();
+    await first.execute(buildSaleInsert(first.productId));
+    await first.database.close();
+    const { engine, readProduct } = await openTestEngine({ ...first, server: createFakeServer() });
+
+    await engine.runCycle();
+
+    expect(await readProduct(first.productId)).toBeNull();
   });
 
   it('replaces all rows when the cursor has expired', async () => {
