@@ -1,3 +1,4 @@
+import { getWeekStartByRegion } from 'weekstart';
 import type { DeviceLocale } from '@/platform/services';
 
 // Browsers do not expose a region's currency.
@@ -18,5 +19,6 @@ export function getDeviceLocale(languageTag: string): DeviceLocale {
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     currency: CURRENCIES_BY_REGION[region] ?? 'USD',
     decimalSeparator: numberParts.find((part) => part.type === 'decimal')?.value ?? '.',
+    weekStartsOn: getWeekStartByRegion(region),
   };
 }

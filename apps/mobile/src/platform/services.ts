@@ -1,3 +1,4 @@
+import type { Day } from 'date-fns';
 import type { Camera } from './camera';
 import type { DatabaseDriver } from './database-driver';
 import type { FilePicker, ShareSheet } from './files';
@@ -73,4 +74,6 @@ export interface DeviceLocale {
   /** ISO 4217 code of the device region's currency. */
   currency: string;
   decimalSeparator: string;
+  /** The first day of the week in the device's region. 0 is Sunday. */
+  weekStartsOn: Day;
 }

@@ -45,7 +45,13 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     filePicker: createFakeFilePicker(),
     shareSheet: createFakeShareSheet(),
     splashScreen: createFakeSplashScreen(),
-    locale: { languageTag: 'en-US', timeZone: 'UTC', currency: 'USD', decimalSeparator: '.' },
+    locale: {
+      languageTag: 'en-US',
+      timeZone: 'UTC',
+      currency: 'USD',
+      decimalSeparator: '.',
+      weekStartsOn: 0,
+    },
     ...overrides,
     async fetch(request) {
       if (!overrides.fetch || !networkMonitor.isOnline()) {

@@ -2,6 +2,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
+import { useServices } from '@/platform/ServicesContext';
 import { Button } from '../Button';
 import { BottomSheet } from '../sheet/BottomSheet';
 import { useSheet } from '../sheet/useSheet';
@@ -25,6 +26,7 @@ export function DateField({
   valueText,
   onChange,
 }: DateFieldProps): ReactNode {
+  const { weekStartsOn } = useServices().locale;
   const sheet = useSheet();
 
   function selectDate(date: Date | null): void {
@@ -44,6 +46,7 @@ export function DateField({
       <BottomSheet {...sheet.props} title={label}>
         <MonthCalendar
           selectedDate={value === null ? null : parseISO(value)}
+          weekStartsOn={weekStartsOn}
           onSelect={selectDate}
         />
         {value !== null && (

@@ -1,3 +1,4 @@
+import type { Day } from 'date-fns';
 import { addMonths } from 'date-fns/addMonths';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
@@ -23,16 +24,21 @@ const MAX_WEEK_COUNT = 6;
 
 interface MonthCalendarProps {
   selectedDate: Date | null;
+  weekStartsOn: Day;
   onSelect: (date: Date) => void;
 }
 
-/** A month in weeks from Sunday, named in the app's language. Its parent has the page gutter. */
-export function MonthCalendar({ selectedDate, onSelect }: MonthCalendarProps): ReactNode {
+/** A month in weeks, named in the app's language. Its parent has the page gutter. */
+export function MonthCalendar({
+  selectedDate,
+  weekStartsOn,
+  onSelect,
+}: MonthCalendarProps): ReactNode {
   const styles = useStyles();
   const { t, i18n } = useTranslation();
   const formats = useMemo(() => createFormats(i18n.language), [i18n.language]);
   const [month, setMonth] = useState(() => startOfMonth(selectedDate ?? new Date()));
-  const weeks = eachWeekOfInterval({ start: month, end: endOfMonth(month) });
+  const weeks = eachWeekOfInterval({ start: month, end: endOfMonth(month) }, { weekStartsOn });
 
   function renderDay(day: Date): ReactNode {
     if (!isSameMonth(day, month)) return <View key={day.getDay()} style={styles.day} />;
@@ -74,7 +80,7 @@ export function MonthCalendar({ selectedDate, onSelect }: MonthCalendarProps): R
         />
       </HStack>
       <HStack aria-hidden style={styles.week}>
-        {listWeekDays(month).map((day) => (
+        {listWeekDays(month, weekStartsOn).map((day) => (
           <Text
             key={day.getDay()}
             variant="code"
@@ -90,7 +96,7 @@ export function MonthCalendar({ selectedDate, onSelect }: MonthCalendarProps): R
       <View style={styles.weeks}>
         {weeks.map((week) => (
           <HStack key={week.getTime()} style={styles.week}>
-            {listWeekDays(week).map(renderDay)}
+            {listWeekDays(week, weekStartsOn).map(renderDay)}
           </HStack>
         ))}
       </View>
@@ -108,8 +114,11 @@ function createFormats(
   };
 }
 
-function listWeekDays(date: Date): Date[] {
-  return eachDayOfInterval({ start: startOfWeek(date), end: endOfWeek(date) });
+function listWeekDays(date: Date, weekStartsOn: Day): Date[] {
+  return eachDayOfInterval({
+    start: startOfWeek(date, { weekStartsOn }),
+    end: endOfWeek(date, { weekStartsOn }),
+  });
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -11,7 +11,7 @@ import { useAccount } from '@/features/session/AccountContext';
 import { getTimeZoneCity } from './time-zones';
 
 export function StoreGroup(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { formatRate } = useFormatters();
   const { store, isAdmin, isReadOnly } = useAccount();
@@ -38,7 +38,7 @@ export function StoreGroup(): ReactNode {
       />
       <GroupRow
         title={t('settings.store.timeZone')}
-        value={getTimeZoneCity(store.timeZone)}
+        value={getTimeZoneCity(store.timeZone, i18n.language)}
         leading={<IconTile icon={Globe} />}
         onPress={openEditor}
       />

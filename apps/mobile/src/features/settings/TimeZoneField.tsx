@@ -11,19 +11,19 @@ interface TimeZoneFieldProps {
 }
 
 export function TimeZoneField({ value, onChange, errorMessage }: TimeZoneFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const sheet = useSheet();
   const deviceTimeZone = useServices().locale.timeZone;
   const options = useMemo(
-    () => buildTimeZoneOptions([value, deviceTimeZone]),
-    [value, deviceTimeZone],
+    () => buildTimeZoneOptions([value, deviceTimeZone], i18n),
+    [value, deviceTimeZone, i18n],
   );
   return (
     <>
       <PickerField
         label={t('settings.store.timeZone')}
         hint={t('settings.store.timeZoneHint')}
-        valueText={getTimeZoneCity(value)}
+        valueText={getTimeZoneCity(value, i18n.language)}
         errorMessage={errorMessage}
         onPress={sheet.open}
       />

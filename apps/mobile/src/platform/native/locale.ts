@@ -1,9 +1,11 @@
 import {
+  getCountry,
   getCurrencies,
   getLocales,
   getNumberFormatSettings,
   getTimeZone,
 } from 'react-native-localize';
+import { getWeekStartByRegion } from 'weekstart';
 import type { DeviceLocale } from '../services';
 
 export function getDeviceLocale(): DeviceLocale {
@@ -12,5 +14,6 @@ export function getDeviceLocale(): DeviceLocale {
     timeZone: getTimeZone(),
     currency: getCurrencies()[0] ?? 'USD',
     decimalSeparator: getNumberFormatSettings().decimalSeparator,
+    weekStartsOn: getWeekStartByRegion(getCountry()),
   };
 }

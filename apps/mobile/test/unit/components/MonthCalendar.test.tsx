@@ -3,11 +3,11 @@ import { I18nextProvider } from 'react-i18next';
 import { MonthCalendar } from '@/components/form/MonthCalendar';
 import { createI18n } from '@/i18n';
 
-function renderCalendar(selectedDate, languageTag = 'en-US') {
+function renderCalendar(selectedDate, { languageTag = 'en-US', weekStartsOn = 0 } = {}) {
   const onSelect = jest.fn();
   render(
     <I18nextProvider i18n={createI18n(languageTag)}>
-      <MonthCalendar selectedDate={selectedDate} onSelect={onSelect} />
+      <MonthCalendar selectedDate={selectedDate} weekStartsOn={weekStartsOn} onSelect={onSelect} />
     </I18nextProvider>,
   );
   return { onSelect };
@@ -17,9 +17,19 @@ it.each([
   ['en-US', 'January 2027'],
   ['ja-JP', '2027年1月'],
 ])('names the month in %s as %s', (languageTag, expectedTitle) => {
-  renderCalendar(new Date(2027, 0, 9), languageTag);
+  renderCalendar(new Date(2027, 0, 9), { languageTag });
 
   expect(screen.getByRole('heading')).toHaveTextContent(expectedTitle);
+});
+
+it.each([
+  [0, 'Sun'],
+  [1, 'Mon'],
+])('starts with weekday %i, %s, if it is weekStartsOn', (weekStartsOn, expectedName) => {
+  renderCalendar(null, { weekStartsOn });
+
+  const [firstWeekday] = screen.getAllByText(/^(Sun|Mon)$/, { includeHiddenElements: true });
+  expect(firstWeekday).toHaveTextContent(expectedName);
 });
 
 it('opens at the current month without selectedDate', () => {
