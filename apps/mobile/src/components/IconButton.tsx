@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing, type ColorName } from '@/theme';
+import { createThemedStyles, radii, sizes, type ColorName } from '@/theme';
+import { CountBadge } from './CountBadge';
 import { Icon, type IconSource } from './Icon';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const MAX_BADGE_COUNT = 99;
 
 interface IconButtonProps {
   icon: IconSource;
@@ -39,13 +37,7 @@ export function IconButton({
       >
         <Icon source={icon} color={color} />
       </Touchable>
-      {badgeCount > 0 && (
-        <View aria-hidden style={styles.badge}>
-          <Text variant="pill" color="onStatusFill" allowFontScaling={false}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={badgeCount} />
     </View>
   );
 }
@@ -62,17 +54,4 @@ const useStyles = createThemedStyles((colors) => ({
   plain: {},
   disabled: { opacity: 0.32 },
   selected: { backgroundColor: colors.accent },
-  badge: {
-    position: 'absolute',
-    top: -spacing.xs,
-    right: -spacing.xs,
-    minWidth: 18,
-    height: 18,
-    paddingHorizontal: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.warningFill,
-    pointerEvents: 'none',
-  },
 }));

@@ -1,11 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '@/theme';
+import { CountBadge } from './CountBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+interface Segment<Value> {
+  value: Value;
+  label: string;
+  /** The items that wait for the user. `label` describes them to a screen reader. */
+  badge?: { count: number; label: string };
+}
+
 interface SegmentedControlProps<Value extends string> {
-  segments: { value: Value; label: string }[];
+  segments: Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -21,24 +29,31 @@ export function SegmentedControl<Value extends string>({
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (
-          <Touchable
-            key={segment.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(segment.value)}
-            style={styles.touchTarget}
-          >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text
-                variant="label"
-                align="center"
-                color={isSelected ? 'onAccent' : 'textSecondary'}
-                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-              >
-                {segment.label}
-              </Text>
-            </View>
-          </Touchable>
+          <View key={segment.value} style={styles.cell}>
+            <Touchable
+              role="tab"
+              aria-label={segment.badge && `${segment.label}, ${segment.badge.label}`}
+              aria-selected={isSelected}
+              onPress={() => onChange(segment.value)}
+              style={styles.touchTarget}
+            >
+              <View style={[styles.segment, isSelected && styles.selected]}>
+                <Text
+                  variant="label"
+                  align="center"
+                  color={isSelected ? 'onAccent' : 'textSecondary'}
+                  maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                >
+                  {segment.label}
+                </Text>
+              </View>
+            </Touchable>
+            {segment.badge && (
+              <View style={styles.badgeAnchor}>
+                <CountBadge count={segment.badge.count} />
+              </View>
+            )}
+          </View>
         );
       })}
     </View>
@@ -53,7 +68,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.field,
   },
-  touchTarget: { flex: 1, minHeight: sizes.touchTarget, padding: 3, borderRadius: radii.field },
+  cell: { flex: 1 },
+  // Keeps the badge off the boundary with the next segment.
+  badgeAnchor: { position: 'absolute', top: -spacing.xs, right: spacing.sm },
+  touchTarget: { flexGrow: 1, minHeight: sizes.touchTarget, padding: 3, borderRadius: radii.field },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.tile },
   selected: { backgroundColor: colors.accent },
 }));

@@ -1,4 +1,5 @@
 import { useContext, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -31,6 +32,10 @@ export function ToastOverlay(): ReactNode {
   const inverseScheme = useContext(ColorSchemeContext) === 'dark' ? 'light' : 'dark';
   const insets = useSafeAreaInsets();
   const { toast, anchors, dismissToast } = useStore(useAppStores().toastStore);
+  const { language } = useTranslation().i18n;
+
+  // A toast holds translated text, which a language change makes stale.
+  useEffect(() => dismissToast, [language, dismissToast]);
 
   useEffect(() => {
     if (!toast) return;

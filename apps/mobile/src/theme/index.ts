@@ -3,4 +3,5 @@ export * from './cover-palettes';
 export * from './metrics';
 export * from './theme';
 export * from './typography';
+export * from './useIsNarrowWindow';
 export * from './useIsShortWindow';

@@ -220,3 +220,19 @@ describe('when another phone reserves the last copy first', () => {
     expect(screen.getByText('Another phone reserved or sold this stock first.')).toBeOnTheScreen();
   });
 });
+
+it('adds the first line from the footer of an empty order', async () => {
+  const { listServerRows, dracula } = await renderCustomerOrder();
+
+  await pressButtons('Search', /^Dracula/);
+
+  expect(listServerRows('customer_order_lines')).toMatchObject([{ productId: dracula.id }]);
+});
+
+it('adds a line to a ready order from the Add menu', async () => {
+  const { listServerRows, dracula } = await renderCustomerOrder({ onHand: 1, customerQty: 1 });
+
+  await pressButtons('Add', 'Search', /^Dracula/);
+
+  expect(listServerRows('customer_order_lines')[1].productId).toBe(dracula.id);
+});

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServer } from '../../dev/fake-server';
 import { createFakeServices } from '../fakes/fake-services';
-import { pressButton, pressControl, renderApp } from '../support/render-app';
+import { pressButtons } from '../support/account-actions';
+import { buildStockedProduct, pressButton, pressControl, renderApp } from '../support/render-app';
 
 describe('language', () => {
   it('follows the device language', async () => {
@@ -11,6 +12,7 @@ describe('language', () => {
       timeZone: 'Asia/Tokyo',
       currency: 'JPY',
       decimalSeparator: '.',
+      weekStartsOn: 0,
     };
 
     await renderApp({ server, services: createFakeServices({ fetch: server.fetch, locale }) });
@@ -26,6 +28,18 @@ describe('language', () => {
     await pressControl('radio', '日本語');
 
     expect(screen.getByRole('heading', { name: '設定' })).toBeOnTheScreen();
+  });
+
+  it('dismisses a toast when the language changes', async () => {
+    await renderApp({ mutations: buildStockedProduct({ title: 'Emma', onHand: 1 }).mutations });
+    await pressButtons(/^Emma/, 'Sell one', 'Back');
+    await pressControl('tab', 'Settings');
+    const undoButton = screen.getByText('Undo');
+
+    await pressButton('Language');
+    await pressControl('radio', '日本語');
+
+    expect(undoButton).not.toBeOnTheScreen();
   });
 
   it('shows no screen until the saved preference has loaded', async () => {

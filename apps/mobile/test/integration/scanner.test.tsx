@@ -120,6 +120,15 @@ describe('Scanner', () => {
     expect(screen.getByRole('heading', { name: 'Middlemarch' })).toBeOnTheScreen();
   });
 
+  it('stops asking for a code while it shows a typed unknown code', async () => {
+    await openScanner({ cameraStatus: { hasDevice: false } });
+
+    await fillField('ISBN or barcode number', '4006381333931');
+    await pressButton('Look up');
+
+    expect(screen.queryByText(/Type the code below/)).toBeNull();
+  });
+
   it('shows manual entry when the camera fails', async () => {
     const { services } = await openScanner();
 

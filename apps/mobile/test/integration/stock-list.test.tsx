@@ -88,6 +88,16 @@ describe('Stock list', () => {
     expect(getListedTitles()).toEqual(['Dracula', 'Tote bag']);
   });
 
+  it('lists every location after Clear location', async () => {
+    await renderStock();
+    await pressButton('Location');
+    await pressControl('radio', 'Window');
+
+    await pressButton('Clear location');
+
+    expect(getListedTitles()).toEqual(['Dracula', 'Jane Eyre', 'Tote bag']);
+  });
+
   it('sorts by onHand', async () => {
     await renderStock();
 

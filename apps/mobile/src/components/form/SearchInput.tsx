@@ -3,13 +3,14 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing, useIsNarrowWindow } from '@/theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { HStack } from '../Stack';
 import { ThemedTextInput } from './ThemedTextInput';
 
 interface SearchInputProps {
+  /** Also the accessible name. A narrow window, which would clip it, shows "Search". */
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -19,12 +20,14 @@ interface SearchInputProps {
 }
 
 export function SearchInput({
+  placeholder,
   onFocusChange,
   trailing,
   ...inputProps
 }: SearchInputProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocusChange(hasFocus: boolean): void {
@@ -37,7 +40,8 @@ export function SearchInput({
       <Icon source={Search} size={19} color="textSecondary" />
       <ThemedTextInput
         role="searchbox"
-        aria-label={inputProps.placeholder}
+        aria-label={placeholder}
+        placeholder={isNarrowWindow ? t('common.search') : placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -98,7 +98,7 @@ export const countItemDescribers = {
       const { executor, t } = context;
       const product = await findProductById(executor, payload.productId);
       const title = t(payload.isExcluded ? 'counts.changes.excluded' : 'counts.changes.included', {
-        title: product?.title ?? t('sync.deletedSubject'),
+        title: product?.title ?? t('sync.deletedProduct'),
       });
       return describeCountChange(context, payload.countId, ClipboardCheck, title);
     },

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { GroupRow, IconTile, RowGroup } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { TotalsCard } from '@/features/orders/TotalsCard';
+import { allowEmailBreaks } from '@/i18n/line-breaks';
 import type { CustomerOrderDetail } from './customer-order-queries';
 
 interface CustomerOrderDetailsProps {
@@ -19,7 +20,8 @@ export function CustomerOrderDetails({ order, isEditable }: CustomerOrderDetails
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const { id: orderId, status, deposit, lines } = order;
-  const [contactTitle, ...contactDetails] = order.contactNote?.split('\n') ?? [];
+  const [contactTitle, ...contactDetails] =
+    order.contactNote?.split('\n').map(allowEmailBreaks) ?? [];
   const openForm = isEditable
     ? () => navigation.navigate('CustomerOrderEdit', { orderId })
     : undefined;

@@ -1,15 +1,19 @@
 import { calculateOrderTotals, isCustomerOrderActive, type Product } from '@spineout/logic';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MenuSheet, useSheet } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
-import { AddLineButtons } from '@/features/orders/AddLineButtons';
+import { AddLineButtons, FirstLineFooter } from '@/features/orders/AddLineButtons';
 import { LineList } from '@/features/orders/LineList';
 import { LineScanner } from '@/features/orders/LineScanner';
 import { sumBy } from '@/features/orders/quantities';
 import type { ScanResult } from '@/features/orders/ScanResultRow';
 import { StopScanningFooter } from '@/features/orders/StopScanningFooter';
 import { useLineEditor } from '@/features/orders/useLineEditor';
+import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
 import { buildCustomerAddition, buildCustomerLineRemoval } from './customer-order-mutations';
@@ -27,7 +31,12 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
   const { lines, deposit } = order;
   const isActive = isCustomerOrderActive(order.status);
   const editor = useLineEditor(isActive, buildCustomerLineRemoval);
-  const { isEditable, isScanning, editedLine } = editor;
+  const { isEditable, isScanning, editedLine, searchSheet } = editor;
+  const addLineProps = { onScan: editor.startScanning, onSearch: searchSheet.open };
+  const canAddMore = isEditable && !isScanning && lines.length > 0;
+  // A ready order has a menu instead of the two buttons, which would push its balance off screen.
+  const isReady = order.status === 'ready';
+  const addMenu = useSheet();
 
   function addProduct(product: Product): Promise<void> {
     return executeDerivedMutations(session, (executor) =>
@@ -45,11 +54,11 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
     };
   }
 
-  // At collection, the balance matters more than adding a line.
-  const isReady = order.status === 'ready';
-  const addLineButtons = isEditable && !isScanning && (
-    <AddLineButtons onScan={editor.startScanning} onProduct={addProduct} />
-  );
+  function renderFooter(): ReactNode {
+    if (isScanning) return <StopScanningFooter onPress={editor.stopScanning} />;
+    if (isEditable && lines.length === 0) return <FirstLineFooter {...addLineProps} />;
+    return isEditable && <CustomerOrderFooter order={order} />;
+  }
 
   return (
     <>
@@ -71,16 +80,22 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
         )}
         emptyTitle={t('orders.lines.empty')}
         emptyHint={isEditable ? t('orders.lines.emptyHint') : undefined}
-        controls={!isReady && addLineButtons}
-        footer={
-          <>
-            <CustomerOrderDetails order={order} isEditable={isEditable} />
-            {isReady && addLineButtons}
-          </>
+        sectionAction={
+          canAddMore && isReady ? { label: t('common.add'), onPress: addMenu.open } : undefined
         }
+        controls={canAddMore && !isReady && <AddLineButtons {...addLineProps} />}
+        footer={<CustomerOrderDetails order={order} isEditable={isEditable} />}
       />
-      {isScanning && <StopScanningFooter onPress={editor.stopScanning} />}
-      {isEditable && !isScanning && lines.length > 0 && <CustomerOrderFooter order={order} />}
+      {renderFooter()}
+      <MenuSheet
+        {...addMenu.props}
+        title={t('orders.lines.add')}
+        actions={[
+          { label: t('common.scan'), icon: ScanBarcode, onPress: editor.startScanning },
+          { label: t('common.search'), icon: Search, onPress: searchSheet.open },
+        ]}
+      />
+      <ProductSearchSheet {...searchSheet.props} onSelect={addProduct} />
       <CustomerLineSheet
         line={editedLine}
         onClose={editor.closeLine}

@@ -3,6 +3,7 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
+import { preventSpaceBreaks } from '@/i18n/line-breaks';
 
 /** Each function takes an ISO timestamp. `formatDate` also takes a calendar date. */
 export interface DateFormatters {
@@ -26,19 +27,19 @@ export function createDateFormatters(languageTag: string, t: TFunction): DateFor
   function formatDate(isoText: string): string {
     // parseISO reads a calendar date as local midnight, so it never shifts with the time zone.
     const date = parseISO(isoText);
-    return (isThisYear(date) ? dayFormat : yearFormat).format(date);
+    return preventSpaceBreaks((isThisYear(date) ? dayFormat : yearFormat).format(date));
   }
 
   function formatDayAndMonth(timestamp: string): string {
-    return dayFormat.format(new Date(timestamp));
+    return preventSpaceBreaks(dayFormat.format(new Date(timestamp)));
   }
 
   function formatFullDate(timestamp: string): string {
-    return yearFormat.format(new Date(timestamp));
+    return preventSpaceBreaks(yearFormat.format(new Date(timestamp)));
   }
 
   function formatTime(timestamp: string): string {
-    return timeFormat.format(new Date(timestamp));
+    return preventSpaceBreaks(timeFormat.format(new Date(timestamp)));
   }
 
   function formatRecentTime(timestamp: string): string {

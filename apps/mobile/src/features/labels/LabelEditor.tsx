@@ -3,16 +3,17 @@ import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getResponseData } from '@/api/api-client';
-import { Button, Notice, PageFooter, Text } from '@/components';
+import { Button, Notice, PageFooter, Text, useSheet } from '@/components';
 import { useSharePdf } from '@/features/documents/share-hooks';
 import { useDocumentOptions } from '@/features/documents/useDocumentOptions';
 import { joinDetails } from '@/features/format/join-details';
 import { useUnsavedChangesGuard } from '@/features/forms/useUnsavedChangesGuard';
-import { AddLineButtons } from '@/features/orders/AddLineButtons';
+import { AddLineButtons, FirstLineFooter } from '@/features/orders/AddLineButtons';
 import { LineList } from '@/features/orders/LineList';
 import { LineScanner } from '@/features/orders/LineScanner';
 import { changeLineQty, sumBy } from '@/features/orders/quantities';
 import type { ScanResult } from '@/features/orders/ScanResultRow';
+import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
 import { useAccount } from '@/features/session/AccountContext';
 import { addLabel, type LabelLine, type LabelProduct } from './label-lines';
 import { type LabelLayout, LabelLayoutRows } from './LabelLayoutRows';
@@ -34,6 +35,8 @@ export function LabelEditor({ initialLines }: { initialLines: LabelLine[] }): Re
     startIndex: 0,
     pricesIncludeTax: !NET_PRICE_CURRENCIES.includes(currency),
   });
+  const searchSheet = useSheet();
+  const addLineProps = { onScan: () => setIsScanning(true), onSearch: searchSheet.open };
   const guard = useUnsavedChangesGuard(hasUnprintedEdits);
   const lines = editedLines ?? initialLines;
   const labelCount = sumBy(lines, (line) => line.qty);
@@ -96,33 +99,34 @@ export function LabelEditor({ initialLines }: { initialLines: LabelLine[] }): Re
         )}
         emptyTitle={t('labels.empty')}
         emptyHint={t('orders.lines.emptyHint')}
-        controls={
-          !isScanning && (
-            <AddLineButtons onScan={() => setIsScanning(true)} onProduct={addProduct} />
-          )
-        }
+        controls={!isScanning && lines.length > 0 && <AddLineButtons {...addLineProps} />}
         footer={
           <Text variant="secondary" color="textSecondary">
             {t('labels.printHint')}
           </Text>
         }
       />
-      <PageFooter>
-        {isOverLimit && (
-          <Notice tone="warning" message={t('labels.tooMany', { limit: MAX_LABEL_COUNT })} />
-        )}
-        {isScanning ? (
-          <Button label={t('orders.lines.stopScanning')} onPress={() => setIsScanning(false)} />
-        ) : (
-          <Button
-            icon={Printer}
-            label={t('labels.share')}
-            isDisabled={labelCount === 0 || isOverLimit}
-            isBusy={sharePdf.isBusy}
-            onPress={sharePdf.run}
-          />
-        )}
-      </PageFooter>
+      {lines.length === 0 && !isScanning ? (
+        <FirstLineFooter {...addLineProps} />
+      ) : (
+        <PageFooter>
+          {isOverLimit && (
+            <Notice tone="warning" message={t('labels.tooMany', { limit: MAX_LABEL_COUNT })} />
+          )}
+          {isScanning ? (
+            <Button label={t('orders.lines.stopScanning')} onPress={() => setIsScanning(false)} />
+          ) : (
+            <Button
+              icon={Printer}
+              label={t('labels.share')}
+              isDisabled={labelCount === 0 || isOverLimit}
+              isBusy={sharePdf.isBusy}
+              onPress={sharePdf.run}
+            />
+          )}
+        </PageFooter>
+      )}
+      <ProductSearchSheet {...searchSheet.props} onSelect={addProduct} />
       {guard.promptSheet}
     </>
   );

@@ -1,31 +1,33 @@
-import type { Product } from '@spineout/logic';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, useSheet } from '@/components';
-import { useAction } from '@/features/errors/useAction';
-import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
+import { Button, ButtonRow, PageFooter } from '@/components';
 
-interface AddLineButtonsProps {
+interface AddLineProps {
   onScan: () => void;
-  onProduct: (product: Product) => Promise<void>;
+  onSearch: () => void;
 }
 
-export function AddLineButtons({ onScan, onProduct }: AddLineButtonsProps): ReactNode {
+export function AddLineButtons({ onScan, onSearch }: AddLineProps): ReactNode {
   const { t } = useTranslation();
-  const searchSheet = useSheet();
-  const addProduct = useAction(onProduct);
   return (
     <ButtonRow>
       <Button variant="secondary" icon={ScanBarcode} label={t('common.scan')} onPress={onScan} />
-      <Button
-        variant="secondary"
-        icon={Search}
-        label={t('common.search')}
-        onPress={searchSheet.open}
-      />
-      <ProductSearchSheet {...searchSheet.props} onSelect={addProduct.run} />
+      <Button variant="secondary" icon={Search} label={t('common.search')} onPress={onSearch} />
     </ButtonRow>
+  );
+}
+
+/** The footer of an empty list of lines, whose next step is to add one. */
+export function FirstLineFooter({ onScan, onSearch }: AddLineProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PageFooter>
+      <ButtonRow>
+        <Button variant="secondary" icon={Search} label={t('common.search')} onPress={onSearch} />
+        <Button icon={ScanBarcode} label={t('common.scan')} onPress={onScan} />
+      </ButtonRow>
+    </PageFooter>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useSheet, type SheetController } from '@/components';
 import { useAccount } from '@/features/session/AccountContext';
 import { type LineRemoval, useLineRemoval } from './useLineRemoval';
 
@@ -8,6 +9,8 @@ interface LineEditor<Line> {
   isScanning: boolean;
   startScanning: () => void;
   stopScanning: () => void;
+  /** Controls the `ProductSearchSheet` that adds a line. */
+  searchSheet: SheetController;
   /** The line whose sheet is open. */
   editedLine: Line | null;
   /** Opens the line's sheet, or its product if the line is not editable. */
@@ -24,6 +27,7 @@ export function useLineEditor<Line extends { productId: string }>(
   const navigation = useNavigation();
   const { isReadOnly } = useAccount();
   const removeWithUndo = useLineRemoval();
+  const searchSheet = useSheet();
   const [isScannerOpen, setIsScannerOpen] = useState(false);
   const [editedLine, setEditedLine] = useState<Line | null>(null);
   const isEditable = hasEditableStatus && !isReadOnly;
@@ -43,6 +47,7 @@ export function useLineEditor<Line extends { productId: string }>(
     isScanning: isScannerOpen && isEditable,
     startScanning: () => setIsScannerOpen(true),
     stopScanning: () => setIsScannerOpen(false),
+    searchSheet,
     editedLine,
     openLine,
     closeLine: () => setEditedLine(null),

@@ -14,6 +14,7 @@ import {
   VStack,
 } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
+import { useIsNarrowWindow } from '@/theme';
 import { getOnHandColor, getProductByline } from './product-display';
 import type { ProductSummary } from './product-search';
 
@@ -28,6 +29,7 @@ export const ProductRow = memo(function ProductRow({
 }: ProductRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
+  const isNarrowWindow = useIsNarrowWindow();
   const byline = getProductByline(product);
   const onHandText = formatCount(product.onHand);
   const isLow = isLowStock(product);
@@ -38,6 +40,15 @@ export const ProductRow = memo(function ProductRow({
     isLow && t('stock.filters.lowStock'),
     product.location,
   ];
+  // In a narrow window it follows the code, which it would otherwise truncate.
+  const locationLabel = product.location !== null && (
+    <HStack gap="xs" style={styles.location}>
+      <Icon source={MapPin} size={12} color="textSecondary" />
+      <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.locationText}>
+        {product.location}
+      </Text>
+    </HStack>
+  );
 
   return (
     <Touchable
@@ -58,27 +69,16 @@ export const ProductRow = memo(function ProductRow({
         <Text variant="code" color="textSecondary" numberOfLines={1}>
           {product.code}
         </Text>
+        {isNarrowWindow && locationLabel}
       </VStack>
       <VStack style={styles.stock}>
         <HStack gap="sm">
           {isLow && product.onHand >= 0 && <Pill tone="warning" label={t('stock.low')} />}
-          <Text variant="figure" color={getOnHandColor(product)}>
+          <Text variant={isNarrowWindow ? 'smallFigure' : 'figure'} color={getOnHandColor(product)}>
             {onHandText}
           </Text>
         </HStack>
-        {product.location !== null && (
-          <HStack gap="xs" style={styles.location}>
-            <Icon source={MapPin} size={12} color="textSecondary" />
-            <Text
-              variant="secondary"
-              color="textSecondary"
-              numberOfLines={1}
-              style={styles.locationText}
-            >
-              {product.location}
-            </Text>
-          </HStack>
-        )}
+        {!isNarrowWindow && locationLabel}
       </VStack>
     </Touchable>
   );

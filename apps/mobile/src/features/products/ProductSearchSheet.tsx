@@ -12,7 +12,8 @@ import { DEFAULT_PRODUCT_SEARCH } from './product-search';
 import { ProductList } from './ProductList';
 
 interface ProductSearchSheetProps extends SheetProps {
-  onSelect: (product: Product) => void;
+  /** A rejection is shown as a toast. */
+  onSelect: (product: Product) => Promise<void> | void;
 }
 
 export function ProductSearchSheet({
@@ -24,7 +25,7 @@ export function ProductSearchSheet({
   const selectProduct = useAction(async (productId: string) => {
     const product = await database.read((executor) => findProductById(executor, productId));
     sheetProps.onClose();
-    if (product) onSelect(product);
+    if (product) await onSelect(product);
   });
 
   return (

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, GroupRow, IconTile, RowGroup } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
-import { AddLineButtons } from '@/features/orders/AddLineButtons';
+import { AddLineButtons, FirstLineFooter } from '@/features/orders/AddLineButtons';
 import { LineForm } from '@/features/orders/LineForm';
 import { LineList, MAX_SHORT_LIST_LENGTH } from '@/features/orders/LineList';
 import { LineScanner } from '@/features/orders/LineScanner';
@@ -19,6 +19,7 @@ import type { ScanResult } from '@/features/orders/ScanResultRow';
 import { StopScanningFooter } from '@/features/orders/StopScanningFooter';
 import { TotalsCard } from '@/features/orders/TotalsCard';
 import { useLineEditor } from '@/features/orders/useLineEditor';
+import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
 import { DeliveryRows } from './DeliveryRows';
@@ -40,7 +41,8 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
   const { lines } = order;
   const totals = calculatePurchaseTotals(lines);
   const editor = useLineEditor(isPurchaseOrderEditable(order.status), buildPurchaseLineRemoval);
-  const { isEditable, isScanning, editedLine } = editor;
+  const { isEditable, isScanning, editedLine, searchSheet } = editor;
+  const addLineProps = { onScan: editor.startScanning, onSearch: searchSheet.open };
 
   function addProduct(product: Product): Promise<void> {
     return executeDerivedMutations(session, (executor) =>
@@ -70,6 +72,12 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
     editor.closeLine();
   }
 
+  function renderFooter(): ReactNode {
+    if (isScanning) return <StopScanningFooter onPress={editor.stopScanning} />;
+    if (isEditable && lines.length === 0) return <FirstLineFooter {...addLineProps} />;
+    return <PurchaseOrderFooter order={order} />;
+  }
+
   return (
     <>
       {isScanning && <LineScanner onProduct={addProduct} describeProduct={describeProduct} />}
@@ -93,8 +101,7 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
         emptyTitle={t('orders.lines.empty')}
         emptyHint={isEditable ? t('orders.lines.emptyHint') : undefined}
         controls={
-          isEditable &&
-          !isScanning && <AddLineButtons onScan={editor.startScanning} onProduct={addProduct} />
+          isEditable && !isScanning && lines.length > 0 && <AddLineButtons {...addLineProps} />
         }
         footer={
           <>
@@ -112,11 +119,8 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
           </>
         }
       />
-      {isScanning ? (
-        <StopScanningFooter onPress={editor.stopScanning} />
-      ) : (
-        <PurchaseOrderFooter order={order} />
-      )}
+      {renderFooter()}
+      <ProductSearchSheet {...searchSheet.props} onSelect={addProduct} />
       <BottomSheet
         isOpen={editedLine !== null}
         onClose={editor.closeLine}

@@ -30,12 +30,7 @@ export function PurchaseOrderFooter({ order }: { order: PurchaseOrderDetail }): 
     switch (submit.isBusy ? 'draft' : order.status) {
       case 'draft':
         return (
-          <Button
-            label={t('orders.purchase.submit')}
-            isDisabled={order.lines.length === 0}
-            isBusy={submit.isBusy}
-            onPress={submit.run}
-          />
+          <Button label={t('orders.purchase.submit')} isBusy={submit.isBusy} onPress={submit.run} />
         );
       case 'submitted':
         if (isAdmin) return <ApproveButton order={order} />;

@@ -8,7 +8,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, GroupRow, IconTile, Notice, RowGroup, VStack } from '@/components';
-import { AddLineButtons } from '@/features/orders/AddLineButtons';
+import { AddLineButtons, FirstLineFooter } from '@/features/orders/AddLineButtons';
 import { groupBy } from '@/features/orders/group-by';
 import { GroupedLineList } from '@/features/orders/GroupedLineList';
 import { LineForm } from '@/features/orders/LineForm';
@@ -16,6 +16,7 @@ import { LineScanner } from '@/features/orders/LineScanner';
 import type { ScanResult } from '@/features/orders/ScanResultRow';
 import { StopScanningFooter } from '@/features/orders/StopScanningFooter';
 import { useLineEditor } from '@/features/orders/useLineEditor';
+import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
 import {
@@ -38,7 +39,8 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
   const session = useSession();
   const { status, lines, receiptsByProductId } = supplierReturn;
   const editor = useLineEditor(status === 'draft', buildReturnLineRemoval);
-  const { isEditable, isScanning, editedLine } = editor;
+  const { isEditable, isScanning, editedLine, searchSheet } = editor;
+  const addLineProps = { onScan: editor.startScanning, onSearch: searchSheet.open };
   const unavailableIds = isEditable ? listUnavailableProductIds(lines) : [];
 
   function addProduct(product: Product): Promise<void> {
@@ -61,6 +63,14 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
   async function saveLine(line: ReturnLineDetail, { qty, unitPrice }: PricedLine): Promise<void> {
     await session.executeMutations([buildReturnLineUpdate(line, { qty, unitCost: unitPrice })]);
     editor.closeLine();
+  }
+
+  function renderFooter(): ReactNode {
+    if (isScanning) return <StopScanningFooter onPress={editor.stopScanning} />;
+    if (isEditable && lines.length === 0) return <FirstLineFooter {...addLineProps} />;
+    return (
+      <ReturnFooter supplierReturn={supplierReturn} canConfirm={unavailableIds.length === 0} />
+    );
   }
 
   return (
@@ -86,9 +96,7 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
             {!isScanning && unavailableIds.length > 0 && (
               <Notice tone="warning" message={t('returns.unavailableNotice')} />
             )}
-            {isEditable && !isScanning && (
-              <AddLineButtons onScan={editor.startScanning} onProduct={addProduct} />
-            )}
+            {isEditable && !isScanning && lines.length > 0 && <AddLineButtons {...addLineProps} />}
             {lines.length === 0 && (
               <RowGroup>
                 <GroupRow
@@ -101,14 +109,8 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
           </VStack>
         }
       />
-      {isScanning ? (
-        <StopScanningFooter onPress={editor.stopScanning} />
-      ) : (
-        <ReturnFooter
-          supplierReturn={supplierReturn}
-          canConfirm={lines.length > 0 && unavailableIds.length === 0}
-        />
-      )}
+      {renderFooter()}
+      <ProductSearchSheet {...searchSheet.props} onSelect={addProduct} />
       <BottomSheet
         isOpen={editedLine !== null}
         onClose={editor.closeLine}

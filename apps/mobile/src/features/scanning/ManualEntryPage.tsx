@@ -1,6 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -19,7 +20,7 @@ interface ManualEntryPageProps extends PropsWithChildren {
   extraAction: ReactNode;
 }
 
-/** The scanner without a camera. `children` is the result of a lookup, which replaces the controls. */
+/** The scanner without a camera. `children`, the card of an unknown code, replaces the controls. */
 export function ManualEntryPage({
   scanInput,
   problem,
@@ -53,16 +54,22 @@ export function ManualEntryPage({
         <IconButton icon={Search} label={t('common.search')} onPress={onSearch} />
       </TopBar>
       <PageScrollView footer={!children && codeEntryForm}>
-        <EmptyState
-          icon={isFirstRequest ? Camera : CameraOff}
-          title={t(`scanning.cameraProblems.${problem}.title`)}
-          message={t(`scanning.cameraProblems.${problem}.message`)}
-        >
-          {!children && remedy && (
-            <Button variant={isFirstRequest ? 'primary' : 'secondary'} {...remedy} />
-          )}
-          {!children && extraAction}
-        </EmptyState>
+        {children ? (
+          <EmptyState
+            icon={SearchX}
+            title={t('common.noMatches')}
+            message={t('scanning.unknownCodeHint')}
+          />
+        ) : (
+          <EmptyState
+            icon={isFirstRequest ? Camera : CameraOff}
+            title={t(`scanning.cameraProblems.${problem}.title`)}
+            message={t(`scanning.cameraProblems.${problem}.message`)}
+          >
+            {remedy && <Button variant={isFirstRequest ? 'primary' : 'secondary'} {...remedy} />}
+            {extraAction}
+          </EmptyState>
+        )}
       </PageScrollView>
       {children}
     </Page>

@@ -2,6 +2,7 @@ import type { Member } from '@spineout/logic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, HStack, Pill, Text, VStack } from '@/components';
+import { allowEmailBreaks } from '@/i18n/line-breaks';
 
 export function ProfileCard({ member, email }: { member: Member; email?: string }): ReactNode {
   const { t } = useTranslation();
@@ -15,8 +16,8 @@ export function ProfileCard({ member, email }: { member: Member; email?: string 
               {member.displayName}
             </Text>
             {email !== undefined && (
-              <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-                {email}
+              <Text variant="secondary" color="textSecondary">
+                {allowEmailBreaks(email)}
               </Text>
             )}
           </VStack>

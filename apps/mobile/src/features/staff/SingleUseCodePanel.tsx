@@ -5,7 +5,7 @@ import { Button, Text, VStack } from '@/components';
 import { useAction } from '@/features/errors/useAction';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { useServices } from '@/platform/ServicesContext';
-import { createThemedStyles, fontFamilies, radii, spacing } from '@/theme';
+import { createThemedStyles, fontFamilies, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/theme';
 
 interface SingleUseCodePanelProps {
   code: string;
@@ -29,7 +29,15 @@ export function SingleUseCodePanel({
   return (
     <>
       <VStack gap="sm" style={styles.panel}>
-        <Text selectable variant="detailTitle" align="center" style={styles.code}>
+        <Text
+          selectable
+          variant="figure"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.code}
+        >
           {code}
         </Text>
         <Text variant="secondary" color="textSecondary" align="center">

@@ -5,11 +5,14 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card, Text, VStack } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { getOnHandColor } from '@/features/products/product-display';
+import { preventRangeBreaks } from '@/i18n/line-breaks';
 import { createThemedStyles, sizes, spacing, textStyles } from '@/theme';
 
 const MAX_MAIN_FIGURE_LENGTH = 4;
 /** The longest word that fits half of a 320-point window in the `figure` style. */
 const MAX_FIGURE_WORD_LENGTH = 8;
+/** The longest location that fits that half on two lines in the `rowTitle` style. */
+const MAX_HALF_WIDTH_LOCATION_LENGTH = 22;
 
 export function StockCard({ product }: { product: Product }): ReactNode {
   const styles = useStyles();
@@ -22,10 +25,11 @@ export function StockCard({ product }: { product: Product }): ReactNode {
   const hasLongLocation =
     locationWords.length > 2 ||
     locationWords.some((word) => word.length * fontScale > MAX_FIGURE_WORD_LENGTH);
+  const isStacked = (location?.length ?? 0) * fontScale > MAX_HALF_WIDTH_LOCATION_LENGTH;
 
   return (
-    <Card style={styles.card}>
-      <VStack accessible isFlexible>
+    <Card style={[styles.card, !isStacked && styles.columns]}>
+      <VStack accessible isFlexible={!isStacked}>
         <Text variant="caption" color="textSecondary">
           {t('products.fields.onHand')}
         </Text>
@@ -47,7 +51,7 @@ export function StockCard({ product }: { product: Product }): ReactNode {
         </Text>
       </VStack>
       <View style={styles.divider} />
-      <VStack accessible isFlexible>
+      <VStack accessible isFlexible={!isStacked}>
         <Text variant="caption" color="textSecondary">
           {t('products.fields.location')}
         </Text>
@@ -56,7 +60,7 @@ export function StockCard({ product }: { product: Product }): ReactNode {
             variant={hasLongLocation ? 'rowTitle' : 'figure'}
             color={location === null ? 'textSecondary' : 'text'}
           >
-            {location ?? t('stock.noLocation')}
+            {location !== null ? preventRangeBreaks(location) : t('stock.noLocation')}
           </Text>
         </View>
         <Text variant="secondary" color="textSecondary">
@@ -70,7 +74,8 @@ export function StockCard({ product }: { product: Product }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexDirection: 'row', gap: spacing.md },
+  card: { gap: spacing.md },
+  columns: { flexDirection: 'row' },
   value: { flexGrow: 1, minHeight: textStyles.mainFigure.lineHeight, justifyContent: 'center' },
-  divider: { width: sizes.border, backgroundColor: colors.border },
+  divider: { minWidth: sizes.border, minHeight: sizes.border, backgroundColor: colors.border },
 }));

@@ -1,11 +1,13 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   FilterChip,
   FilterChipRow,
+  HStack,
   IconButton,
   PickerSheet,
   SearchInput,
@@ -37,6 +39,16 @@ export function StockFilters({ search, onChange }: StockFiltersProps): ReactNode
   const filters: ProductFilter[] = ['all', 'lowStock', 'books', 'merchandise'];
   if (counts?.archived || search.filter === 'archived') filters.push('archived');
   const selectedLocation = locations.find(({ locationKey }) => locationKey === search.locationKey);
+  const hasLocationFilter = search.locationKey !== null;
+  const locationChip = (
+    <FilterChip
+      role="button"
+      icon={MapPin}
+      label={selectedLocation?.location ?? t('products.fields.location')}
+      isSelected={hasLocationFilter}
+      onPress={locationSheet.open}
+    />
+  );
 
   return (
     <VStack gap="sm" style={styles.container}>
@@ -64,16 +76,21 @@ export function StockFilters({ search, onChange }: StockFiltersProps): ReactNode
             onPress={() => onChange({ ...search, filter })}
           />
         ))}
-        {(locations.length > 0 || search.locationKey !== null) && (
-          <FilterChip
-            role="button"
-            icon={MapPin}
-            label={selectedLocation?.location ?? t('products.fields.location')}
-            isSelected={search.locationKey !== null}
-            onPress={locationSheet.open}
-          />
-        )}
+        {locations.length > 0 && !hasLocationFilter && locationChip}
       </FilterChipRow>
+      {/* An active location has its own row, because the end of the chip row can be off screen. */}
+      {hasLocationFilter && (
+        <HStack>
+          {locationChip}
+          <IconButton
+            variant="plain"
+            icon={X}
+            color="textSecondary"
+            label={t('stock.clearLocation')}
+            onPress={() => onChange({ ...search, locationKey: null })}
+          />
+        </HStack>
+      )}
 
       <PickerSheet
         {...sortSheet.props}

@@ -23,7 +23,14 @@ async function describeProductChange(
   title: string,
 ): Promise<ChangeDescription> {
   const product = await findProductById(executor, productId);
-  if (!product) return { icon, title, subject: t('sync.deletedSubject') };
+  if (!product) {
+    return {
+      icon,
+      title,
+      subject: t('sync.deletedProduct'),
+      rejectedReason: t('sync.deletedProductReason'),
+    };
+  }
   const navigationAction = CommonActions.navigate('ProductDetail', { productId });
   return {
     icon,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupRow, PageScrollView, RowGroup, Text } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
+import { allowEmailBreaks } from '@/i18n/line-breaks';
 
 /** The read-only view of `supplier`. */
 export function SupplierDetails({ supplier }: { supplier: Supplier }): ReactNode {
@@ -28,7 +29,7 @@ export function SupplierDetails({ supplier }: { supplier: Supplier }): ReactNode
         />
         <GroupRow
           title={t('orders.suppliers.fields.contactNote')}
-          subtitle={supplier.contactNote ?? t('common.none')}
+          subtitle={allowEmailBreaks(supplier.contactNote ?? t('common.none'))}
         />
       </RowGroup>
     </PageScrollView>

@@ -101,8 +101,8 @@ export const counts = {
       misplaced: 'No misplaced titles',
       skipped: 'No title is left out',
     },
-    expectedAndCounted: 'Expected {{expected, number}} · counted {{counted, number}}',
-    expectedOnly: 'Expected {{expected, number}} · not counted',
+    expectedAndCounted: 'Expected\u00a0{{expected, number}} · counted\u00a0{{counted, number}}',
+    expectedOnly: 'Expected\u00a0{{expected, number}} · not counted',
     movedBeforeScan: {
       sold: '{{qty, number}} sold before it was scanned',
       out: 'Down {{qty, number}} before it was scanned',
@@ -113,8 +113,8 @@ export const counts = {
       out: 'Down {{qty, number}} since',
       in: 'Up {{qty, number}} since',
     },
-    stockWillBe: 'stock will be {{qty, number}}',
-    stockBecame: 'stock became {{qty, number}}',
+    stockWillBe: 'stock will be\u00a0{{qty, number}}',
+    stockBecame: 'stock became\u00a0{{qty, number}}',
     reserved_one: '{{count, number}} reserved · check the hold shelf',
     reserved_other: '{{count, number}} reserved · check the hold shelf',
     outcomes: {

@@ -29,6 +29,7 @@ export const orders = {
   lines: {
     empty: 'Nothing on this order yet',
     emptyHint: 'Scan a barcode, type an ISBN or search your stock.',
+    add: 'Add to this order',
     stopScanning: 'Done scanning',
     scanned: '{{qty, number}} on this order',
     scanReady: 'Scan a barcode',

@@ -5,7 +5,7 @@ export const reorder = {
   summary_other: '{{count, number}} titles to reorder',
   supplierCount_one: 'From {{count, number}} supplier',
   supplierCount_other: 'From {{count, number}} suppliers',
-  estimate: 'about {{amount}}',
+  estimate: 'about\u00a0{{amount}}',
   hint: 'Adjust or skip titles. They join a supplier’s draft if it has one. Nothing is sent yet.',
   empty: 'Nothing to reorder',
   emptyHint:

@@ -10,7 +10,7 @@ export const reports = {
   atCost: 'At cost',
   atRetail: 'At retail',
   amountAtRetail: '{{amount}} at retail',
-  dayCount: '{{count, number}} days',
+  dayCount: '{{count, number}}\u00a0days',
   monthCount: '{{count, number}} months',
   value: {
     title: 'Stock value',

@@ -14,6 +14,7 @@ export const scanning = {
   allowCamera: 'Use the camera',
   openSettings: 'Open settings',
   unknownCode: 'Not in your stock yet',
+  unknownCodeHint: 'Check the code, or add the product.',
   unknownTitles: { book: 'New book', merchandise: 'New item' },
   codeErrors: {
     invalid_check_digit: 'Invalid check digit.',

@@ -7,6 +7,7 @@ export const stock = {
     merchandise: 'Merchandise',
     archived: 'Archived',
   },
+  clearLocation: 'Clear location',
   allLocations: 'All locations',
   clearFilters: 'Clear filters',
   noFilterMatches: 'No product matches these filters.',

@@ -54,6 +54,9 @@ export const sync = {
   discardMessage: '“{{change}}” will be removed from this phone and never sent.',
   remedyDone: 'Saved',
   openProduct: 'Open product',
+  deletedProduct: 'A deleted product',
+  deletedProductReason:
+    'This product is no longer in your store. It may have been deleted on another phone.',
   deletedSubject: 'Deleted item',
   changes: {
     productAdded: 'Product added',

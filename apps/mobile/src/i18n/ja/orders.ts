@@ -29,6 +29,7 @@ export const orders = {
   lines: {
     empty: '明細はまだありません',
     emptyHint: 'バーコードのスキャン、ISBNの入力、在庫の検索で追加できます。',
+    add: '商品を追加',
     stopScanning: 'スキャンを終了',
     scanned: 'この注文に計{{qty, number}}冊',
     scanReady: 'バーコードをスキャン',

@@ -14,6 +14,7 @@ export const scanning = {
   allowCamera: 'カメラを使う',
   openSettings: '設定を開く',
   unknownCode: '未登録の商品です',
+  unknownCodeHint: 'コードを確認するか、商品を登録してください。',
   unknownTitles: { book: '新しい書籍', merchandise: '新しい商品' },
   codeErrors: {
     invalid_check_digit: 'チェックデジットが正しくありません。',

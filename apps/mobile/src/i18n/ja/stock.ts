@@ -7,6 +7,7 @@ export const stock = {
     merchandise: '雑貨',
     archived: 'アーカイブ済み',
   },
+  clearLocation: '棚の絞り込みを解除',
   allLocations: 'すべての棚',
   clearFilters: '絞り込みを解除',
   noFilterMatches: 'この条件に合う商品はありません。',

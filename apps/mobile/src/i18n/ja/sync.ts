@@ -47,6 +47,8 @@ export const sync = {
   discardMessage: '「{{change}}」をこの端末から削除し、送信しません。',
   remedyDone: '保存しました',
   openProduct: '商品を開く',
+  deletedProduct: '削除された商品',
+  deletedProductReason: 'この商品は登録されていません。ほかの端末で削除された可能性があります。',
   deletedSubject: '削除されたデータ',
   changes: {
     productAdded: '商品の登録',

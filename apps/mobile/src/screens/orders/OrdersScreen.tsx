@@ -5,7 +5,7 @@ import { SegmentedControl, VStack } from '@/components';
 import { CustomerOrderList } from '@/features/customer-orders/CustomerOrderList';
 import { TabPage } from '@/features/home/TabPage';
 import { NewOrderButton } from '@/features/orders/NewOrderButton';
-import { useOrdersCaption, type OrderSegment } from '@/features/orders/useOrdersCaption';
+import { useSegmentSummaries, type OrderSegment } from '@/features/orders/useSegmentSummaries';
 import { PurchaseOrderList } from '@/features/purchase-orders/PurchaseOrderList';
 import { UnconfirmedScansNotice } from '@/features/receiving/UnconfirmedScansNotice';
 import { useAccount } from '@/features/session/AccountContext';
@@ -15,18 +15,26 @@ export function OrdersScreen(): ReactNode {
   const { t } = useTranslation();
   const { isReadOnly } = useAccount();
   const [segment, setSegment] = useState<OrderSegment>('purchase');
-  const caption = useOrdersCaption(segment);
+  const summaries = useSegmentSummaries();
   return (
     <TabPage
       title={t('common.tabs.Orders')}
-      caption={caption}
+      caption={summaries?.[segment].caption ?? t('common.loading')}
       actions={!isReadOnly && <NewOrderButton />}
     >
       <VStack gap="md" style={styles.segments}>
         <SegmentedControl
           segments={[
-            { value: 'purchase', label: t('orders.purchase.segment') },
-            { value: 'customer', label: t('orders.customer.segment') },
+            {
+              value: 'purchase',
+              label: t('orders.purchase.segment'),
+              badge: summaries?.purchase.badge,
+            },
+            {
+              value: 'customer',
+              label: t('orders.customer.segment'),
+              badge: summaries?.customer.badge,
+            },
           ]}
           value={segment}
           onChange={setSegment}

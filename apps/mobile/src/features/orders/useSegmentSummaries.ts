@@ -15,8 +15,13 @@ interface OrderCounts {
   openCustomerCount: number;
 }
 
-/** Counts the orders that wait for approval or collection, or else the open orders of `segment`. */
-export function useOrdersCaption(segment: OrderSegment): string {
+interface SegmentSummary {
+  caption: string;
+  badge?: { count: number; label: string };
+}
+
+/** Counts each segment's orders that wait for approval or collection, or else its open orders. */
+export function useSegmentSummaries(): Record<OrderSegment, SegmentSummary> | undefined {
   const { t } = useTranslation();
   const { isAdmin } = useAccount();
   const { data: counts } = useLocalQuery({
@@ -24,13 +29,23 @@ export function useOrdersCaption(segment: OrderSegment): string {
     tables: ['purchase_orders', 'customer_orders'],
     read: countOrders,
   });
-  if (!counts) return t('common.loading');
+  if (!counts) return undefined;
 
-  const { submittedCount, readyCount, openPurchaseCount, openCustomerCount } = counts;
-  if (isAdmin && submittedCount > 0) return t('orders.toApproveCount', { count: submittedCount });
-  if (readyCount > 0) return t('orders.readyCount', { count: readyCount });
-  const count = segment === 'purchase' ? openPurchaseCount : openCustomerCount;
-  return t('orders.openCount', { count });
+  function buildSummary(
+    labelKey: 'orders.toApproveCount' | 'orders.readyCount',
+    pendingCount: number,
+    openCount: number,
+  ): SegmentSummary {
+    if (pendingCount === 0) return { caption: t('orders.openCount', { count: openCount }) };
+    const label = t(labelKey, { count: pendingCount });
+    return { caption: label, badge: { count: pendingCount, label } };
+  }
+
+  const toApproveCount = isAdmin ? counts.submittedCount : 0;
+  return {
+    purchase: buildSummary('orders.toApproveCount', toApproveCount, counts.openPurchaseCount),
+    customer: buildSummary('orders.readyCount', counts.readyCount, counts.openCustomerCount),
+  };
 }
 
 function countOrders(executor: SqlExecutor): Promise<OrderCounts> {

@@ -1,0 +1,8 @@
+import { render, screen } from '@testing-library/react-native';
+import { Text } from '@/components/Text';
+
+it('gives a screen reader a Japanese date without word joiners', () => {
+  render(<Text>2月8日に削除されます</Text>);
+
+  expect(screen.getByRole('text')).toHaveAccessibleName('2月8日に削除されます');
+});
