@@ -28,6 +28,12 @@ export function ControlPanel({ controls }: { controls: DeviceControls }): ReactE
         labelsByValue={{ granted: 'Allowed', undetermined: 'Ask', denied: 'Denied' }}
         onChange={controls.setCameraPermission}
       />
+      <SegmentedControl
+        label="Text size"
+        value={state.fontScale === 1 ? 'default' : 'large'}
+        labelsByValue={{ default: '100%', large: '130%' }}
+        onChange={(value) => controls.store.setState({ fontScale: value === 'large' ? 1.3 : 1 })}
+      />
       {state.settingsOpenCount > 0 && state.cameraPermission === 'denied' && (
         <p className="hint">The app opened the system settings. Choose Allowed to return to it.</p>
       )}

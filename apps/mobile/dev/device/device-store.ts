@@ -14,6 +14,8 @@ export interface DeviceState {
   isOnline: boolean;
   /** Overrides the `locale` URL parameter. */
   languageTag: string | null;
+  /** The system text size. */
+  fontScale: number;
   cameraPermission: CameraPermission;
   cameraSource: CameraSource;
   activeCameraViewCount: number;
@@ -34,6 +36,7 @@ export type DeviceStore = StoreApi<DeviceState>;
 const INITIAL_STATE: DeviceState = {
   isOnline: true,
   languageTag: null,
+  fontScale: 1,
   cameraPermission: 'granted',
   cameraSource: 'simulated',
   activeCameraViewCount: 0,

@@ -6,6 +6,7 @@ import { connectFakeServer } from './connect-fake-server';
 import { createDeviceControls } from './device-controls';
 import { getStorageNamespace, parseDeviceOptions } from './device-options';
 import { createDeviceStore } from './device-store';
+import { connectFontScale } from './font-scale';
 import { SystemBars } from './SystemBars';
 import './device.css';
 
@@ -17,6 +18,7 @@ export function renderDevice(root: Root): void {
   const services = createPreviewServices(options, store, serverFetch);
 
   document.documentElement.dataset.platform = options.platform;
+  connectFontScale(store);
   window.deviceControls = createDeviceControls(store);
   window.frameElement?.dispatchEvent(new Event('deviceready'));
 

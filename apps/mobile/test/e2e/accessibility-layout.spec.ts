@@ -2,7 +2,6 @@ import { buildProductInsert } from '@spineout/logic/dev/sample-rows';
 import { findOverflowingTexts, findSmallTargets } from './support/accessibility';
 import { pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { buildFontScaleCss } from './support/font-scale';
 import { MAIN_SCREENS, openScreen } from './support/main-screens';
 
 const DENSE_SCREEN_NAMES = ['Stock', 'Sell', 'Product detail', 'Calendar', 'Settings'];
@@ -14,7 +13,7 @@ async function openSmallDevice(openDevice) {
     viewport: { width: 320, height: 568 },
     reducedMotion: 'reduce',
   });
-  await device.page.addStyleTag({ content: buildFontScaleCss(1.3) });
+  await device.setFontScale(1.3);
   return device;
 }
 
@@ -54,4 +53,32 @@ test('the Scan button is inside the tab bar of a small phone', async ({ openDevi
   const scanBox = await page.getByRole('button', { name: 'Scan', exact: true }).boundingBox();
   const tabBarBox = await page.getByRole('tablist').boundingBox();
   expect(scanBox.y).toBeGreaterThanOrEqual(tabBarBox.y);
+});
+
+test('a row shows the whole code of a product with a long location', async ({
+  openDevice,
+  store,
+}) => {
+  const code = '9780141439587';
+  await store.pushItems([buildProductInsert({ code, location: 'Antiquarian cabinet' })]);
+  const { page, signIn } = await openSmallDevice(openDevice);
+
+  await signIn(store.admin);
+
+  const clippedWidth = await page
+    .getByText(code)
+    .evaluate((element) => element.scrollWidth - element.clientWidth);
+  expect(clippedWidth).toBe(0);
+});
+
+test('the Stock search has a short placeholder on a small phone with large text', async ({
+  openDevice,
+  store,
+}) => {
+  await store.pushItems([buildProductInsert()]);
+  const { page, signIn } = await openSmallDevice(openDevice);
+
+  await signIn(store.admin);
+
+  await expect(page.getByRole('searchbox')).toHaveAttribute('placeholder', 'Search');
 });

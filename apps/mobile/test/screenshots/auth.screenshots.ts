@@ -1,21 +1,20 @@
 import { fillField, pressButton } from '../e2e/support/actions';
-import { captureScreen, test } from './support/fixtures';
+import { capturePress, captureScreen, test } from './support/fixtures';
 
 test('sign-in and store creation', async ({ openDevice }) => {
   const { page } = await openDevice();
   await captureScreen(page, 'sign-in', 'every shelf');
   await pressButton(page, 'Create a store');
   await captureScreen(page, 'create-store', 'Store name');
-  await pressButton(page, /^Currency/);
-  await captureScreen(page, 'create-store-currency', 'AED');
+  await capturePress(page, 'create-store-currency', /^Currency/, 'dialog');
 });
 
 test('sign-in errors', async ({ openDevice }) => {
-  const { page, submitSignIn } = await openDevice();
-  await pressButton(page, 'Sign in');
-  await captureScreen(page, 'sign-in-errors', 'Fill in this field.');
-  await submitSignIn({ email: 'owner@store.example', password: 'wrong-password' });
-  await captureScreen(page, 'sign-in-refused', 'isn’t right');
+  const { page } = await openDevice();
+  await capturePress(page, 'sign-in-errors', 'Sign in', 'alert');
+  await fillField(page, 'E-mail', 'owner@store.example');
+  await fillField(page, 'Password', 'wrong-password');
+  await capturePress(page, 'sign-in-refused', 'Sign in', 'alert');
 });
 
 test('first sync', async ({ openDevice, store }) => {
@@ -36,8 +35,7 @@ test('invite code and sign-in code', async ({ openDevice }) => {
   await captureScreen(page, 'reset-password', 'Reset password');
   await fillField(page, 'Sign-in code', 'AAAA-AAAA-AAAA');
   await fillField(page, 'New password', 'new-password');
-  await pressButton(page, 'Save and sign in');
-  await captureScreen(page, 'reset-password-invalid-code', 'mistyped');
+  await capturePress(page, 'reset-password-invalid-code', 'Save and sign in', 'alert');
 });
 
 test('storage failure', async ({ openDevice, store }) => {

@@ -1,6 +1,6 @@
 import { buildProductInsert, buildStockLevelInsert } from '@spineout/logic/dev/sample-rows';
 import { openTab, pressButton } from '../e2e/support/actions';
-import { captureScreen, DEMO_ADMIN, expect, test } from './support/fixtures';
+import { captureScreen, captureSection, DEMO_ADMIN, expect, test } from './support/fixtures';
 
 /** Pulls the history, then goes offline so that the shared demo store stays unchanged. */
 async function openDemoStore(openDevice) {
@@ -62,7 +62,7 @@ test('reports', async ({ openDevice }) => {
   await pressButton(page, /^Fiction/);
   await captureScreen(page, 'reports-stock-value-products', '×');
   await page.getByRole('button', { name: '×' }).first().click();
-  await captureScreen(page, 'reports-product-sales', 'in 12 weeks');
+  await captureSection(page, 'reports-product-sales', 'in 12 weeks');
 });
 
 test('labels', async ({ openDevice }) => {
@@ -92,7 +92,7 @@ test('store without history', async ({ openDevice, store }) => {
   const { page, signIn } = await openDevice();
   await signIn(store.admin);
   await pressButton(page, /^岩波/);
-  await captureScreen(page, 'reports-product-no-sales', 'No sales in the last');
+  await captureSection(page, 'reports-product-no-sales', 'No sales in the last');
   for (const name of ['Back', 'Reports']) await pressButton(page, name);
   await captureScreen(page, 'reports-no-history', 'No sales in this period');
   await pressButton(page, /^Unsold stock/);

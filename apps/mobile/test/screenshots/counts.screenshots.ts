@@ -9,7 +9,7 @@ import {
   buildStockLevelInsert,
 } from '@spineout/logic/dev/sample-rows';
 import { openTab, pressButton } from '../e2e/support/actions';
-import { captureScreen, DEMO_ADMIN, DEMO_STAFF, test } from './support/fixtures';
+import { capturePress, captureScreen, DEMO_ADMIN, DEMO_STAFF, test } from './support/fixtures';
 
 async function countBySearch(page, title) {
   await pressButton(page, 'Type a code');
@@ -24,8 +24,7 @@ test('counts tab and session', async ({ openDevice }) => {
   await signIn(DEMO_ADMIN);
   await openTab(page, 'Counts');
   await captureScreen(page, 'counts', 'Classics recount');
-  await pressButton(page, 'New count');
-  await captureScreen(page, 'count-start', 'Start counting');
+  await capturePress(page, 'count-start', 'New count', 'dialog');
   await pressButton(page, /^What to count/);
   await captureScreen(page, 'count-start-scope', 'being counted');
   await page.getByRole('radio', { name: /^All products/ }).click();

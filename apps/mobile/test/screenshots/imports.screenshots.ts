@@ -2,7 +2,7 @@ import { buildProductInsert, buildStockLevelInsert } from '@spineout/logic/dev/s
 import { openTab, pressButton } from '../e2e/support/actions';
 import { chooseCsvFile } from '../e2e/support/files';
 import { createTestStore } from '../e2e/support/test-store';
-import { captureScreen, test } from './support/fixtures';
+import { capturePress, captureScreen, captureSection, test } from './support/fixtures';
 
 const BOOKS = [
   { code: '9780141439587', title: 'Emma', author: 'Jane Austen', retailPrice: 999 },
@@ -56,10 +56,8 @@ test('product import', async ({ openDevice }) => {
   await chooseCsvFile(page, 'Item library.csv', PRODUCT_LINES, 'Change');
   await page.getByRole('checkbox', { name: /Prices include tax/ }).click();
   await captureScreen(page, 'import-preview', 'Rounded prices');
-  await page.getByText('Share these rows').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'import-preview-rows', 'Rows left out');
-  await page.getByText('Text encoding').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'import-preview-columns', 'Text encoding');
+  await captureSection(page, 'import-preview-rows', 'Rows left out');
+  await captureSection(page, 'import-preview-columns', 'Text encoding');
   await pressButton(page, /^Retail price/);
   await captureScreen(page, 'import-column-picker', 'Not in this file');
   await page.getByRole('radio', { name: /^Price/ }).click();
@@ -86,8 +84,7 @@ test('sales import and export', async ({ openDevice }) => {
   const [stockLevelMovement] = await store.pullRows('stock_movements');
   const countDate = stockLevelMovement.occurredAt.slice(0, 10);
   await openTab(page, 'Settings');
-  await page.getByText('Export as a spreadsheet').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-data', 'Sales come from');
+  await captureSection(page, 'settings-data', 'Sales come from');
   await pressButton(page, 'Import sales');
   await captureScreen(page, 'sales-import-intro', 'Keep stock true to the till');
   await chooseCsvFile(page, 'Item summary.csv', ['ISBN,Qty', `${BOOKS[0].code},1`]);
@@ -127,6 +124,5 @@ test('Sell mode', async ({ openDevice }) => {
   await captureScreen(page, 'sell-empty', 'Scan the first item');
   for (const { code } of BOOKS) await scanCode(code);
   await captureScreen(page, 'sell', '3 items');
-  await pressButton(page, /^Record sale/);
-  await captureScreen(page, 'sell-recorded', /^Sold 3 items/);
+  await capturePress(page, 'sell-recorded', /^Record sale/, 'status');
 });

@@ -1,5 +1,12 @@
 import { fillField, openTab, pressButton } from '../e2e/support/actions';
-import { captureScreen, DEMO_ADMIN, DEMO_STAFF, test } from './support/fixtures';
+import {
+  capturePress,
+  captureScreen,
+  captureSection,
+  DEMO_ADMIN,
+  DEMO_STAFF,
+  test,
+} from './support/fixtures';
 
 /** Opens the Orders tab offline, so that the shared demo store stays unchanged. */
 async function openOrders(openDevice, credentials = DEMO_ADMIN) {
@@ -22,7 +29,7 @@ test('order lists', async ({ openDevice }) => {
     .getByRole('button', { name: /^Hamnet/ })
     .first()
     .click();
-  await captureScreen(page, 'orders-product-detail', 'Tuesday book club');
+  await captureSection(page, 'orders-product-detail', 'Tuesday book club');
   for (const name of ['Order', /^For a customer/]) await pressButton(page, name);
   await captureScreen(page, 'orders-customer-form-product', 'Contact note');
   await pressButton(page, 'Close');
@@ -100,6 +107,8 @@ test('customer order', async ({ openDevice }) => {
   await page.getByText('Customer orders').click();
   await pressButton(page, /^Tuesday/);
   await captureScreen(page, 'orders-customer-ready', 'Everything is here.');
+  await capturePress(page, 'orders-customer-add', 'Add', 'dialog');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Mark collected');
   await captureScreen(page, 'orders-customer-collect', 'Hand over');
   await pressButton(page, 'Confirm collection');
@@ -109,8 +118,7 @@ test('customer order', async ({ openDevice }) => {
   await captureScreen(page, 'orders-customer-open', '3 needed');
   await pressButton(page, /^Order \d/);
   await captureScreen(page, 'orders-customer-link', 'Add to which order?');
-  await pressButton(page, /^Small Press/);
-  await captureScreen(page, 'orders-customer-unsent', 'Not sent to the supplier');
+  await capturePress(page, 'orders-customer-unsent', /^Small Press/, 'status');
   await pressButton(page, /^Circe/);
   await captureScreen(page, 'orders-customer-line', 'Open purchase order');
   for (const name of ['Close', 'Back', /^High school/]) await pressButton(page, name);
@@ -125,10 +133,15 @@ test('customer order form', async ({ openDevice }) => {
   const { page } = await openOrders(openDevice);
   await pressButton(page, 'New order or delivery');
   await pressButton(page, 'New customer order');
-  await pressButton(page, 'Create order');
-  await captureScreen(page, 'orders-customer-form', 'Fill in this field.');
+  await capturePress(page, 'orders-customer-form', 'Create order', 'alert');
   await pressButton(page, /Due date/);
   await captureScreen(page, 'orders-customer-date', /^15$/);
+  await page.getByRole('radio', { name: / 15$/ }).click();
+  await fillField(page, 'Customer', 'Westbrook School');
+  await fillField(page, 'Contact note', 'library.acquisitions@westbrookschool.example');
+  await pressButton(page, 'Create order');
+  await captureScreen(page, 'orders-customer-empty', 'Nothing on this order yet');
+  await captureSection(page, 'orders-customer-contact', 'acquisitions');
 });
 
 for (const [role, credentials] of Object.entries({ admin: DEMO_ADMIN, staff: DEMO_STAFF })) {

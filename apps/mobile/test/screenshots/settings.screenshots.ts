@@ -1,7 +1,14 @@
 import { buildProductInsert } from '@spineout/logic/dev/sample-rows';
 import { fillField, openTab, pressButton } from '../e2e/support/actions';
 import { setSubscription } from '../e2e/support/operator';
-import { captureScreen, DEMO_ADMIN, DEMO_STAFF, test } from './support/fixtures';
+import {
+  capturePress,
+  captureScreen,
+  captureSection,
+  DEMO_ADMIN,
+  DEMO_STAFF,
+  test,
+} from './support/fixtures';
 
 async function openSettings(openDevice, credentials, deviceOptions = {}) {
   const device = await openDevice(deviceOptions);
@@ -29,8 +36,7 @@ test('settings of an administrator', async ({ openDevice }) => {
   await pressButton(page, 'Change password');
   await captureScreen(page, 'change-password', 'Current password');
   await pressButton(page, 'Close');
-  await page.getByText('Delete store').evaluate((element) => element.scrollIntoView());
-  await captureScreen(page, 'settings-end', 'Delete store');
+  await captureSection(page, 'settings-end', 'Delete store');
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'sign-out', 'Sign out?');
 });
@@ -82,8 +88,7 @@ test('member management', async ({ openDevice }) => {
   await pressSheetButton(page, 'Close');
   await pressButton(page, 'Deactivate');
   await captureScreen(page, 'member-deactivate', 'signed out at once');
-  await pressSheetButton(page, 'Deactivate');
-  await captureScreen(page, 'member-deactivated', /^Reactivate$/);
+  await capturePress(page, 'member-deactivated', 'Deactivate', 'status');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await setOnline(false);
@@ -100,8 +105,7 @@ test('grace period and store deletion', async ({ openDevice, store }) => {
   await pressButton(page, 'Delete store');
   await captureScreen(page, 'delete-store', 'After 30 days');
   await fillField(page, 'Password', store.admin.password);
-  await pressButton(page, 'Request deletion');
-  await captureScreen(page, 'delete-store-pending', 'Keep this store');
+  await capturePress(page, 'delete-store-pending', 'Request deletion', 'status');
   await pressButton(page, 'Back');
   await openTab(page, 'Stock');
   await captureScreen(page, 'account-banners', 'Subscription due');

@@ -1,6 +1,13 @@
 import { buildProductInsert, buildStockLevelInsert } from '@spineout/logic/dev/sample-rows';
 import { openTab, pressButton } from '../e2e/support/actions';
-import { captureScreen, DEMO_ADMIN, DEMO_STAFF, test } from './support/fixtures';
+import {
+  capturePress,
+  captureScreen,
+  captureSection,
+  DEMO_ADMIN,
+  DEMO_STAFF,
+  test,
+} from './support/fixtures';
 
 test('stock list', async ({ openDevice }) => {
   const { page, signIn } = await openDevice();
@@ -17,6 +24,8 @@ test('stock list', async ({ openDevice }) => {
   await captureScreen(page, 'stock-no-search-results', 'Create product');
   await pressButton(page, 'Location');
   await captureScreen(page, 'stock-locations', 'All locations');
+  await page.getByRole('radio', { name: /^Classics/ }).click();
+  await captureScreen(page, 'stock-location-filter', 'Dracula');
 });
 
 test('empty store and product creation', async ({ openDevice, store }) => {
@@ -25,8 +34,7 @@ test('empty store and product creation', async ({ openDevice, store }) => {
   await captureScreen(page, 'stock-empty', 'No products yet');
   await pressButton(page, 'Add product');
   await page.getByLabel('Code', { exact: true }).fill('9780000000001');
-  await pressButton(page, 'Save product');
-  await captureScreen(page, 'product-create-errors', 'Invalid check digit.');
+  await capturePress(page, 'product-create-errors', 'Save product', 'alert');
   await page.getByLabel('Code', { exact: true }).fill('9780306406157');
   await captureScreen(page, 'product-create-prefilled', 'book catalog');
   await pressButton(page, 'Close');
@@ -45,15 +53,13 @@ test('product as administrator', async ({ openDevice }) => {
   await captureScreen(page, 'product-write-off', 'Copies to write off');
   await pressButton(page, 'Close');
   await setOnline(false);
-  await pressButton(page, 'Sell one');
-  await captureScreen(page, 'product-sold', 'Undo');
+  await capturePress(page, 'product-sold', 'Sell one', 'status');
   await pressButton(page, 'Edit product');
-  await page.getByText('Archive product').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'product-edit', 'Archive product');
-  await pressButton(page, /^Archive product/);
-  await captureScreen(page, 'product-archived', 'Restore');
-  await page.getByText('Copies sold').evaluate((element) => element.scrollIntoView());
-  await captureScreen(page, 'product-sales');
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await captureSection(page, 'product-edit', 'Archive product');
+  await capturePress(page, 'product-archived', /^Archive product/, 'status');
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await captureSection(page, 'product-sales', 'Copies sold');
   await pressButton(page, 'See all');
   await captureScreen(page, 'product-history', 'Received');
 });
@@ -68,8 +74,7 @@ test('product as staff', async ({ openDevice }) => {
   await captureScreen(page, 'product-edit-staff', 'An administrator can');
   await pressButton(page, 'Close');
   await setOnline(false);
-  await pressButton(page, 'Sell one');
-  await captureScreen(page, 'product-sold-staff', 'Undo');
+  await capturePress(page, 'product-sold-staff', 'Sell one', 'status');
 });
 
 test('empty store as staff', async ({ openDevice, store }) => {
@@ -88,8 +93,7 @@ test('product deletion', async ({ openDevice, store }) => {
   for (const name of [/^Middlemarch/, 'Edit product', 'Delete product'])
     await pressButton(page, name);
   await captureScreen(page, 'product-delete', 'can’t be undone');
-  await pressButton(page, 'Delete');
-  await captureScreen(page, 'product-deleted', 'No products yet');
+  await capturePress(page, 'product-deleted', 'Delete', 'status');
 });
 
 test('long values', async ({ openDevice, store }) => {
@@ -110,4 +114,5 @@ test('long values', async ({ openDevice, store }) => {
   await captureScreen(page, 'stock-long-values', '12,345');
   await pressButton(page, /^The Life and/);
   await captureScreen(page, 'product-long-values', 'Retail');
+  await captureSection(page, 'product-long-location', 'antiquarian cabinet');
 });

@@ -1,6 +1,6 @@
 import { buildProductInsert } from '@spineout/logic/dev/sample-rows';
 import { pressButton } from '../e2e/support/actions';
-import { captureScreen, test } from './support/fixtures';
+import { capturePress, captureScreen, captureSection, test } from './support/fixtures';
 
 test('sync panel', async ({ openDevice, store }) => {
   const dracula = buildProductInsert({ title: 'Dracula' });
@@ -35,9 +35,9 @@ test('sync panel', async ({ openDevice, store }) => {
   ]);
   await setOnline(true);
   await captureScreen(page, 'sync-needs-attention', 'Replaced edits');
+  await captureSection(page, 'sync-rejected-sale', 'no longer in your store');
   await pressButton(page, /^Dracula/);
   await captureScreen(page, 'sync-replaced-edit', 'Kept');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Discard');
-  await captureScreen(page, 'sync-discard', 'Discard this change?');
+  await capturePress(page, 'sync-discard', 'Discard', 'dialog');
 });

@@ -66,6 +66,10 @@ export function createDevice(page: Page) {
       const controls = await getControls();
       await controls.evaluate(({ store }, state) => store.setState(state), { languageTag });
     },
+    async setFontScale(fontScale: number) {
+      const controls = await getControls();
+      await controls.evaluate(({ store }, state) => store.setState(state), { fontScale });
+    },
     /** Applies to a device that was opened with `server: 'fake'`. */
     async setForcedFailure(forcedFailure: ForcedFailure | null) {
       const controls = await getControls();
