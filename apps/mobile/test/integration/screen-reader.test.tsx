@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { getDefaultNormalizer, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { pressButtons, signIn } from '../support/account-actions';
 import { openCount } from '../support/count-fixtures';
@@ -141,5 +141,7 @@ it.each([
 
   const elements = screen.getAllByText(new RegExp(`^(${expectedTexts.join('|')})$`));
 
-  expect(elements.map((element) => element.props.children)).toEqual(expectedTexts);
+  expect(elements.map((element) => getDefaultNormalizer()(element.props.children))).toEqual(
+    expectedTexts,
+  );
 });

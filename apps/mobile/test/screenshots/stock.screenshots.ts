@@ -25,7 +25,8 @@ test('stock list', async ({ openDevice }) => {
   await pressButton(page, 'Location');
   await captureScreen(page, 'stock-locations', 'All locations');
   await page.getByRole('radio', { name: /^Classics/ }).click();
-  await captureScreen(page, 'stock-location-filter', 'Dracula');
+  await pressButton(page, 'Clear search');
+  await captureScreen(page, 'stock-location-filter', 'Animal Farm');
 });
 
 test('empty store and product creation', async ({ openDevice, store }) => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { calculateOrderTotals } from '@spineout/logic';
+import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { GroupRow, IconTile, RowGroup } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { TotalsCard } from '@/features/orders/TotalsCard';
 import { allowEmailBreaks } from '@/i18n/line-breaks';
+import { useIsNarrowWindow } from '@/theme';
 import type { CustomerOrderDetail } from './customer-order-queries';
 
 interface CustomerOrderDetailsProps {
@@ -19,6 +21,7 @@ export function CustomerOrderDetails({ order, isEditable }: CustomerOrderDetails
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
+  const isNarrowWindow = useIsNarrowWindow();
   const { id: orderId, status, deposit, lines } = order;
   const [contactTitle, ...contactDetails] =
     order.contactNote?.split('\n').map(allowEmailBreaks) ?? [];
@@ -33,7 +36,9 @@ export function CustomerOrderDetails({ order, isEditable }: CustomerOrderDetails
           <GroupRow
             title={contactTitle}
             subtitle={contactDetails.join('\n')}
-            leading={<IconTile icon={Phone} />}
+            leading={
+              !isNarrowWindow && <IconTile icon={contactTitle.includes('@') ? Mail : Phone} />
+            }
             onPress={openForm}
           />
         </RowGroup>
