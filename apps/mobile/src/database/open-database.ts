@@ -18,6 +18,8 @@ export async function openMemberDatabase(
     await connection.execute('PRAGMA journal_mode = WAL');
     await connection.execute('PRAGMA synchronous = FULL');
     await connection.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
+    // SQLite may find no writable temporary directory on Android, which fails a large statement.
+    await connection.execute('PRAGMA temp_store = MEMORY');
     await runMigrations(connection);
     const [identity] = await connection.execute('SELECT id FROM database_identity');
     return new LocalDatabase(connection, String(identity?.id));

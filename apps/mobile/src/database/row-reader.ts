@@ -4,6 +4,19 @@ import type { SqlExecutor } from './local-database';
 import { getRowCodec } from './row-codec';
 import { IN_JSON_ARRAY, selectAll } from './sql';
 
+const sqlBySource = new Map<string, string>();
+
+/** Builds each statement once, because its text names every column twice. */
+function getSelectSql(table: TableName, clauses: string): string {
+  const source = `${table} ${clauses}`;
+  let sql = sqlBySource.get(source);
+  if (sql === undefined) {
+    sql = `SELECT ${getRowCodec(table).jsonExpression} AS rowJson FROM ${source}`;
+    sqlBySource.set(source, sql);
+  }
+  return sql;
+}
+
 /** Returns whole rows of `table`. `clauses` is the SQL that follows `FROM <table>`. */
 export async function selectRows<Table extends TableName>(
   executor: SqlExecutor,
@@ -11,7 +24,7 @@ export async function selectRows<Table extends TableName>(
   clauses = '',
   parameters: SqlValue[] = [],
 ): Promise<Row<Table>[]> {
-  const sql = `SELECT ${getRowCodec(table).jsonExpression} AS rowJson FROM ${table} ${clauses}`;
+  const sql = getSelectSql(table, clauses);
   const rows = await selectAll<{ rowJson: string }>(executor, sql, parameters);
   return rows.map(({ rowJson }) => JSON.parse(rowJson) as Row<Table>);
 }

@@ -5,8 +5,6 @@ import type { DatabaseDriver, SqlRow } from '../database-driver';
 export const databaseDriver: DatabaseDriver = {
   async openDatabase(fileName) {
     const database = await openFile(fileName);
-    // SQLite may find no writable temporary directory on Android, which fails a large statement.
-    await database.execute('PRAGMA temp_store = MEMORY');
     return {
       async execute(sql, parameters) {
         const { rows } = await database.execute(sql, parameters);

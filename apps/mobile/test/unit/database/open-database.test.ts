@@ -16,6 +16,17 @@ describe('openMemberDatabase', () => {
     );
   });
 
+  it.each([
+    ['synchronous', 'FULL', 2],
+    ['temp_store', 'MEMORY', 2],
+  ])('sets %s to %s', async (pragma, _valueName, expectedValue) => {
+    const database = await openMemberDatabase(createLibsqlDriver(), 'member');
+
+    const rows = await database.read((executor) => executor.execute(`PRAGMA ${pragma}`));
+
+    expect(rows).toEqual([{ [pragma]: expectedValue }]);
+  });
+
   it('refuses a database from a later app version', async () => {
     const driver = createLibsqlDriver();
     const database = await openMemberDatabase(driver, 'member');

@@ -60,11 +60,15 @@ export async function countScanRows(snapshot: QueryExecutor, scan: Scan): Promis
   return SCANNED_TABLES.reduce((sum, table) => sum + Number(rowCounts[table]), 0);
 }
 
-/** Finds the tables with rows in one query, because most pulls return rows of few tables. */
+/** Finds the tables with rows in the version range, because most pulls concern few tables. */
 async function listRemainingTables(snapshot: QueryExecutor, scan: Scan): Promise<ScannedTable[]> {
-  // Unlike exists or min, this always reads a single entry of the sync index.
-  const firstRowClauses = 'order by sync_version limit 1';
-  const minVersions = await selectValuePerTable(snapshot, scan, 'sync_version', firstRowClauses);
+  // Unlike exists, min or a subset's condition, this reads a single entry of each sync index.
+  const minVersions = await selectValuePerTable(
+    snapshot,
+    { ...scan, subset: 'all' },
+    'sync_version',
+    'order by sync_version limit 1',
+  );
   const firstTableIndex = scan.position ? SCANNED_TABLES.indexOf(scan.position.table) : 0;
   return SCANNED_TABLES.slice(firstTableIndex).filter((table) => minVersions[table]);
 }
