@@ -14,7 +14,7 @@ export async function appendUndoEntry(
   const undo: ChangeSet = { changes: {}, deletions: [] };
   for (const { table, insertedRows, previousRows } of changes) {
     const insertedIds = insertedRows.map((row) => row.id);
-    // An insert with a derived id can replace a row that another phone created.
+    // A replayed insert can replace a pulled row that has the same derived id.
     const replacedRows =
       insertedIds.length > 0 ? await rowReader.readRows(table, 'id', insertedIds) : [];
     for (const id of insertedIds) undo.deletions.push({ table, id });
