@@ -143,7 +143,8 @@ function buildScanCondition({ subset }: Scan, table: ScannedTable): string {
   const isInRange = `${scannedTables[table].storeIdSqlName} = $1
     and sync_version > 0 and sync_version > $2 and sync_version <= $3`;
   if (subset === 'all') return isInRange;
-  if (table === 'deletions') return 'false';
+  // PostgreSQL rejects a statement that leaves a parameter unused.
+  if (table === 'deletions') return `${isInRange} and false`;
 
   const isHistory = historyConditions[table] ?? 'false';
   return subset === 'history'
