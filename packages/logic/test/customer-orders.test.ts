@@ -85,6 +85,18 @@ describe('reservations', () => {
     expect(lines.map(store.getReservedQty)).toEqual([1, 0]);
   });
 
+  it('reserves stock that became available after the line was saved', async () => {
+    const store = await createOrderStore();
+    const line = await store.createCustomerLine();
+    await store.applyMutation(buildStockLevelInsert(store.productId, 1));
+    const previousReservedQty = store.getReservedQty(line);
+    const payload = { customerOrderLineId: line.id };
+
+    await store.applyMutation({ table: 'reservations', op: 'insert', payload });
+
+    expect([previousReservedQty, store.getReservedQty(line)]).toEqual([0, 1]);
+  });
+
   it('releases the reservations of a cancelled order', async () => {
     const store = await createOrderStore({ onHand: 1 });
     const { orderId } = await store.createCustomerLine();
@@ -96,6 +108,23 @@ describe('reservations', () => {
 });
 
 describe('pickups', () => {
+  describe.each(['admin', 'staff'])('as %s', (role) => {
+    it.each([
+      ['open', 'applied'],
+      ['ordered', 'applied'],
+      ['ready', 'applied'],
+      ['collected', 'already_collected'],
+      ['cancelled', 'order_closed'],
+    ])('answers a pickup in status %s with %s', async (status, expectedOutcome) => {
+      const store = await createOrderStore();
+      const line = await store.createCustomerLine();
+      const order = store.database.getRow('customer_orders', line.orderId);
+      store.database.putRow('customer_orders', { ...order, status });
+
+      expect(await store.getOutcome(buildPickupInsert(line, 1), { role })).toBe(expectedOutcome);
+    });
+  });
+
   it('rejects the second pickup of one order', async () => {
     const store = await createOrderStore({ onHand: 3 });
     const line = await store.createCustomerLine();

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildCountInsert } from '../dev/sample-counts';
 import { buildProductInsert, buildSaleInsert } from '../dev/sample-rows';
+import { createOrderStore } from './support/orders';
 import { buildProductUpdate, buildTimestamp, createTestStore } from './support/test-store';
 
 const CODE = '9780306406157';
@@ -196,6 +197,16 @@ describe('products delete', () => {
     await expect(store.applyMutation(buildDelete(product.id))).rejects.toMatchObject({
       code: 'product_in_use',
     });
+  });
+
+  it.each([
+    ['purchase line', (store) => store.createPurchaseLine()],
+    ['customer order line', (store) => store.createCustomerLine()],
+  ])('rejects a product that has a %s', async (_title, createLine) => {
+    const store = await createOrderStore();
+    await createLine(store);
+
+    expect(await store.getOutcome(buildDelete(store.productId))).toBe('product_in_use');
   });
 
   it("keeps the existing product when a duplicate's id is deleted", async () => {

@@ -62,10 +62,13 @@ describe('approvePurchaseOrder', () => {
     ['submitted', 'admin', 3850, 'approved'],
     ['approved', 'admin', 3850, 'approved'],
     ['submitted', 'admin', 3849, 'order_changed'],
-    ['submitted', 'staff', 3850, 'forbidden'],
     ['draft', 'admin', 3850, 'invalid_transition'],
     ['sent', 'admin', 3850, 'invalid_transition'],
+    ['partly_received', 'admin', 3850, 'invalid_transition'],
+    ['received', 'admin', 3850, 'invalid_transition'],
+    ['closed', 'admin', 3850, 'invalid_transition'],
     ['cancelled', 'admin', 3850, 'invalid_transition'],
+    ...STATUSES.map((status) => [status, 'staff', 3850, 'forbidden']),
   ])('from %s as %s with expectedTotal %i gives %s', async (status, role, total, expected) => {
     const store = await createOrderStore();
     const { poId } = await store.createPurchaseLine({ status });

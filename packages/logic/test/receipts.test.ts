@@ -1,31 +1,35 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { buildReceiptInsert } from '../dev/sample-orders';
 import { createOrderStore } from './support/orders';
 
-it.each([
-  [3, 'partly_received'],
-  [5, 'received'],
-])('sets the status after receiving %i of 5 to %s', async (qty, expectedStatus) => {
-  const store = await createOrderStore();
-  const line = await store.createPurchaseLine();
+describe.each(['admin', 'staff'])('as %s', (role) => {
+  it.each([
+    [3, 'partly_received'],
+    [5, 'received'],
+  ])('sets the status after receiving %i of 5 to %s', async (qty, expectedStatus) => {
+    const store = await createOrderStore();
+    const line = await store.createPurchaseLine();
 
-  await store.applyMutation(buildReceiptInsert(line, qty), { role: 'staff' });
+    await store.applyMutation(buildReceiptInsert(line, qty), { role });
 
-  expect(store.getPurchaseStatus(line)).toBe(expectedStatus);
-});
+    expect(store.getPurchaseStatus(line)).toBe(expectedStatus);
+  });
 
-it.each([
-  ['draft', 'invalid_transition'],
-  ['submitted', 'invalid_transition'],
-  ['approved', 'invalid_transition'],
-  ['partly_received', 'applied'],
-  ['closed', 'order_closed'],
-  ['cancelled', 'order_closed'],
-])('answers a receipt in status %s with %s', async (status, expectedOutcome) => {
-  const store = await createOrderStore();
-  const line = await store.createPurchaseLine({ status });
+  it.each([
+    ['draft', 'invalid_transition'],
+    ['submitted', 'invalid_transition'],
+    ['approved', 'invalid_transition'],
+    ['sent', 'applied'],
+    ['partly_received', 'applied'],
+    ['received', 'applied'],
+    ['closed', 'order_closed'],
+    ['cancelled', 'order_closed'],
+  ])('answers a receipt in status %s with %s', async (status, expectedOutcome) => {
+    const store = await createOrderStore();
+    const line = await store.createPurchaseLine({ status });
 
-  expect(await store.getOutcome(buildReceiptInsert(line, 1))).toBe(expectedOutcome);
+    expect(await store.getOutcome(buildReceiptInsert(line, 1), { role })).toBe(expectedOutcome);
+  });
 });
 
 it.each([

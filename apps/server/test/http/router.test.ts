@@ -40,6 +40,17 @@ it('omits the cause of an unexpected error from the response', async () => {
   expect(body).toEqual({ error: { code: 'internal_error', message: 'unexpected server error' } });
 });
 
+it('logs an unexpected error with the id in X-Request-Id', async () => {
+  const server = await startServerWithRoute({ handle: () => Promise.reject(new Error('cause')) });
+
+  const { headers } = await server.client.get('/');
+
+  expect(JSON.parse(server.logLines[0])).toMatchObject({
+    requestId: headers['x-request-id'],
+    error: { message: 'cause' },
+  });
+});
+
 it('logs a failed query without its parameters', async () => {
   const server = await startServerWithRoute({
     handle: ({ database }) => database.execute(sql`select ${'customer-contact'}::text, 1 / 0`),

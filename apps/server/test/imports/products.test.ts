@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { catalogBooks } from '../../src/database/schema';
 import {
   applyItems,
+  buildSale,
   buildUpdate,
   createProduct,
   getOutcome,
@@ -35,6 +36,18 @@ it('creates a product with the values of its row', async () => {
       onHand: 3,
     },
   ]);
+});
+
+it('keeps an imported quantity when an earlier sale arrives later', async () => {
+  const { server, admin } = await startTestStore();
+  const product = await createProduct(admin, { code: EMMA_ISBN });
+  const offlineSale = buildSale(product.id);
+  server.clock.advanceSeconds(60);
+  await importProducts(admin, FILE, { overwriteStock: true });
+
+  await applyItems(admin, [offlineSale]);
+
+  expect(await pullRows(admin, 'products')).toMatchObject([{ onHand: 3 }]);
 });
 
 it('creates one supplier per name', async () => {

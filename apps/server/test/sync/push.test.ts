@@ -13,6 +13,7 @@ import {
   pullRow,
   pullRows,
   pushItems,
+  registerTestStore,
   startTestStore,
 } from '../support';
 
@@ -164,6 +165,17 @@ it('swaps the codes of two products within a batch', async () => {
   ]);
 
   expect((await pullRow(admin, 'products', first.id)).code).toBe('9780141439518');
+});
+
+it("does not update another store's row that has the same id", async () => {
+  const { server, admin } = await startTestStore();
+  const otherAdmin = await registerTestStore(server);
+  const product = await createProduct(admin);
+  await createProduct(otherAdmin, { id: product.id });
+
+  await applyItems(admin, [buildUpdate('products', product, { title: 'Persuasion' })]);
+
+  expect(await pullRows(otherAdmin, 'products')).toMatchObject([{ title: 'Emma' }]);
 });
 
 it('updates different fields in each row of a batch', async () => {
