@@ -6,7 +6,7 @@ import { IN_JSON_ARRAY, selectAll } from './sql';
 
 const sqlBySource = new Map<string, string>();
 
-/** Builds each statement once, because its text names every column twice. */
+/** Reuses each statement's long text, because copying it is a tenth of a one-row read. */
 function getSelectSql(table: TableName, clauses: string): string {
   const source = `${table} ${clauses}`;
   let sql = sqlBySource.get(source);

@@ -115,10 +115,12 @@ export class SyncEngine {
     const { database, settingsStorage } = this.options;
     const { pages, lastPage, isFullSync } = await this.pageCollector.collectPages(this.cursor);
 
-    // The app is usable from the first commit on, so the clock offset must be saved before it.
+    // A full sync's commit makes the app usable and erases history. The clock offset and
+    // isHistoryIncomplete must therefore be saved before it.
     const clockOffsetMs = this.clock.offsetMs;
-    if (this.cursor === null) {
+    if (isFullSync) {
       await saveCheckpoint(settingsStorage, database.id, { ...INITIAL_CHECKPOINT, clockOffsetMs });
+      this.status.setState({ isHistoryIncomplete: true });
     }
 
     const { acknowledgedCount } = await database.read(readOutboxSummary);

@@ -119,6 +119,20 @@ describe('pull', () => {
     expect(engine.status.getState().isHistoryIncomplete).toBe(hasMore);
   });
 
+  it('has isHistoryIncomplete when the app stops after replacing all rows', async () => {
+    const first = await openSyncedEngine();
+    await first.database.close();
+    const stoppedEngine = await openTestEngine({ ...first, server: createFakeServer() });
+    stoppedEngine.database.subscribe(() => {
+      jest.spyOn(first.settingsStorage, 'setItem').mockRejectedValue(new Error('process stopped'));
+    });
+    await stoppedEngine.engine.runCycle();
+
+    const { engine } = await openTestEngine(stoppedEngine);
+
+    expect(engine.status.getState().isHistoryIncomplete).toBe(true);
+  });
+
   it('halves the page size after a timeout', async () => {
     const { engine, server } = await openSyncedEngine();
     server.setFailure('timeout');
