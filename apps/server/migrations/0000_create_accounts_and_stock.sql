@@ -173,11 +173,11 @@ ALTER TABLE "edit_conflicts" ADD CONSTRAINT "edit_conflicts_member_fk" FOREIGN K
 CREATE INDEX "sessions_member_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "members_sync_index" ON "members" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;--> statement-breakpoint
 CREATE INDEX "product_aliases_sync_index" ON "product_aliases" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;--> statement-breakpoint
-CREATE INDEX "product_aliases_product_index" ON "product_aliases" USING btree ("product_id","store_id");--> statement-breakpoint
+CREATE INDEX "product_aliases_product_index" ON "product_aliases" USING btree ("product_id","store_id") WHERE product_id is not null;--> statement-breakpoint
 CREATE INDEX "products_sync_index" ON "products" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;--> statement-breakpoint
-CREATE INDEX "products_code_index" ON "products" USING btree ("code","store_id");--> statement-breakpoint
+CREATE INDEX "products_code_index" ON "products" USING btree ("code","store_id") WHERE code is not null;--> statement-breakpoint
 CREATE INDEX "stock_movements_sync_index" ON "stock_movements" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;--> statement-breakpoint
-CREATE INDEX "stock_movements_product_index" ON "stock_movements" USING btree ("product_id","store_id");--> statement-breakpoint
+CREATE INDEX "stock_movements_product_index" ON "stock_movements" USING btree ("product_id","store_id") WHERE product_id is not null;--> statement-breakpoint
 CREATE INDEX "stock_movements_occurred_at_index" ON "stock_movements" USING btree ("store_id","occurred_at") WHERE occurred_at > '-infinity';--> statement-breakpoint
 CREATE INDEX "deletions_sync_index" ON "deletions" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;--> statement-breakpoint
 CREATE INDEX "edit_conflicts_sync_index" ON "edit_conflicts" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;

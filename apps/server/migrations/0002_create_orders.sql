@@ -116,21 +116,21 @@ ALTER TABLE "receipts" ADD CONSTRAINT "receipts_supplier_fk" FOREIGN KEY ("store
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_member_fk" FOREIGN KEY ("store_id","member_id") REFERENCES "public"."members"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suppliers" ADD CONSTRAINT "suppliers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "customer_order_lines_sync_index" ON "customer_order_lines" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;--> statement-breakpoint
-CREATE INDEX "customer_order_lines_order_index" ON "customer_order_lines" USING btree ("order_id","store_id");--> statement-breakpoint
-CREATE INDEX "customer_order_lines_product_index" ON "customer_order_lines" USING btree ("product_id","store_id");--> statement-breakpoint
+CREATE INDEX "customer_order_lines_order_index" ON "customer_order_lines" USING btree ("order_id","store_id") WHERE order_id is not null;--> statement-breakpoint
+CREATE INDEX "customer_order_lines_product_index" ON "customer_order_lines" USING btree ("product_id","store_id") WHERE product_id is not null;--> statement-breakpoint
 CREATE INDEX "customer_orders_sync_index" ON "customer_orders" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;--> statement-breakpoint
 CREATE INDEX "purchase_lines_sync_index" ON "purchase_lines" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;--> statement-breakpoint
-CREATE INDEX "purchase_lines_order_index" ON "purchase_lines" USING btree ("po_id","store_id");--> statement-breakpoint
-CREATE INDEX "purchase_lines_product_index" ON "purchase_lines" USING btree ("product_id","store_id");--> statement-breakpoint
-CREATE INDEX "purchase_lines_customer_line_index" ON "purchase_lines" USING btree ("customer_order_line_id","store_id");--> statement-breakpoint
+CREATE INDEX "purchase_lines_order_index" ON "purchase_lines" USING btree ("po_id","store_id") WHERE po_id is not null;--> statement-breakpoint
+CREATE INDEX "purchase_lines_product_index" ON "purchase_lines" USING btree ("product_id","store_id") WHERE product_id is not null;--> statement-breakpoint
+CREATE INDEX "purchase_lines_customer_line_index" ON "purchase_lines" USING btree ("customer_order_line_id","store_id") WHERE customer_order_line_id is not null;--> statement-breakpoint
 CREATE INDEX "purchase_orders_sync_index" ON "purchase_orders" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;--> statement-breakpoint
-CREATE INDEX "purchase_orders_supplier_index" ON "purchase_orders" USING btree ("supplier_id","store_id");--> statement-breakpoint
+CREATE INDEX "purchase_orders_supplier_index" ON "purchase_orders" USING btree ("supplier_id","store_id") WHERE supplier_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "purchase_orders_number_index" ON "purchase_orders" USING btree ("store_id","number") WHERE number > 0;--> statement-breakpoint
 CREATE INDEX "receipt_lines_sync_index" ON "receipt_lines" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;--> statement-breakpoint
-CREATE INDEX "receipt_lines_receipt_index" ON "receipt_lines" USING btree ("receipt_id","store_id");--> statement-breakpoint
-CREATE INDEX "receipt_lines_product_index" ON "receipt_lines" USING btree ("product_id","store_id");--> statement-breakpoint
-CREATE INDEX "receipt_lines_purchase_line_index" ON "receipt_lines" USING btree ("purchase_line_id","store_id");--> statement-breakpoint
+CREATE INDEX "receipt_lines_receipt_index" ON "receipt_lines" USING btree ("receipt_id","store_id") WHERE receipt_id is not null;--> statement-breakpoint
+CREATE INDEX "receipt_lines_product_index" ON "receipt_lines" USING btree ("product_id","store_id") WHERE product_id is not null;--> statement-breakpoint
+CREATE INDEX "receipt_lines_purchase_line_index" ON "receipt_lines" USING btree ("purchase_line_id","store_id") WHERE purchase_line_id is not null;--> statement-breakpoint
 CREATE INDEX "receipts_sync_index" ON "receipts" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;--> statement-breakpoint
-CREATE INDEX "receipts_order_index" ON "receipts" USING btree ("po_id","store_id");--> statement-breakpoint
-CREATE INDEX "receipts_supplier_index" ON "receipts" USING btree ("supplier_id","store_id");--> statement-breakpoint
+CREATE INDEX "receipts_order_index" ON "receipts" USING btree ("po_id","store_id") WHERE po_id is not null;--> statement-breakpoint
+CREATE INDEX "receipts_supplier_index" ON "receipts" USING btree ("supplier_id","store_id") WHERE supplier_id is not null;--> statement-breakpoint
 CREATE INDEX "suppliers_sync_index" ON "suppliers" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;

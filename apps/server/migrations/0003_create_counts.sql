@@ -40,6 +40,6 @@ ALTER TABLE "count_lines" ADD CONSTRAINT "count_lines_count_fk" FOREIGN KEY ("st
 ALTER TABLE "count_lines" ADD CONSTRAINT "count_lines_product_fk" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counts" ADD CONSTRAINT "counts_member_fk" FOREIGN KEY ("store_id","started_by") REFERENCES "public"."members"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "count_lines_sync_index" ON "count_lines" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;--> statement-breakpoint
-CREATE INDEX "count_lines_count_index" ON "count_lines" USING btree ("count_id","store_id");--> statement-breakpoint
-CREATE INDEX "count_lines_product_index" ON "count_lines" USING btree ("product_id","store_id");--> statement-breakpoint
+CREATE INDEX "count_lines_count_index" ON "count_lines" USING btree ("count_id","store_id") WHERE count_id is not null;--> statement-breakpoint
+CREATE INDEX "count_lines_product_index" ON "count_lines" USING btree ("product_id","store_id") WHERE product_id is not null;--> statement-breakpoint
 CREATE INDEX "counts_sync_index" ON "counts" USING btree ("store_id","sync_version","id") WHERE sync_version > 0;

@@ -12,8 +12,9 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     response.setHeader(REQUEST_ID_HEADER, requestId);
     response.on('close', () => {
       const durationMs = Math.round(performance.now() - startTime);
+      const statusCode = response.headersSent ? response.statusCode : null;
       logger.info(
-        { requestId, method, path, statusCode: response.statusCode, durationMs },
+        { requestId, method, path, statusCode, durationMs },
         response.writableFinished ? 'request completed' : 'request aborted',
       );
     });

@@ -3,7 +3,7 @@ import type { Product } from '../entities/product';
 import { getFilingTitle } from './title';
 
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
-const PRINTABLE_ASCII_PATTERN = /^[\n -~]*$/;
+const ASCII_TEXT_PATTERN = /^[\n -~]*$/;
 
 // Letters and quotation marks that Unicode decomposition leaves unchanged.
 const ASCII_EQUIVALENTS: Record<string, string> = {
@@ -22,7 +22,7 @@ const ASCII_EQUIVALENTS: Record<string, string> = {
 
 /** Removes differences of case, accents, width and hiragana versus katakana. */
 export function normalizeSearchText(text: string): string {
-  if (PRINTABLE_ASCII_PATTERN.test(text)) return text.toLowerCase();
+  if (ASCII_TEXT_PATTERN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import {
   bigint,
   customType,
@@ -9,6 +10,7 @@ import {
   type AnyPgColumn,
   type ExtraConfigColumn,
   type ForeignKeyBuilder,
+  type IndexBuilder,
   type PgTableExtraConfigValue,
 } from 'drizzle-orm/pg-core';
 
@@ -31,9 +33,9 @@ export const syncedColumns = {
 /**
  * Returns the primary key of a synced table and the index that pulls read.
  *
- * A new store has no planner statistics, so every index that starts with store_id looks equally
- * selective, and a lookup by id may scan the whole store. Any further index must therefore start
- * with another column, or be partial so that only its own queries can use it.
+ * A new store has no planner statistics, so every index that contains store_id looks equally
+ * selective, and a lookup by id may scan the whole store. Any further index must therefore be
+ * partial, so that only its own queries can use it.
  */
 export function defineSyncKeys(
   tableName: string,
@@ -45,6 +47,16 @@ export function defineSyncKeys(
       .on(table.storeId, table.syncVersion, table.id)
       .where(sql`sync_version > 0`),
   ];
+}
+
+/** Indexes `column` within a store. It is partial for the reason given at `defineSyncKeys`. */
+export function defineColumnIndex(
+  name: string,
+  [storeId, column]: [ExtraConfigColumn, ExtraConfigColumn],
+): IndexBuilder {
+  return index(name)
+    .on(column, storeId)
+    .where(sql.raw(`${toSnakeCase(column.name)} is not null`));
 }
 
 /** Returns a composite foreign key, so that a row can reference only a row of the same store. */
@@ -63,6 +75,6 @@ export function defineIndexedForeignKey(
 ): PgTableExtraConfigValue[] {
   return [
     defineStoreForeignKey(`${name}_fk`, [storeId, parentId], parentTable),
-    index(`${name}_index`).on(parentId, storeId),
+    defineColumnIndex(`${name}_index`, [storeId, parentId]),
   ];
 }

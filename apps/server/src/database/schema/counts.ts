@@ -1,6 +1,12 @@
 import type { CountLineOutcome, CountStatus } from '@spineout/logic';
-import { bigint, boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { defineStoreForeignKey, defineSyncKeys, isoTimestamp, syncedColumns } from './columns';
+import { bigint, boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  defineIndexedForeignKey,
+  defineStoreForeignKey,
+  defineSyncKeys,
+  isoTimestamp,
+  syncedColumns,
+} from './columns';
 import { members } from './members';
 import { products } from './products';
 
@@ -46,9 +52,7 @@ export const countLines = pgTable(
   },
   (table) => [
     ...defineSyncKeys('count_lines', table),
-    defineStoreForeignKey('count_lines_count_fk', [table.storeId, table.countId], counts),
-    defineStoreForeignKey('count_lines_product_fk', [table.storeId, table.productId], products),
-    index('count_lines_count_index').on(table.countId, table.storeId),
-    index('count_lines_product_index').on(table.productId, table.storeId),
+    ...defineIndexedForeignKey('count_lines_count', [table.storeId, table.countId], counts),
+    ...defineIndexedForeignKey('count_lines_product', [table.storeId, table.productId], products),
   ],
 );

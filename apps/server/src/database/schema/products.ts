@@ -1,6 +1,12 @@
 import type { ProductKind } from '@spineout/logic';
-import { boolean, index, integer, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { defineStoreForeignKey, defineSyncKeys, isoTimestamp, syncedColumns } from './columns';
+import { boolean, integer, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  defineColumnIndex,
+  defineIndexedForeignKey,
+  defineSyncKeys,
+  isoTimestamp,
+  syncedColumns,
+} from './columns';
 import { stores } from './stores';
 
 // Drizzle cannot express the deferred exclusion constraint that keeps active codes unique. It is in
@@ -36,7 +42,7 @@ export const products = pgTable(
   },
   (table) => [
     ...defineSyncKeys('products', table),
-    index('products_code_index').on(table.code, table.storeId),
+    defineColumnIndex('products_code_index', [table.storeId, table.code]),
   ],
 );
 
@@ -45,7 +51,10 @@ export const productAliases = pgTable(
   { ...syncedColumns, productId: uuid().notNull() },
   (table) => [
     ...defineSyncKeys('product_aliases', table),
-    defineStoreForeignKey('product_aliases_product_fk', [table.storeId, table.productId], products),
-    index('product_aliases_product_index').on(table.productId, table.storeId),
+    ...defineIndexedForeignKey(
+      'product_aliases_product',
+      [table.storeId, table.productId],
+      products,
+    ),
   ],
 );

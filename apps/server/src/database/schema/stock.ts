@@ -1,7 +1,13 @@
 import type { StockMovementReason } from '@spineout/logic';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { defineStoreForeignKey, defineSyncKeys, isoTimestamp, syncedColumns } from './columns';
+import {
+  defineIndexedForeignKey,
+  defineStoreForeignKey,
+  defineSyncKeys,
+  isoTimestamp,
+  syncedColumns,
+} from './columns';
 import { members } from './members';
 import { products } from './products';
 
@@ -21,9 +27,12 @@ export const stockMovements = pgTable(
   },
   (table) => [
     ...defineSyncKeys('stock_movements', table),
-    defineStoreForeignKey('stock_movements_product_fk', [table.storeId, table.productId], products),
+    ...defineIndexedForeignKey(
+      'stock_movements_product',
+      [table.storeId, table.productId],
+      products,
+    ),
     defineStoreForeignKey('stock_movements_member_fk', [table.storeId, table.memberId], members),
-    index('stock_movements_product_index').on(table.productId, table.storeId),
     // Partial for the reason given at defineSyncKeys.
     index('stock_movements_occurred_at_index')
       .on(table.storeId, table.occurredAt)

@@ -62,7 +62,7 @@ export async function countScanRows(snapshot: QueryExecutor, scan: Scan): Promis
 
 /** Finds the tables with rows in the version range, because most pulls concern few tables. */
 async function listRemainingTables(snapshot: QueryExecutor, scan: Scan): Promise<ScannedTable[]> {
-  // Unlike exists, min or a subset's condition, this reads a single entry of each sync index.
+  // Without the subset's condition, this reads one entry of each sync index.
   const minVersions = await selectValuePerTable(
     snapshot,
     { ...scan, subset: 'all' },
