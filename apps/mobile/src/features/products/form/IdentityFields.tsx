@@ -4,9 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormInput, IconButton, SegmentedControl } from '@/components';
 import { SuggestionChips } from '@/features/forms/SuggestionChips';
-import { ScanPanel } from '@/features/scanning/ScanPanel';
-import { useScanInput } from '@/features/scanning/useScanInput';
 import { useCategories } from '../product-hooks';
+import { CodeScanner } from './CodeScanner';
 import type { ProductForm } from './product-form-schema';
 import { TitleFields } from './TitleFields';
 import { useBookPrefill } from './useBookPrefill';
@@ -82,12 +81,4 @@ export function IdentityFields({ form, isNewProduct }: IdentityFieldsProps): Rea
       />
     </>
   );
-}
-
-function CodeScanner({ onCode }: { onCode: (code: string) => void }): ReactNode {
-  const scanInput = useScanInput(({ code }) => {
-    onCode(code);
-    return Promise.resolve('success');
-  });
-  return <ScanPanel scanInput={scanInput} />;
 }
