@@ -17,6 +17,7 @@ import {
   VirtualList,
 } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
+import { IncompleteHistoryNotice } from '@/features/sales/IncompleteHistoryNotice';
 import { useSyncRefreshControl } from '@/features/sync-status/useSyncRefreshControl';
 import { spacing } from '@/theme';
 import { getVarianceColor } from '../count-display';
@@ -93,6 +94,7 @@ export function ResultList({ entries, heading, footer, onEntryPress }: ResultLis
       ListHeaderComponent={
         <VStack gap="md" style={styles.header}>
           {heading}
+          <IncompleteHistoryNotice />
           <FigureRow figures={figures} />
           <FilterChipRow>{RESULT_FILTERS.map(renderFilterChip)}</FilterChipRow>
         </VStack>
