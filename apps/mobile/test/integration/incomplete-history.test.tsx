@@ -88,7 +88,6 @@ async function openCountRecord() {
 describe.each([
   ['Reports', openReports],
   ['Count review', openCountReview],
-  ['Count record', openCountRecord],
 ])('%s', (_screenName, openScreen) => {
   it('shows a notice while history is downloading', async () => {
     await openScreen();
@@ -103,6 +102,12 @@ describe.each([
 
     expect(screen.queryByText(HISTORY_NOTICE)).toBeNull();
   });
+});
+
+it('shows an applied count as downloading until it has a line', async () => {
+  await openCountRecord();
+
+  expect(screen.getByText('This count is still downloading')).toBeOnTheScreen();
 });
 
 it("shows an applied count's lines once history has downloaded", async () => {

@@ -17,6 +17,8 @@ export const counts = {
   moveHere: 'Move to {{location}}',
   movedHere: 'Moved to {{location}}',
   nothingCounted: 'Nothing has been counted yet',
+  downloading: 'This count is still downloading',
+  downloadingHint: 'Stay online, and its titles will appear here.',
   moveHereHint: 'Its stock is then set from this count.',
   empty: {
     title: 'No count in progress',

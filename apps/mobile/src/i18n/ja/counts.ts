@@ -15,6 +15,8 @@ export const counts = {
   moveHere: '{{location}}に移動',
   movedHere: '{{location}}に移動しました',
   nothingCounted: 'まだカウントされていません',
+  downloading: 'この棚卸を取得中です',
+  downloadingHint: 'オンラインのままお待ちください。',
   moveHereHint: 'この実数が在庫数になります。',
   empty: {
     title: '実施中の棚卸はありません',
