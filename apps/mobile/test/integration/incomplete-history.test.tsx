@@ -59,18 +59,11 @@ async function createServerWithCount() {
   return { server, countId };
 }
 
-async function openReports() {
+async function openScreen(tabName, buttonNames) {
   const { server } = await createServerWithCount();
   const app = await renderAppWithPendingHistory(server);
-  await pressButton('Reports');
-  return app;
-}
-
-async function openCountReview() {
-  const { server } = await createServerWithCount();
-  const app = await renderAppWithPendingHistory(server);
-  await pressControl('tab', 'Counts');
-  await pressButton(/^Shelf count/);
+  await pressControl('tab', tabName);
+  for (const name of buttonNames) await pressButton(name);
   return app;
 }
 
@@ -86,17 +79,19 @@ async function openCountRecord() {
 }
 
 describe.each([
-  ['Reports', openReports],
-  ['Count review', openCountReview],
-])('%s', (_screenName, openScreen) => {
+  ['Reports', 'Stock', ['Reports']],
+  ['Product detail', 'Stock', [/^Emma/]],
+  ['Reorder', 'Orders', ['New order or delivery', 'Reorder suggestions']],
+  ['Count review', 'Counts', [/^Shelf count/]],
+])('%s', (_screenName, tabName, buttonNames) => {
   it('shows a notice while history is downloading', async () => {
-    await openScreen();
+    await openScreen(tabName, buttonNames);
 
     expect(screen.getByText(HISTORY_NOTICE)).toBeOnTheScreen();
   });
 
   it('removes the notice once history has downloaded', async () => {
-    const { finishDownload } = await openScreen();
+    const { finishDownload } = await openScreen(tabName, buttonNames);
 
     await finishDownload();
 

@@ -9,7 +9,14 @@ import {
   buildStockLevelInsert,
 } from '@spineout/logic/dev/sample-rows';
 import { openTab, pressButton } from '../e2e/support/actions';
-import { capturePress, captureScreen, DEMO_ADMIN, DEMO_STAFF, test } from './support/fixtures';
+import {
+  capturePress,
+  captureScreen,
+  captureSection,
+  DEMO_ADMIN,
+  DEMO_STAFF,
+  test,
+} from './support/fixtures';
 
 async function countBySearch(page, title) {
   await pressButton(page, 'Type a code');
@@ -167,4 +174,16 @@ test('a count that the server rejects', async ({ openDevice, store }) => {
   await captureScreen(page, 'count-rejected', 'This count wasn’t started');
   await pressButton(page, 'See my scans');
   await captureScreen(page, 'sync-rejected-scans', 'Move to Year-end count');
+});
+
+test('history that is still downloading', async ({ openDevice }) => {
+  const { page, submitSignIn } = await openDevice();
+  await page.route('**/api/sync?since=*', () => undefined);
+  await submitSignIn(DEMO_ADMIN);
+  await pressButton(page, /^1984/);
+  await captureSection(page, 'product-history-downloading', 'still downloading');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Counts');
+  await pressButton(page, /^Annual count/);
+  await captureScreen(page, 'count-record-downloading', 'This count is still downloading');
 });

@@ -38,6 +38,7 @@ export const stock = {
   sellOne: { book: 'Sell one', merchandise: 'Sell one' },
   soldOne: 'Sold 1 × {{title}}',
   history: 'History',
+  historyDownloading: 'Downloading history',
   noHistory: 'No stock changes yet',
   noHistoryHint: 'Sales, deliveries and counts will appear here.',
   movements: {

@@ -38,6 +38,7 @@ export const stock = {
   sellOne: { book: '1冊販売', merchandise: '1点販売' },
   soldOne: '「{{title}}」を販売しました',
   history: '履歴',
+  historyDownloading: '履歴を取得中',
   noHistory: '入出庫はまだありません',
   noHistoryHint: '販売・入荷・棚卸がここに表示されます。',
   movements: {

@@ -17,6 +17,7 @@ import { listSuggestionGroups, type SuggestionGroup } from '@/features/reorder/r
 import { SuggestionList } from '@/features/reorder/SuggestionList';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
+import { useIsHistoryIncomplete } from '@/features/session/useIsHistoryIncomplete';
 import { SupplierPickerSheet } from '@/features/suppliers/SupplierPickerSheet';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { useShowToast } from '@/state/AppStoresContext';
@@ -25,6 +26,7 @@ export function ReorderScreen({ navigation }: ScreenProps<'Reorder'>): ReactNode
   const { t } = useTranslation();
   const session = useSession();
   const showToast = useShowToast();
+  const isHistoryIncomplete = useIsHistoryIncomplete();
   const supplierSheet = useSheet();
   const newOrderSheet = useSheet();
   const [fallbackSupplierId, setFallbackSupplierId] = useState<string | null>(null);
@@ -54,7 +56,11 @@ export function ReorderScreen({ navigation }: ScreenProps<'Reorder'>): ReactNode
   function renderGroups(groups: SuggestionGroup[]): ReactNode {
     if (groups.length === 0) {
       return (
-        <EmptyState icon={PackageCheck} title={t('reorder.empty')} message={t('reorder.emptyHint')}>
+        <EmptyState
+          icon={PackageCheck}
+          title={t('reorder.empty')}
+          message={t(isHistoryIncomplete ? 'reports.historyIncomplete' : 'reorder.emptyHint')}
+        >
           <Button
             variant="secondary"
             label={t('orders.purchase.create')}
