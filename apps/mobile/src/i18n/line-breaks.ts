@@ -4,11 +4,18 @@ const ZERO_WIDTH_SPACE = '\u200B';
 
 /** A shorter text fits on one line. */
 const MIN_WRAPPING_LENGTH = 10;
-const JAPANESE_DATE_PATTERN = /(\d+年)?\d+月\d+日(まで)?/g;
-/** The last word of a sentence (kanji, hiragana suffix, punctuation), or the end of a phrase. */
-const JAPANESE_ENDING_PATTERN = /[一-龥]{0,2}[ぁ-ん]{1,7}[。？]|[ぁ-ん一-龥]{2,4}$/g;
-/** Small kana and the long vowel mark, which must not start a line, with the preceding character. */
-const JAPANESE_SYLLABLE_PATTERN = /[ぁ-ヶ一-龥][っゃゅょァィゥェォッャュョー]+/g;
+const JAPANESE_WORD_PATTERNS = [
+  // A date: 2027年2月8日まで
+  /(\d+年)?\d+月\d+日(まで)?/g,
+  // The verb that ends the last sentence, with its prefix: お問い合わせください。
+  /[おご]?\d*([一-龥][いきしり])?[一-龥]{0,4}[ぁ-ん]{1,7}[。？]$/,
+  // The last characters of an earlier sentence, or of a phrase: ます。
+  /[ぁ-ん]{2}。|[ぁ-ん一-龥]{2,4}$/g,
+  // A katakana word: スキャナー
+  /[ァ-ヶー]{2,7}/g,
+  // A small hiragana, which must not start a line, and the character before it: なっ
+  /[ぁ-ん一-龥][っゃゅょ]/g,
+];
 
 export function preventSpaceBreaks(text: string): string {
   return text.replace(/ /g, NO_BREAK_SPACE);
@@ -19,13 +26,13 @@ export function preventRangeBreaks(text: string): string {
   return text.replace(/\b\w[–-]\w\b/g, joinCharacters);
 }
 
-/** Japanese wraps between any two characters. This keeps dates, endings and syllables whole. */
+/** Japanese wraps between any two characters. This keeps dates, endings and loanwords whole. */
 export function preventJapaneseBreaks(text: string): string {
   if (text.length < MIN_WRAPPING_LENGTH) return text;
-  return text
-    .replace(JAPANESE_DATE_PATTERN, joinCharacters)
-    .replace(JAPANESE_ENDING_PATTERN, joinCharacters)
-    .replace(JAPANESE_SYLLABLE_PATTERN, joinCharacters);
+  return JAPANESE_WORD_PATTERNS.reduce(
+    (result, pattern) => result.replace(pattern, joinCharacters),
+    text,
+  );
 }
 
 /** Lets an e-mail address in `text` wrap before its @ sign or a dot, instead of inside a word. */

@@ -27,8 +27,8 @@ export function AttentionCard({ title, details, message, actions }: AttentionCar
           {message}
         </Text>
         <HStack style={styles.actions}>
-          {actions.map((action) => (
-            <TextButton key={action.label} {...action} />
+          {actions.map((action, index) => (
+            <TextButton key={index} {...action} />
           ))}
         </HStack>
       </VStack>

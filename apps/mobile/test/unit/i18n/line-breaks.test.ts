@@ -4,7 +4,8 @@ it.each([
   ['a date', '2月8日 Harbor Books', '2+月+8+日 Harbor Books'],
   ['a sentence ending', 'この操作は元には戻せません。', 'この操作は元には戻+せ+ま+せ+ん+。'],
   ['a phrase ending', '発注 No.2 · 一部入荷', '発注 No.2 · 一+部+入+荷'],
-  ['small kana and long vowels', 'Bluetoothスキャナー', 'Bluetoothスキ+ャナ+ー'],
+  ['an honorific prefix to its verb', 'あとでお試しください。', 'あとでお+試+し+く+だ+さ+い+。'],
+  ['a katakana word', 'Bluetoothスキャナー', 'Bluetoothス+キ+ャ+ナ+ー'],
   ['nothing in English', 'Due Feb 8.', 'Due Feb 8.'],
 ])('preventJapaneseBreaks joins %s', (_description, text, expectedText) => {
   expect(preventJapaneseBreaks(text).replace(/\u2060/g, '+')).toBe(expectedText);
