@@ -66,7 +66,8 @@ export function StockFilters({ search, onChange }: StockFiltersProps): ReactNode
           />
         }
       />
-      <FilterChipRow>
+      {/* The key scrolls the row back to its start after a location is chosen at its end. */}
+      <FilterChipRow key={search.locationKey}>
         {filters.map((filter) => (
           <FilterChip
             key={filter}
