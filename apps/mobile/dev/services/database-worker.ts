@@ -1,4 +1,4 @@
-import initializeSqlite, { type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import initializeSqlite, { type SAHPoolUtil, type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 import type { SqlRow, SqlValue } from '@/platform/database-driver';
 import { WasmConnection } from './database-connection';
@@ -7,6 +7,7 @@ import { WasmConnection } from './database-connection';
 const POOL_SLOTS_PER_DATABASE = 4;
 
 const databasesByFileName = new Map<string, WasmConnection>();
+let sqlite: Sqlite3Static;
 let pool: SAHPoolUtil;
 
 /** Resolves once the lock is acquired. The browser releases it when this worker terminates. */
@@ -29,7 +30,7 @@ const workerApi = {
   async initializePool(name: string): Promise<void> {
     // One worker at a time can open a pool, and the previous page's worker outlives a reload briefly.
     await acquireLock(name);
-    const sqlite = await initializeSqlite();
+    sqlite = await initializeSqlite();
     pool = await sqlite.installOpfsSAHPoolVfs({ name });
   },
 
@@ -40,7 +41,7 @@ const workerApi = {
     const database = new pool.OpfsSAHPoolDb(`/${fileName}`);
     // This file system has no shared memory, so WAL requires exclusive locking.
     database.exec('PRAGMA locking_mode = EXCLUSIVE');
-    databasesByFileName.set(fileName, new WasmConnection(database));
+    databasesByFileName.set(fileName, new WasmConnection(sqlite, database));
   },
 
   executeStatement(fileName: string, sql: string, parameters: SqlValue[]): SqlRow[] {

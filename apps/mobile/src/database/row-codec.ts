@@ -1,35 +1,19 @@
-import {
-  buildProductSearchText,
-  getLocationKey,
-  isLowStock,
-  tableSchemas,
-  type Row,
-  type TableName,
-} from '@spineout/logic';
+import { tableSchemas, type Row, type TableName } from '@spineout/logic';
 import { z } from 'zod';
 import type { SqlValue } from '@/platform/database-driver';
+import { DERIVED_COLUMNS, type DerivedColumn } from './derived-columns';
 
 type ColumnEncoder<Table extends TableName> = (row: Row<Table>) => SqlValue;
-type DerivedColumns<Table extends TableName> = Record<string, ColumnEncoder<Table>>;
-
-// These columns let SQL filter by a rule of packages/logic without restating it.
-const DERIVED_COLUMNS: { [Table in TableName]?: DerivedColumns<Table> } = {
-  products: {
-    searchText: buildProductSearchText,
-    locationKey: (product) => getLocationKey(product.location),
-    isLowStock: (product) => Number(isLowStock(product)),
-  },
-};
 
 /** Converts between the rows of one table and SQLite values, which lack booleans and objects. */
 export interface RowCodec<Table extends TableName> {
-  derivedColumns: string[];
-  /** The row's fields followed by `derivedColumns`, in the order of `encodeRow`. */
+  /** The row's fields followed by the derived columns, in the order of `encodeRow`. */
   allColumns: string[];
   createEncoder: (column: string) => ColumnEncoder<Table>;
   encodeRow: (row: Row<Table>) => SqlValue[];
-  /** The SQL for a row as JSON. One text value crosses the driver faster than a value per column. */
+  /** The SQL for a row as a JSON array, which crosses the driver faster than a value per column. */
   jsonExpression: string;
+  decodeRow: (rowJson: string) => Row<Table>;
 }
 
 const codecsByTable = new Map<TableName, unknown>();
@@ -41,22 +25,36 @@ export function getRowCodec<Table extends TableName>(table: Table): RowCodec<Tab
 
 function createRowCodec<Table extends TableName>(table: Table): RowCodec<Table> {
   const shape: Record<string, z.ZodType> = tableSchemas[table].shape;
-  const jsonArguments = Object.entries(shape).map(
-    ([column, schema]) => `'${column}', ${buildJsonValue(column, schema)}`,
-  );
-  const derivations: DerivedColumns<Table> = DERIVED_COLUMNS[table] ?? {};
-  const derivedColumns = Object.keys(derivations);
-  const allColumns = [...Object.keys(shape), ...derivedColumns];
+  const fields = Object.keys(shape);
+  const jsonValues = Object.entries(shape).map(([field, schema]) => buildJsonValue(field, schema));
+  const derivedColumns: DerivedColumn<Table>[] = DERIVED_COLUMNS[table] ?? [];
+  const allColumns = [...fields, ...derivedColumns.map(({ name }) => name)];
   const createEncoder = (column: string): ColumnEncoder<Table> =>
-    derivations[column] ?? ((row: Record<string, unknown>) => encodeValue(row[column]));
+    derivedColumns.find(({ name }) => name === column)?.deriveValue ??
+    ((row: Record<string, unknown>) => encodeValue(row[column]));
   const encoders = allColumns.map(createEncoder);
 
   return {
-    derivedColumns,
     allColumns,
     createEncoder,
     encodeRow: (row) => encoders.map((encodeColumn) => encodeColumn(row)),
-    jsonExpression: `json_object(${jsonArguments.join()})`,
+    jsonExpression: `json_array(${jsonValues.join()})`,
+    decodeRow: createRowDecoder(fields),
+  };
+}
+
+function createRowDecoder<DecodedRow>(fields: string[]): (rowJson: string) => DecodedRow {
+  // Copying an object that has every field is faster than adding the fields one by one.
+  const emptyRow: Record<string, unknown> = Object.fromEntries(
+    fields.map((field) => [field, null]),
+  );
+  return (rowJson) => {
+    const values = JSON.parse(rowJson) as unknown[];
+    const row = { ...emptyRow };
+    fields.forEach((field, index) => {
+      row[field] = values[index];
+    });
+    return row as DecodedRow;
   };
 }
 

@@ -26,7 +26,8 @@ export async function selectRows<Table extends TableName>(
 ): Promise<Row<Table>[]> {
   const sql = getSelectSql(table, clauses);
   const rows = await selectAll<{ rowJson: string }>(executor, sql, parameters);
-  return rows.map(({ rowJson }) => JSON.parse(rowJson) as Row<Table>);
+  const { decodeRow } = getRowCodec(table);
+  return rows.map(({ rowJson }) => decodeRow(rowJson));
 }
 
 export async function selectRowById<Table extends TableName>(

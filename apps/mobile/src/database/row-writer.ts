@@ -1,4 +1,5 @@
 import type { Row, TableChanges, TableName } from '@spineout/logic';
+import { DERIVED_COLUMNS } from './derived-columns';
 import type { Transaction } from './local-database';
 import { getRowCodec } from './row-codec';
 import { executeWithValues, IN_JSON_ARRAY, insertValues } from './sql';
@@ -41,19 +42,14 @@ export async function writeChanges(
 /** Assigns only the changed columns, so that SQLite leaves the other columns' indexes alone. */
 async function updateRows(
   transaction: Transaction,
-  { table, updatedRows, updatedFields, previousRows }: TableChanges,
+  { table, updatedRows, updatedFields }: TableChanges,
 ): Promise<void> {
   if (updatedFields.length === 0) return;
-  const { derivedColumns, createEncoder } = getRowCodec(table);
-  const previousRowsById = new Map(previousRows.map((row) => [row.id, row]));
-  const updatedDerivedColumns = derivedColumns.filter((column) => {
-    const encodeColumn = createEncoder(column);
-    return updatedRows.some(
-      (row) => encodeColumn(row) !== encodeColumn(previousRowsById.get(row.id) ?? row),
-    );
-  });
-
-  const columns = [...updatedFields, ...updatedDerivedColumns];
+  const { createEncoder } = getRowCodec(table);
+  const derivedColumns = (DERIVED_COLUMNS[table] ?? []).filter(({ sourceFields }) =>
+    sourceFields.some((field) => updatedFields.includes(field)),
+  );
+  const columns = [...updatedFields, ...derivedColumns.map(({ name }) => name)];
   const encoders = ['id', ...columns].map(createEncoder);
   const assignments = columns.map((column) => `${column} = source.${column}`);
   await executeWithValues(

@@ -13,12 +13,12 @@ export function buildSubstringPattern(term: string): string {
 }
 
 /** Runs a query whose result columns the caller declares as `Result`. */
-export async function selectAll<Result>(
+export function selectAll<Result>(
   executor: SqlExecutor,
   sql: string,
   parameters?: SqlValue[],
 ): Promise<Result[]> {
-  return (await executor.execute(sql, parameters)) as Result[];
+  return executor.execute(sql, parameters) as Promise<Result[]>;
 }
 
 /** Runs an aggregate query, which always has one result row. */

@@ -1,25 +1,20 @@
 import type { TableChanges } from '@spineout/logic';
 import type { Transaction } from '@/database/local-database';
-import { createRowReader } from '@/database/row-reader';
 import { selectAll } from '@/database/sql';
 import type { ChangeSet } from './change-set';
 
-/** Appends the change set that reverts `changes`. Call it before `changes` are written. */
+/** Appends the change set that reverts `changes`. */
 export async function appendUndoEntry(
   transaction: Transaction,
   changes: readonly TableChanges[],
 ): Promise<void> {
   if (changes.length === 0) return;
-  const rowReader = createRowReader(transaction);
-  const undo: ChangeSet = { changes: {}, deletions: [] };
-  for (const { table, insertedRows, previousRows } of changes) {
-    const insertedIds = insertedRows.map((row) => row.id);
-    // A replayed insert can replace a pulled row that has the same derived id.
-    const replacedRows =
-      insertedIds.length > 0 ? await rowReader.readRows(table, 'id', insertedIds) : [];
-    for (const id of insertedIds) undo.deletions.push({ table, id });
-    undo.changes = { ...undo.changes, [table]: [...previousRows, ...replacedRows] };
-  }
+  const undo: ChangeSet = {
+    changes: Object.fromEntries(changes.map(({ table, previousRows }) => [table, previousRows])),
+    deletions: changes.flatMap(({ table, insertedRows }) =>
+      insertedRows.map(({ id }) => ({ table, id })),
+    ),
+  };
   await transaction.execute('INSERT INTO undo_log (changeSet) VALUES (?)', [JSON.stringify(undo)]);
 }
 

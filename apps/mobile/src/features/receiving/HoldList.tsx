@@ -3,9 +3,8 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupRow, IconTile } from '@/components';
+import { GroupRow, IconTile, PageScrollView, TitledRowGroup, VStack } from '@/components';
 import { groupBy, type Group } from '@/features/orders/group-by';
-import { GroupedLineList } from '@/features/orders/GroupedLineList';
 import type { CustomerHold } from './customer-holds';
 
 interface HoldListProps {
@@ -16,25 +15,25 @@ interface HoldListProps {
 /** Lists, for each customer order, the delivered copies to set aside. */
 export function HoldList({ holds, header }: HoldListProps): ReactNode {
   const { t } = useTranslation();
-  const orders = groupBy(holds, (hold) => hold.orderId).map((orderHolds) => {
-    const [{ orderId, isOrderReady }] = orderHolds;
-    return { id: orderId, isReady: isOrderReady, holds: orderHolds };
-  });
+
+  function renderOrders(title: string, isOrderReady: boolean): ReactNode {
+    const matchingHolds = holds.filter((hold) => hold.isOrderReady === isOrderReady);
+    if (matchingHolds.length === 0) return null;
+    return (
+      <TitledRowGroup title={title}>
+        {groupBy(matchingHolds, (hold) => hold.orderId).map((orderHolds) => (
+          <OrderHoldsRow key={orderHolds[0].orderId} holds={orderHolds} />
+        ))}
+      </TitledRowGroup>
+    );
+  }
+
   return (
-    <GroupedLineList
-      header={header}
-      groups={[
-        {
-          title: t('orders.receiving.readyOrders'),
-          lines: orders.filter(({ isReady }) => isReady),
-        },
-        {
-          title: t('orders.receiving.incompleteOrders'),
-          lines: orders.filter(({ isReady }) => !isReady),
-        },
-      ]}
-      renderLine={(order) => <OrderHoldsRow holds={order.holds} />}
-    />
+    <PageScrollView>
+      <VStack>{header}</VStack>
+      {renderOrders(t('orders.receiving.readyOrders'), true)}
+      {renderOrders(t('orders.receiving.incompleteOrders'), false)}
+    </PageScrollView>
   );
 }
 
