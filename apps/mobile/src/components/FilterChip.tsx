@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useServices } from '@/platform/ServicesContext';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
@@ -55,10 +55,14 @@ export function FilterChip({
 }
 
 /** Scrolls horizontally from edge to edge. Its parent has the page gutter. */
-export function FilterChipRow({ children }: PropsWithChildren): ReactNode {
+export function FilterChipRow({
+  children,
+  ref,
+}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -47,7 +47,7 @@ describe('the Set quantity control', () => {
     await scanThirdCopy();
 
     expect(screen.getByRole('button', { name: 'Set quantity: Emma, 3 counted' })).toHaveTextContent(
-      /Tap to set the number/,
+      /Tap to change/,
     );
   });
 

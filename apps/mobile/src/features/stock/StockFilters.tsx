@@ -1,9 +1,9 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import {
   FilterChip,
   FilterChipRow,
@@ -35,6 +35,14 @@ export function StockFilters({ search, onChange }: StockFiltersProps): ReactNode
   const locations = useLocations();
   const sortSheet = useSheet();
   const locationSheet = useSheet();
+  const chipRowRef = useRef<ScrollView>(null);
+
+  /** The location chip is at the row's end, from where only the last filters are visible. */
+  function selectLocation(locationKey: string | null): void {
+    onChange({ ...search, locationKey });
+    const isFilterVisible = search.filter === 'merchandise' || search.filter === 'archived';
+    if (!isFilterVisible) chipRowRef.current?.scrollTo({ x: 0, animated: false });
+  }
 
   const filters: ProductFilter[] = ['all', 'lowStock', 'books', 'merchandise'];
   if (counts?.archived || search.filter === 'archived') filters.push('archived');
@@ -66,8 +74,7 @@ export function StockFilters({ search, onChange }: StockFiltersProps): ReactNode
           />
         }
       />
-      {/* The key scrolls the row back to its start after a location is chosen at its end. */}
-      <FilterChipRow key={search.locationKey}>
+      <FilterChipRow ref={chipRowRef}>
         {filters.map((filter) => (
           <FilterChip
             key={filter}
@@ -112,7 +119,7 @@ export function StockFilters({ search, onChange }: StockFiltersProps): ReactNode
           })),
         ]}
         value={search.locationKey}
-        onChange={(locationKey) => onChange({ ...search, locationKey })}
+        onChange={selectLocation}
       />
     </VStack>
   );

@@ -75,7 +75,7 @@ export const counts = {
       search: { title: 'Not in this count', hint: 'Try fewer words, or scan the item to add it.' },
     },
     entryKinds: { scan: 'Just scanned', quantity: 'Quantity set', undo: 'Undone' },
-    setHint: 'Tap to set the number',
+    setHint: 'Tap to change',
     oneMore: 'One more',
     setQuantity: 'Set quantity',
     saveQuantity: 'Set quantity',
