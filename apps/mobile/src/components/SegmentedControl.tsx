@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 interface Segment<Value> {
   value: Value;
   label: string;
-  /** The items that wait for the user. `label` describes them to a screen reader. */
+  /** `count` is the number of pending items. `label` describes them to a screen reader. */
   badge?: { count: number; label: string };
 }
 

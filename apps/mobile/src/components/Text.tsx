@@ -18,7 +18,8 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const colors = useColors();
-  const text = typeof children === 'string' ? children : undefined;
+  // Copying selectable text would also copy the word joiners.
+  const text = typeof children === 'string' && !textProps.selectable ? children : undefined;
   const displayedText = text && preventJapaneseBreaks(text);
   return (
     <NativeText

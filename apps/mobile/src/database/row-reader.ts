@@ -6,7 +6,7 @@ import { IN_JSON_ARRAY, selectAll } from './sql';
 
 const sqlBySource = new Map<string, string>();
 
-/** Reuses each statement's long text, because copying it is a tenth of a one-row read. */
+/** Caches each statement's SQL, because building it takes 10% of a one-row read's time. */
 function getSelectSql(table: TableName, clauses: string): string {
   const source = `${table} ${clauses}`;
   let sql = sqlBySource.get(source);

@@ -4,6 +4,7 @@ const ZERO_WIDTH_SPACE = '\u200B';
 
 /** A shorter text fits on one line. */
 const MIN_WRAPPING_LENGTH = 10;
+const JAPANESE_CHARACTER_PATTERN = /[ぁ-ヶ一-龥]/;
 const JAPANESE_WORD_PATTERNS = [
   // A date: 2027年2月8日まで
   /(\d+年)?\d+月\d+日(まで)?/g,
@@ -28,7 +29,7 @@ export function preventRangeBreaks(text: string): string {
 
 /** Japanese wraps between any two characters. This keeps dates, endings and loanwords whole. */
 export function preventJapaneseBreaks(text: string): string {
-  if (text.length < MIN_WRAPPING_LENGTH) return text;
+  if (text.length < MIN_WRAPPING_LENGTH || !JAPANESE_CHARACTER_PATTERN.test(text)) return text;
   return JAPANESE_WORD_PATTERNS.reduce(
     (result, pattern) => result.replace(pattern, joinCharacters),
     text,

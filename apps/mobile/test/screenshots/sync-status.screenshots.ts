@@ -35,7 +35,7 @@ test('sync panel', async ({ openDevice, store }) => {
   ]);
   await setOnline(true);
   await captureScreen(page, 'sync-needs-attention', 'Replaced edits');
-  await captureSection(page, 'sync-rejected-sale', 'no longer in your store');
+  await captureSection(page, 'sync-rejected-sale', 'no longer exists');
   await pressButton(page, /^Dracula/);
   await captureScreen(page, 'sync-replaced-edit', 'Kept');
   await pressButton(page, 'Close');

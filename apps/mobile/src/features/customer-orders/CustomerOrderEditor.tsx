@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { MenuSheet, useSheet } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
-import { AddLineButtons, FirstLineFooter } from '@/features/orders/AddLineButtons';
+import { AddLineButtons } from '@/features/orders/AddLineButtons';
+import { LineEditorFooter } from '@/features/orders/LineEditorFooter';
 import { LineList } from '@/features/orders/LineList';
 import { LineScanner } from '@/features/orders/LineScanner';
 import { sumBy } from '@/features/orders/quantities';
 import type { ScanResult } from '@/features/orders/ScanResultRow';
-import { StopScanningFooter } from '@/features/orders/StopScanningFooter';
 import { useLineEditor } from '@/features/orders/useLineEditor';
 import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
@@ -31,8 +31,7 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
   const { lines, deposit } = order;
   const isActive = isCustomerOrderActive(order.status);
   const editor = useLineEditor(isActive, buildCustomerLineRemoval);
-  const { isEditable, isScanning, editedLine, searchSheet } = editor;
-  const addLineProps = { onScan: editor.startScanning, onSearch: searchSheet.open };
+  const { isEditable, isScanning, editedLine, searchSheet, addLineProps } = editor;
   const canAddMore = isEditable && !isScanning && lines.length > 0;
   // A ready order has a menu instead of the two buttons, which would push its balance off screen.
   const isReady = order.status === 'ready';
@@ -54,12 +53,6 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
     };
   }
 
-  function renderFooter(): ReactNode {
-    if (isScanning) return <StopScanningFooter onPress={editor.stopScanning} />;
-    if (isEditable && lines.length === 0) return <FirstLineFooter {...addLineProps} />;
-    return isEditable && <CustomerOrderFooter order={order} />;
-  }
-
   return (
     <>
       {isScanning && <LineScanner onProduct={addProduct} describeProduct={describeProduct} />}
@@ -76,7 +69,9 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
         header={!isScanning && <CustomerOrderHeader order={order} />}
         sectionTitle={joinDetails(
           t('orders.customer.itemCount', { count: sumBy(lines, (line) => line.qty) }),
-          deposit > 0 && lines.length > 0 && formatMoney(calculateOrderTotals(lines).total),
+          deposit > 0 &&
+            lines.length > 0 &&
+            `${t('orders.total')} ${formatMoney(calculateOrderTotals(lines).total)}`,
         )}
         emptyTitle={t('orders.lines.empty')}
         emptyHint={isEditable ? t('orders.lines.emptyHint') : undefined}
@@ -86,13 +81,15 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
         controls={canAddMore && !isReady && <AddLineButtons {...addLineProps} />}
         footer={<CustomerOrderDetails order={order} isEditable={isEditable} />}
       />
-      {renderFooter()}
+      <LineEditorFooter editor={editor} lineCount={lines.length}>
+        {isEditable && <CustomerOrderFooter order={order} />}
+      </LineEditorFooter>
       <MenuSheet
         {...addMenu.props}
         title={t('orders.lines.add')}
         actions={[
-          { label: t('common.scan'), icon: ScanBarcode, onPress: editor.startScanning },
-          { label: t('common.search'), icon: Search, onPress: searchSheet.open },
+          { label: t('common.scan'), icon: ScanBarcode, onPress: addLineProps.onScan },
+          { label: t('common.search'), icon: Search, onPress: addLineProps.onSearch },
         ]}
       />
       <ProductSearchSheet {...searchSheet.props} onSelect={addProduct} />

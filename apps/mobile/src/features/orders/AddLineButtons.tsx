@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, PageFooter } from '@/components';
 
-interface AddLineProps {
+export interface AddLineProps {
   onScan: () => void;
   onSearch: () => void;
 }

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSheet, type SheetController } from '@/components';
 import { useAccount } from '@/features/session/AccountContext';
+import type { AddLineProps } from './AddLineButtons';
 import { type LineRemoval, useLineRemoval } from './useLineRemoval';
 
-interface LineEditor<Line> {
+export interface LineEditor<Line> {
   isEditable: boolean;
   isScanning: boolean;
-  startScanning: () => void;
+  addLineProps: AddLineProps;
   stopScanning: () => void;
   /** Controls the `ProductSearchSheet` that adds a line. */
   searchSheet: SheetController;
@@ -45,7 +46,7 @@ export function useLineEditor<Line extends { productId: string }>(
   return {
     isEditable,
     isScanning: isScannerOpen && isEditable,
-    startScanning: () => setIsScannerOpen(true),
+    addLineProps: { onScan: () => setIsScannerOpen(true), onSearch: searchSheet.open },
     stopScanning: () => setIsScannerOpen(false),
     searchSheet,
     editedLine,

@@ -40,7 +40,7 @@ export const ProductRow = memo(function ProductRow({
     isLow && t('stock.filters.lowStock'),
     product.location,
   ];
-  // In a narrow window it follows the code, which it would otherwise truncate.
+  // In a narrow window, locationLabel goes below the code so that the code is not truncated.
   const locationLabel = product.location !== null && (
     <HStack gap="xs" style={styles.location}>
       <Icon source={MapPin} size={12} color="textSecondary" />

@@ -10,13 +10,13 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, GroupRow, IconTile, RowGroup } from '@/components';
 import { useFormatters } from '@/features/format/FormattersProvider';
 import { joinDetails } from '@/features/format/join-details';
-import { AddLineButtons, FirstLineFooter } from '@/features/orders/AddLineButtons';
+import { AddLineButtons } from '@/features/orders/AddLineButtons';
+import { LineEditorFooter } from '@/features/orders/LineEditorFooter';
 import { LineForm } from '@/features/orders/LineForm';
 import { LineList, MAX_SHORT_LIST_LENGTH } from '@/features/orders/LineList';
 import { LineScanner } from '@/features/orders/LineScanner';
 import { sumBy } from '@/features/orders/quantities';
 import type { ScanResult } from '@/features/orders/ScanResultRow';
-import { StopScanningFooter } from '@/features/orders/StopScanningFooter';
 import { TotalsCard } from '@/features/orders/TotalsCard';
 import { useLineEditor } from '@/features/orders/useLineEditor';
 import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
@@ -41,8 +41,7 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
   const { lines } = order;
   const totals = calculatePurchaseTotals(lines);
   const editor = useLineEditor(isPurchaseOrderEditable(order.status), buildPurchaseLineRemoval);
-  const { isEditable, isScanning, editedLine, searchSheet } = editor;
-  const addLineProps = { onScan: editor.startScanning, onSearch: searchSheet.open };
+  const { isEditable, isScanning, editedLine, searchSheet, addLineProps } = editor;
 
   function addProduct(product: Product): Promise<void> {
     return executeDerivedMutations(session, (executor) =>
@@ -70,12 +69,6 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
       buildPurchaseLineUpdate(line, { qtyOrdered: qty, unitCost: unitPrice, taxRate }),
     ]);
     editor.closeLine();
-  }
-
-  function renderFooter(): ReactNode {
-    if (isScanning) return <StopScanningFooter onPress={editor.stopScanning} />;
-    if (isEditable && lines.length === 0) return <FirstLineFooter {...addLineProps} />;
-    return <PurchaseOrderFooter order={order} />;
   }
 
   return (
@@ -119,7 +112,9 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
           </>
         }
       />
-      {renderFooter()}
+      <LineEditorFooter editor={editor} lineCount={lines.length}>
+        <PurchaseOrderFooter order={order} />
+      </LineEditorFooter>
       <ProductSearchSheet {...searchSheet.props} onSelect={addProduct} />
       <BottomSheet
         isOpen={editedLine !== null}

@@ -8,13 +8,13 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, GroupRow, IconTile, Notice, RowGroup, VStack } from '@/components';
-import { AddLineButtons, FirstLineFooter } from '@/features/orders/AddLineButtons';
+import { AddLineButtons } from '@/features/orders/AddLineButtons';
 import { groupBy } from '@/features/orders/group-by';
 import { GroupedLineList } from '@/features/orders/GroupedLineList';
+import { LineEditorFooter } from '@/features/orders/LineEditorFooter';
 import { LineForm } from '@/features/orders/LineForm';
 import { LineScanner } from '@/features/orders/LineScanner';
 import type { ScanResult } from '@/features/orders/ScanResultRow';
-import { StopScanningFooter } from '@/features/orders/StopScanningFooter';
 import { useLineEditor } from '@/features/orders/useLineEditor';
 import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
@@ -39,8 +39,7 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
   const session = useSession();
   const { status, lines, receiptsByProductId } = supplierReturn;
   const editor = useLineEditor(status === 'draft', buildReturnLineRemoval);
-  const { isEditable, isScanning, editedLine, searchSheet } = editor;
-  const addLineProps = { onScan: editor.startScanning, onSearch: searchSheet.open };
+  const { isEditable, isScanning, editedLine, searchSheet, addLineProps } = editor;
   const unavailableIds = isEditable ? listUnavailableProductIds(lines) : [];
 
   function addProduct(product: Product): Promise<void> {
@@ -63,14 +62,6 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
   async function saveLine(line: ReturnLineDetail, { qty, unitPrice }: PricedLine): Promise<void> {
     await session.executeMutations([buildReturnLineUpdate(line, { qty, unitCost: unitPrice })]);
     editor.closeLine();
-  }
-
-  function renderFooter(): ReactNode {
-    if (isScanning) return <StopScanningFooter onPress={editor.stopScanning} />;
-    if (isEditable && lines.length === 0) return <FirstLineFooter {...addLineProps} />;
-    return (
-      <ReturnFooter supplierReturn={supplierReturn} canConfirm={unavailableIds.length === 0} />
-    );
   }
 
   return (
@@ -109,7 +100,9 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
           </VStack>
         }
       />
-      {renderFooter()}
+      <LineEditorFooter editor={editor} lineCount={lines.length}>
+        <ReturnFooter supplierReturn={supplierReturn} canConfirm={unavailableIds.length === 0} />
+      </LineEditorFooter>
       <ProductSearchSheet {...searchSheet.props} onSelect={addProduct} />
       <BottomSheet
         isOpen={editedLine !== null}

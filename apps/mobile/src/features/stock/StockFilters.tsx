@@ -40,8 +40,8 @@ export function StockFilters({ search, onChange }: StockFiltersProps): ReactNode
   /** The location chip is at the row's end, from where only the last filters are visible. */
   function selectLocation(locationKey: string | null): void {
     onChange({ ...search, locationKey });
-    const isFilterVisible = search.filter === 'merchandise' || search.filter === 'archived';
-    if (!isFilterVisible) chipRowRef.current?.scrollTo({ x: 0, animated: false });
+    const isTrailingFilter = search.filter === 'merchandise' || search.filter === 'archived';
+    if (!isTrailingFilter) chipRowRef.current?.scrollTo({ x: 0, animated: false });
   }
 
   const filters: ProductFilter[] = ['all', 'lowStock', 'books', 'merchandise'];

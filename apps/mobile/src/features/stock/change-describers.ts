@@ -23,14 +23,7 @@ async function describeProductChange(
   title: string,
 ): Promise<ChangeDescription> {
   const product = await findProductById(executor, productId);
-  if (!product) {
-    return {
-      icon,
-      title,
-      subject: t('sync.deletedProduct'),
-      rejectedReason: t('sync.deletedProductReason'),
-    };
-  }
+  if (!product) return { icon, title, subject: t('sync.deletedProduct') };
   const navigationAction = CommonActions.navigate('ProductDetail', { productId });
   return {
     icon,

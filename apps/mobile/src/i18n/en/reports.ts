@@ -44,7 +44,7 @@ export const reports = {
     summary_one: '{{count, number}} title unsold for {{monthCount}} months',
     summary_other: '{{count, number}} titles unsold for {{monthCount}} months',
     summaryHint: '{{amount}} at cost · start a return',
-    empty: 'No titles yet',
+    empty: 'No unsold titles',
     emptyHint: 'A title appears here after {{monthCount}}\u00a0months in stock without a sale.',
     lastSold: 'Last sold {{date}}',
     lastSoldColumn: 'Last sold',

@@ -55,8 +55,6 @@ export const sync = {
   remedyDone: 'Saved',
   openProduct: 'Open product',
   deletedProduct: 'A deleted product',
-  deletedProductReason:
-    'This product is no longer in your store. It may have been deleted on another phone.',
   deletedSubject: 'Deleted item',
   changes: {
     productAdded: 'Product added',

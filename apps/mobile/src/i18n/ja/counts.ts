@@ -99,8 +99,8 @@ export const counts = {
       misplaced: '棚違いの商品はありません',
       skipped: '対象外の商品はありません',
     },
-    expectedAndCounted: '帳簿 {{expected, number}}・実数 {{counted, number}}',
-    expectedOnly: '帳簿 {{expected, number}}・未カウント',
+    expectedAndCounted: '帳簿 {{expected, number}} · 実数 {{counted, number}}',
+    expectedOnly: '帳簿 {{expected, number}} · 未カウント',
     movedBeforeScan: {
       sold: 'スキャン前に{{qty, number}}冊販売',
       out: 'スキャン前に{{qty, number}}冊減少',

@@ -50,7 +50,7 @@ export const purchaseOrders = {
     confirm: '打ち切る',
   },
   destination: {
-    title: '追加する発注を選択',
+    title: '追加先の発注を選択',
     otherSupplier: '別の仕入先に発注',
     added: '発注に追加しました',
     open: '開く',

@@ -3,7 +3,7 @@ export const reports = {
   adminOnly: 'レポートは管理者専用です',
   adminOnlyHint: '必要なときは管理者に確認してください。',
   historyIncomplete: '過去の売上と棚卸を取得中です。数字はまだ確定していません。',
-  export: 'CSVで書き出す',
+  export: 'CSVに書き出す',
   titles: '点数',
   copies: '冊数',
   atCost: '原価',

@@ -49,7 +49,7 @@ export const staff = {
     shareText:
       'Spineoutの「{{storeName}}」への招待です。アプリの「コードをお持ちの方」から {{code}} を入力してください。',
     rowTitles: { admin: '管理者の招待', staff: 'スタッフの招待' },
-    dates: '{{createdAt}}・{{expiresAt}}まで',
+    dates: '{{createdAt}} 発行 · {{expiresAt}}まで',
     empty: '招待中のコードはありません',
     emptyHint: '未使用で有効期限内の招待がここに表示されます。',
     revoke: '取り消す',

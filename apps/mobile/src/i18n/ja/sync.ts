@@ -48,7 +48,6 @@ export const sync = {
   remedyDone: '保存しました',
   openProduct: '商品を開く',
   deletedProduct: '削除された商品',
-  deletedProductReason: 'この商品は登録されていません。ほかの端末で削除された可能性があります。',
   deletedSubject: '削除されたデータ',
   changes: {
     productAdded: '商品の登録',

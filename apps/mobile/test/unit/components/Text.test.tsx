@@ -6,3 +6,9 @@ it('gives a screen reader a Japanese date without word joiners', () => {
 
   expect(screen.getByRole('text')).toHaveAccessibleName('2月8日に削除されます');
 });
+
+it('inserts no word joiner into selectable text', () => {
+  render(<Text selectable>ハリー・ポッターと賢者の石</Text>);
+
+  expect(screen.getByText('ハリー・ポッターと賢者の石')).toBeOnTheScreen();
+});
