@@ -10,10 +10,10 @@ import { AddLineButtons } from '@/features/orders/AddLineButtons';
 import { LineEditorFooter } from '@/features/orders/LineEditorFooter';
 import { LineList } from '@/features/orders/LineList';
 import { LineScanner } from '@/features/orders/LineScanner';
+import { LineSearchSheet } from '@/features/orders/LineSearchSheet';
 import { sumBy } from '@/features/orders/quantities';
 import type { ScanResult } from '@/features/orders/ScanResultRow';
 import { useLineEditor } from '@/features/orders/useLineEditor';
-import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
 import { buildCustomerAddition, buildCustomerLineRemoval } from './customer-order-mutations';
@@ -31,7 +31,7 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
   const { lines, deposit } = order;
   const isActive = isCustomerOrderActive(order.status);
   const editor = useLineEditor(isActive, buildCustomerLineRemoval);
-  const { isEditable, isScanning, editedLine, searchSheet, addLineProps } = editor;
+  const { isEditable, isScanning, editedLine, searchSheetRef, addLineProps } = editor;
   const canAddMore = isEditable && !isScanning && lines.length > 0;
   // A ready order has a menu instead of the two buttons, which would push its balance off screen.
   const isReady = order.status === 'ready';
@@ -92,7 +92,7 @@ export function CustomerOrderEditor({ order }: { order: CustomerOrderDetail }): 
           { label: t('common.search'), icon: Search, onPress: addLineProps.onSearch },
         ]}
       />
-      <ProductSearchSheet {...searchSheet.props} onSelect={addProduct} />
+      <LineSearchSheet ref={searchSheetRef} onSelect={addProduct} />
       <CustomerLineSheet
         line={editedLine}
         onClose={editor.closeLine}

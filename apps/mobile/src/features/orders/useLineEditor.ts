@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useSheet, type SheetController } from '@/components';
+import { useRef, useState, type Ref } from 'react';
 import { useAccount } from '@/features/session/AccountContext';
 import type { AddLineProps } from './AddLineButtons';
+import type { LineSearchSheetHandle } from './LineSearchSheet';
 import { type LineRemoval, useLineRemoval } from './useLineRemoval';
 
 export interface LineEditor<Line> {
@@ -10,8 +10,7 @@ export interface LineEditor<Line> {
   isScanning: boolean;
   addLineProps: AddLineProps;
   stopScanning: () => void;
-  /** Controls the `ProductSearchSheet` that adds a line. */
-  searchSheet: SheetController;
+  searchSheetRef: Ref<LineSearchSheetHandle>;
   /** The line whose sheet is open. */
   editedLine: Line | null;
   /** Opens the line's sheet, or its product if the line is not editable. */
@@ -28,7 +27,7 @@ export function useLineEditor<Line extends { productId: string }>(
   const navigation = useNavigation();
   const { isReadOnly } = useAccount();
   const removeWithUndo = useLineRemoval();
-  const searchSheet = useSheet();
+  const searchSheetRef = useRef<LineSearchSheetHandle>(null);
   const [isScannerOpen, setIsScannerOpen] = useState(false);
   const [editedLine, setEditedLine] = useState<Line | null>(null);
   const isEditable = hasEditableStatus && !isReadOnly;
@@ -46,9 +45,12 @@ export function useLineEditor<Line extends { productId: string }>(
   return {
     isEditable,
     isScanning: isScannerOpen && isEditable,
-    addLineProps: { onScan: () => setIsScannerOpen(true), onSearch: searchSheet.open },
+    addLineProps: {
+      onScan: () => setIsScannerOpen(true),
+      onSearch: () => searchSheetRef.current?.open(),
+    },
     stopScanning: () => setIsScannerOpen(false),
-    searchSheet,
+    searchSheetRef,
     editedLine,
     openLine,
     closeLine: () => setEditedLine(null),

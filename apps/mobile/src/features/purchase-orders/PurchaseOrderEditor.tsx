@@ -15,11 +15,11 @@ import { LineEditorFooter } from '@/features/orders/LineEditorFooter';
 import { LineForm } from '@/features/orders/LineForm';
 import { LineList, MAX_SHORT_LIST_LENGTH } from '@/features/orders/LineList';
 import { LineScanner } from '@/features/orders/LineScanner';
+import { LineSearchSheet } from '@/features/orders/LineSearchSheet';
 import { sumBy } from '@/features/orders/quantities';
 import type { ScanResult } from '@/features/orders/ScanResultRow';
 import { TotalsCard } from '@/features/orders/TotalsCard';
 import { useLineEditor } from '@/features/orders/useLineEditor';
-import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
 import { DeliveryRows } from './DeliveryRows';
@@ -41,7 +41,7 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
   const { lines } = order;
   const totals = calculatePurchaseTotals(lines);
   const editor = useLineEditor(isPurchaseOrderEditable(order.status), buildPurchaseLineRemoval);
-  const { isEditable, isScanning, editedLine, searchSheet, addLineProps } = editor;
+  const { isEditable, isScanning, editedLine, searchSheetRef, addLineProps } = editor;
 
   function addProduct(product: Product): Promise<void> {
     return executeDerivedMutations(session, (executor) =>
@@ -115,7 +115,7 @@ export function PurchaseOrderEditor({ order }: { order: PurchaseOrderDetail }): 
       <LineEditorFooter editor={editor} lineCount={lines.length}>
         <PurchaseOrderFooter order={order} />
       </LineEditorFooter>
-      <ProductSearchSheet {...searchSheet.props} onSelect={addProduct} />
+      <LineSearchSheet ref={searchSheetRef} onSelect={addProduct} />
       <BottomSheet
         isOpen={editedLine !== null}
         onClose={editor.closeLine}

@@ -14,9 +14,9 @@ import { GroupedLineList } from '@/features/orders/GroupedLineList';
 import { LineEditorFooter } from '@/features/orders/LineEditorFooter';
 import { LineForm } from '@/features/orders/LineForm';
 import { LineScanner } from '@/features/orders/LineScanner';
+import { LineSearchSheet } from '@/features/orders/LineSearchSheet';
 import type { ScanResult } from '@/features/orders/ScanResultRow';
 import { useLineEditor } from '@/features/orders/useLineEditor';
-import { ProductSearchSheet } from '@/features/products/ProductSearchSheet';
 import { executeDerivedMutations } from '@/features/session/derived-mutations';
 import { useSession } from '@/features/session/SessionContext';
 import {
@@ -39,7 +39,7 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
   const session = useSession();
   const { status, lines, receiptsByProductId } = supplierReturn;
   const editor = useLineEditor(status === 'draft', buildReturnLineRemoval);
-  const { isEditable, isScanning, editedLine, searchSheet, addLineProps } = editor;
+  const { isEditable, isScanning, editedLine, searchSheetRef, addLineProps } = editor;
   const unavailableIds = isEditable ? listUnavailableProductIds(lines) : [];
 
   function addProduct(product: Product): Promise<void> {
@@ -103,7 +103,7 @@ export function ReturnEditor({ supplierReturn }: { supplierReturn: ReturnDetail 
       <LineEditorFooter editor={editor} lineCount={lines.length}>
         <ReturnFooter supplierReturn={supplierReturn} canConfirm={unavailableIds.length === 0} />
       </LineEditorFooter>
-      <ProductSearchSheet {...searchSheet.props} onSelect={addProduct} />
+      <LineSearchSheet ref={searchSheetRef} onSelect={addProduct} />
       <BottomSheet
         isOpen={editedLine !== null}
         onClose={editor.closeLine}
