@@ -120,3 +120,18 @@ test('pressing the active Stock tab scrolls the list to the top', async ({ openD
 
   await expect(firstRow).toBeInViewport();
 });
+
+test("a hardware scanner fills in the code while the form's camera is open", async ({
+  openDevice,
+  store,
+}) => {
+  const { page, signIn } = await openDevice();
+  await signIn(await store.addStaffMember());
+  await pressButton(page, 'Add by hand');
+  await pressButton(page, 'Scan a barcode');
+  await expect(page.getByTestId('hardware-scanner-input')).toBeFocused();
+
+  await page.keyboard.type(`${KNOWN_CODE}\n`);
+
+  await expect(page.getByRole('textbox', { name: 'Code', exact: true })).toHaveValue(KNOWN_CODE);
+});
