@@ -5,7 +5,7 @@ import {
   TABLE_NAMES,
   UnitOfWork,
   type Actor,
-  type ItemResult,
+  type BatchContext,
   type Mutation,
   type OutboxItem,
   type Subscription,
@@ -13,7 +13,6 @@ import {
 import { v7 as uuidV7 } from 'uuid';
 import type { LocalDatabase, Transaction } from '@/database/local-database';
 import { createRowReader } from '@/database/row-reader';
-import { writeChanges } from '@/database/row-writer';
 import { selectOne } from '@/database/sql';
 import { writeChangeSets, type ChangeSet } from './change-set';
 import {
@@ -23,7 +22,7 @@ import {
   readOutboxEntries,
 } from './outbox';
 import type { SyncClock } from './sync-clock';
-import { appendUndoEntry, drainUndoLog } from './undo-log';
+import { drainUndoLog, loadReplacedRows, writeWithUndo } from './undo-log';
 
 /** The phone's copy of the store: the server's rows with the outbox items applied on top. */
 export class LocalReplica {
@@ -52,9 +51,11 @@ export class LocalReplica {
       if (getEffectiveSubscriptionStatus(account, this.clock.getNow()) === 'inactive') {
         throw new MutationError('subscription_inactive', 'subscriptionStatus is inactive');
       }
-      for (const result of await this.applyItems(transaction, account, items)) {
+      const context = this.createContext(transaction, account);
+      for (const result of await applyOutboxItems(context, items)) {
         if (result.status === 'rejected') throw result.error;
       }
+      await writeWithUndo(transaction, context.unitOfWork);
       await appendOutboxItems(transaction, items);
       if ((await deleteOutboxItems(transaction, replacedItemIds)) < replacedItemIds.length) {
         throw new MutationError('duplicate_id', 'replacedItemIds has an id that is not queued');
@@ -86,21 +87,16 @@ export class LocalReplica {
 
     const entries = await readOutboxEntries(transaction, ['pending', 'acknowledged']);
     const items = entries.map((entry) => entry.item);
+    const context = this.createContext(transaction, await this.readAccount(transaction));
     // An item whose replay is rejected stays queued, because the server decides.
-    await this.applyItems(transaction, await this.readAccount(transaction), items);
+    await applyOutboxItems(context, items);
+    await loadReplacedRows(transaction, context.unitOfWork);
+    await writeWithUndo(transaction, context.unitOfWork);
   }
 
-  private async applyItems(
-    transaction: Transaction,
-    actor: Actor,
-    items: readonly OutboxItem[],
-  ): Promise<ItemResult[]> {
+  private createContext(transaction: Transaction, actor: Actor): BatchContext {
     const unitOfWork = new UnitOfWork(createRowReader(transaction));
-    const results = await applyOutboxItems({ unitOfWork, actor, now: this.clock.getNow() }, items);
-    const changes = unitOfWork.getChanges();
-    await appendUndoEntry(transaction, changes);
-    await writeChanges(transaction, changes);
-    return results;
+    return { unitOfWork, actor, now: this.clock.getNow() };
   }
 
   private readAccount(transaction: Transaction): Promise<Actor & Subscription> {

@@ -1,13 +1,16 @@
-import type { TableChanges } from '@spineout/logic';
+import type { UnitOfWork } from '@spineout/logic';
 import type { Transaction } from '@/database/local-database';
+import { createRowReader } from '@/database/row-reader';
+import { writeChanges } from '@/database/row-writer';
 import { selectAll } from '@/database/sql';
 import type { ChangeSet } from './change-set';
 
-/** Appends the change set that reverts `changes`. */
-export async function appendUndoEntry(
+/** Writes the changes of `unitOfWork`, and appends the change set that reverts them. */
+export async function writeWithUndo(
   transaction: Transaction,
-  changes: readonly TableChanges[],
+  unitOfWork: UnitOfWork,
 ): Promise<void> {
+  const changes = unitOfWork.getChanges();
   if (changes.length === 0) return;
   const undo: ChangeSet = {
     changes: Object.fromEntries(changes.map(({ table, previousRows }) => [table, previousRows])),
@@ -16,6 +19,23 @@ export async function appendUndoEntry(
     ),
   };
   await transaction.execute('INSERT INTO undo_log (changeSet) VALUES (?)', [JSON.stringify(undo)]);
+  await writeChanges(transaction, changes);
+}
+
+/**
+ * Turns each buffered insert whose id is already stored into an update, so that the undo restores
+ * that row instead of deleting it. A replay needs this: after a 403, a delayed request can still
+ * apply a queued item, and the pull then brings the rows with its derived ids.
+ */
+export async function loadReplacedRows(
+  transaction: Transaction,
+  unitOfWork: UnitOfWork,
+): Promise<void> {
+  for (const { table, insertedRows } of unitOfWork.getChanges()) {
+    const ids = insertedRows.map((row) => row.id);
+    const storedRows = await createRowReader(transaction).readRows(table, 'id', ids);
+    for (const row of storedRows) unitOfWork.addStoredRow(table, row);
+  }
 }
 
 /** Empties the log, and returns the change sets that restore the server's rows, in that order. */

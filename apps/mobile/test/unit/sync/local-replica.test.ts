@@ -1,5 +1,6 @@
 import { buildProductInsert, buildSaleInsert } from '@spineout/logic/dev/sample-rows';
-import { defineFakeRoute } from '../../../dev/fake-server';
+import { selectRows } from '@/database/row-reader';
+import { createErrorResponse, defineFakeRoute, MEMBER_IDS } from '../../../dev/fake-server';
 import { openSyncedEngine } from '../../support/test-engine';
 
 function rejectPushedItems(server) {
@@ -127,6 +128,31 @@ describe('rebase', () => {
     await engine.runCycle();
 
     expect((await readProduct(insert.payload.id)).title).toBe('Emma');
+  });
+
+  it('keeps a pulled row whose derived id a replayed item also inserts', async () => {
+    const { engine, database, server, execute, productId } = await openSyncedEngine();
+    const buildTitleUpdate = (title) => ({
+      table: 'products',
+      op: 'update',
+      payload: { id: productId, changes: { title }, previousValues: { title: 'Middlemarch' } },
+    });
+    const [item] = await execute(buildTitleUpdate('Emma'));
+    jest.advanceTimersByTime(1_000);
+    await server.store.applyMutations([buildTitleUpdate('Persuasion')]);
+    // A delayed request applies the item, although the phone only receives a 403.
+    await server.store.applyItem(MEMBER_IDS.admin, item);
+    server.overrideRoute(
+      defineFakeRoute('post', '/sync/push', () =>
+        createErrorResponse(403, 'subscription_inactive'),
+      ),
+    );
+    await engine.runCycle();
+
+    await engine.replica.discardItems([item.id]);
+
+    const conflicts = await database.read((executor) => selectRows(executor, 'edit_conflicts'));
+    expect(conflicts).toMatchObject([{ fieldValues: { losing: 'Emma', winning: 'Persuasion' } }]);
   });
 
   it('keeps a rejected item with its errorCode', async () => {
